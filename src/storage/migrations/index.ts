@@ -1,0 +1,4 @@
+import { CREATE_KEY_VALUES } from "./createKeyValues";
+
+/** Append only: `PRAGMA user_version` stores how many of these a phone has applied. */
+export const MIGRATIONS: readonly string[] = [CREATE_KEY_VALUES];
