@@ -1,4 +1,5 @@
 import { CREATE_KEY_VALUES } from "./createKeyValues";
+import { CREATE_LOCAL_RIDES } from "./createLocalRides";
 
 /** Append only: `PRAGMA user_version` stores how many of these a phone has applied. */
-export const MIGRATIONS: readonly string[] = [CREATE_KEY_VALUES];
+export const MIGRATIONS: readonly string[] = [CREATE_KEY_VALUES, CREATE_LOCAL_RIDES];
