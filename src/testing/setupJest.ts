@@ -10,3 +10,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+beforeEach(async () => {
+  await jest.requireActual("@/locales/i18n").i18n.changeLanguage("en");
+});

@@ -1,0 +1,19 @@
+import { mergeFiles } from "../mergeFiles";
+import auth from "./auth.json";
+import common from "./common.json";
+import errors from "./errors.json";
+import garage from "./garage.json";
+import home from "./home.json";
+import recording from "./recording.json";
+import rides from "./rides.json";
+import uploads from "./uploads.json";
+
+export const ko = mergeFiles(errors, {
+  auth,
+  common,
+  garage,
+  home,
+  recording,
+  rides,
+  uploads,
+});
