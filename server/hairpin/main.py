@@ -1,0 +1,72 @@
+"""Assembles the domains into the application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from hairpin import health
+from hairpin.accounts.router import router as accounts_router
+from hairpin.accounts.sessions import delete_expired_sessions
+from hairpin.body_limit import BodyLimitMiddleware
+from hairpin.cleanup import CleanupJob, run_cleanup_loop
+from hairpin.config import Settings
+from hairpin.database import Database
+from hairpin.error_handlers import register_error_handlers
+from hairpin.messaging import Mailer, SmsGateway
+from hairpin.openapi import ERROR_RESPONSES, get_operation_id
+from hairpin.rate_limiter import RateLimiter, delete_expired_counters
+
+ROUTERS = [
+    health.router,
+    accounts_router,
+]
+
+# The paths whose bodies may exceed MAX_REQUEST_BODY_BYTES.
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+
+
+def create_app(
+    settings: Settings, sms_gateway: SmsGateway | None, mailer: Mailer | None
+) -> FastAPI:
+    """Without `sms_gateway` phone sign-in is off; without `mailer` password reset is off."""
+    app = create_api()
+    app.state.settings = settings
+    app.state.database = Database(settings.database_url, pool_size=settings.database_pool_size)
+    app.state.rate_limiter = RateLimiter(settings)
+    app.state.sms_gateway = sms_gateway
+    app.state.mailer = mailer
+    return app
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Hairpin",
+        version="0.1.0",
+        lifespan=_manage_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        redirect_slashes=False,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    cleanup_jobs: list[CleanupJob] = [
+        delete_expired_counters,
+        delete_expired_sessions,
+    ]
+    cleanup_task = asyncio.create_task(run_cleanup_loop(app.state.database, cleanup_jobs))
+    yield
+    cleanup_task.cancel()
+    app.state.database.engine.dispose()
+    app.state.rate_limiter.engine.dispose()
