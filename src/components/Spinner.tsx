@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { colors } from "@/theme/tokens";
+
+import type { ColorName } from "./Text";
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: "small" | "large";
+}
+
+export function Spinner({ color = "accent", size = "small" }: SpinnerProps): ReactElement {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t("common.loading")} color={colors[color]} size={size} />;
+}
