@@ -15,7 +15,7 @@ from starlette.exceptions import HTTPException
 from hairpin import errors
 from hairpin.errors import ApiError, FieldErrorCode
 from hairpin.limits.requests import MAX_REPORTED_FIELD_ERRORS
-from hairpin.schemas import ErrorResponse
+from hairpin.schemas import ErrorResponse, normalize_single_line_text
 
 logger = logging.getLogger(__name__)
 
@@ -99,7 +99,7 @@ def build_error_body(error: ApiError) -> dict[str, Any]:
 def _get_field_code(detail: Mapping[str, Any]) -> FieldErrorCode:
     code = FIELD_CODES_BY_PYDANTIC_TYPE.get(detail["type"], FieldErrorCode.INVALID)
     value = detail.get("input")
-    is_blank = value is None or value == [] or (isinstance(value, str) and not value.strip())
+    is_blank = normalize_single_line_text(value) in (None, "", [])
     return FieldErrorCode.REQUIRED if is_blank and code != FieldErrorCode.TOO_LONG else code
 
 

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from hairpin import health
+from hairpin.accounts.codes import delete_expired_codes
 from hairpin.accounts.router import router as accounts_router
 from hairpin.accounts.sessions import delete_expired_sessions
 from hairpin.body_limit import BodyLimitMiddleware
@@ -62,6 +63,7 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     cleanup_jobs: list[CleanupJob] = [
+        delete_expired_codes,
         delete_expired_counters,
         delete_expired_sessions,
     ]

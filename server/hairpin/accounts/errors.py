@@ -29,3 +29,42 @@ class AccountSuspendedError(ApiError):
     status_code = HTTPStatus.FORBIDDEN
     code = "account_suspended"
     message = "The operator suspended this account."
+
+
+class EmailTakenError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "email_taken"
+    field = "email"
+    message = "email already has an account."
+
+
+class IncorrectCodeError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "incorrect_code"
+    field = "code"
+    message = "code differs from the latest code sent."
+
+
+class ExpiredCodeError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "expired_code"
+    field = "code"
+    message = "code is expired, used or out of attempts; request a new one."
+
+
+class ProfileRequiredError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "profile_required"
+    message = "phoneNumber has no account; repeat the request with the same code and a profile."
+
+
+class MethodUnavailableError(ApiError):
+    status_code = HTTPStatus.NOT_FOUND
+    code = "method_unavailable"
+    message = "The server has no SMS gateway or mailer for this method; see GET /auth/methods."
+
+
+class SmsDeliveryFailedError(ApiError):
+    status_code = HTTPStatus.FAILED_DEPENDENCY
+    code = "sms_delivery_failed"
+    message = "The SMS gateway did not accept the message."

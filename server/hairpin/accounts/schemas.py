@@ -1,8 +1,11 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from hairpin.accounts.fields import Code, Email, NewPassword, Nickname, Password, PhoneNumber
+from hairpin.languages import Language
 from hairpin.limits.accounts import MAX_REFRESH_TOKEN_LENGTH
 from hairpin.regions import Region
 from hairpin.schemas import ApiModel
@@ -27,3 +30,58 @@ class SessionResponse(ApiModel):
 
 class RefreshTokenRequest(ApiModel):
     refresh_token: str = Field(max_length=MAX_REFRESH_TOKEN_LENGTH)
+
+
+class AuthMethodsResponse(ApiModel):
+    """The optional methods that this server is configured for."""
+
+    phone: bool
+    password_reset: bool
+
+
+class NewProfile(ApiModel):
+    nickname: Nickname
+    accepts_terms: Literal[True]
+
+
+class SignUpRequest(NewProfile):
+    email: Email
+    password: NewPassword
+
+
+class SignInRequest(ApiModel):
+    email: Email
+    password: Password
+
+
+class PhoneCodeRequest(ApiModel):
+    phone_number: PhoneNumber
+    language: Language = Language.KOREAN
+
+
+class PhoneSignInRequest(ApiModel):
+    phone_number: PhoneNumber
+    code: Code
+    profile: NewProfile | None = None
+
+
+class PasswordResetCodeRequest(ApiModel):
+    email: Email
+    language: Language = Language.KOREAN
+
+
+class PasswordResetRequest(ApiModel):
+    email: Email
+    code: Code
+    new_password: NewPassword
+
+
+class TermsSection(ApiModel):
+    heading: str
+    body: str
+
+
+class TermsResponse(ApiModel):
+    version: str
+    title: str
+    sections: list[TermsSection]

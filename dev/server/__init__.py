@@ -1,0 +1,1 @@
+"""The development server: the real application with fake messaging and demo data."""

@@ -1,0 +1,22 @@
+"""Demo data, one module per domain."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dev.server.seed.accounts import seed_riders
+from hairpin.accounts.models import User
+from hairpin.config import Settings
+from hairpin.database import Database
+
+
+def seed_database(settings: Settings) -> None:
+    """Fill a database that has no users, in one transaction."""
+    database = Database(settings.database_url, pool_size=1)
+    with database.create_session.begin() as session:
+        if session.scalar(select(User.id).limit(1)) is None:
+            seed_domains(session, settings)
+    database.engine.dispose()
+
+
+def seed_domains(session: Session, settings: Settings) -> None:
+    seed_riders(session, settings)
