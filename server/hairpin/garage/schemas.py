@@ -1,0 +1,82 @@
+from datetime import datetime, timedelta, timezone
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from hairpin.clock import get_current_time
+from hairpin.errors import FieldErrorCode
+from hairpin.garage.models import VehicleKind
+from hairpin.limits.garage import (
+    MAX_VEHICLE_BRAND_LENGTH,
+    MAX_VEHICLE_DISPLACEMENT_CC,
+    MAX_VEHICLE_MILEAGE_KM,
+    MAX_VEHICLE_MODEL_LENGTH,
+    MIN_VEHICLE_YEAR,
+)
+from hairpin.motorcycle_categories import MotorcycleCategory
+from hairpin.schemas import ApiModel, SingleLineText
+
+# A year starts here first, so the server never refuses a year that the phone's form allows.
+EARLIEST_TIME_ZONE = timezone(timedelta(hours=14))
+
+
+def validate_model_year(year: int) -> int:
+    max_year = get_current_time().astimezone(EARLIEST_TIME_ZONE).year + 1
+    if year > max_year:
+        raise PydanticCustomError(
+            FieldErrorCode.OUT_OF_RANGE.value, "Year must be <= {max_year}", {"max_year": max_year}
+        )
+    return year
+
+
+Brand = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_VEHICLE_BRAND_LENGTH)]
+ModelName = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_VEHICLE_MODEL_LENGTH)]
+ModelYear = Annotated[int, Field(ge=MIN_VEHICLE_YEAR), AfterValidator(validate_model_year)]
+DisplacementCc = Annotated[int, Field(ge=0, le=MAX_VEHICLE_DISPLACEMENT_CC)]
+MileageKm = Annotated[int, Field(ge=0, le=MAX_VEHICLE_MILEAGE_KM)]
+
+
+class CreateVehicleRequest(ApiModel):
+    id: UUID
+    kind: VehicleKind
+    brand: Brand
+    model: ModelName
+    category: MotorcycleCategory | None = None
+    year: ModelYear | None = None
+    displacement_cc: DisplacementCc | None = None
+    mileage_km: MileageKm = 0
+
+
+class UpdateVehicleRequest(ApiModel):
+    """An omitted field is unchanged. Null clears category, year and displacementCc only."""
+
+    kind: VehicleKind | None = None
+    brand: Brand | None = None
+    model: ModelName | None = None
+    category: MotorcycleCategory | None = None
+    year: ModelYear | None = None
+    displacement_cc: DisplacementCc | None = None
+    mileage_km: MileageKm | None = None
+
+
+class VehicleResponse(ApiModel):
+    id: UUID
+    kind: VehicleKind
+    name: str
+    brand: str
+    model: str
+    category: MotorcycleCategory | None
+    year: int | None
+    displacement_cc: int | None
+    mileage_km: int
+    mileage_set_at: datetime | None
+    ride_count: int
+    recorded_distance_m: float
+    longest_ride_m: float
+    created_at: datetime
+
+
+class VehicleListResponse(ApiModel):
+    items: list[VehicleResponse]

@@ -1,0 +1,85 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import Session
+
+from hairpin.accounts.locking import lock_user
+from hairpin.clock import get_current_time
+from hairpin.errors import NotFoundError
+from hairpin.garage.errors import GarageFullError
+from hairpin.garage.models import METRES_PER_KM, Vehicle
+from hairpin.garage.schemas import CreateVehicleRequest, UpdateVehicleRequest
+from hairpin.limits.garage import MAX_VEHICLES_PER_USER
+
+CLEARABLE_FIELDS = {"category", "year", "displacement_cc"}
+
+
+def create_vehicle(session: Session, *, owner_id: UUID, request: CreateVehicleRequest) -> Vehicle:
+    """A repeated request.id returns the stored vehicle unchanged."""
+    lock_user(session, user_id=owner_id)
+    if session.get(Vehicle, request.id) is not None:
+        return get_vehicle(session, owner_id=owner_id, vehicle_id=request.id)
+    vehicle_count = session.execute(select(func.count()).where(Vehicle.owner_id == owner_id))
+    if vehicle_count.scalar_one() >= MAX_VEHICLES_PER_USER:
+        raise GarageFullError
+
+    vehicle = Vehicle(
+        owner_id=owner_id, **request.model_dump(by_alias=False, exclude={"mileage_km"})
+    )
+    if request.mileage_km > 0:
+        set_mileage(vehicle, mileage_km=request.mileage_km, read_at=get_current_time())
+    session.add(vehicle)
+    session.flush()
+    return vehicle
+
+
+def list_vehicles(session: Session, *, owner_id: UUID) -> Sequence[Vehicle]:
+    """Oldest first. MAX_VEHICLES_PER_USER bounds the list."""
+    return session.scalars(
+        select(Vehicle).where(Vehicle.owner_id == owner_id).order_by(Vehicle.created_at, Vehicle.id)
+    ).all()
+
+
+def get_vehicle(session: Session, *, owner_id: UUID, vehicle_id: UUID) -> Vehicle:
+    vehicle = session.scalar(_select_vehicle(owner_id, vehicle_id))
+    if vehicle is None:
+        raise NotFoundError(f"Vehicle {vehicle_id} does not exist.")
+    return vehicle
+
+
+def find_and_lock_vehicle(session: Session, *, owner_id: UUID, vehicle_id: UUID) -> Vehicle | None:
+    statement = _select_vehicle(owner_id, vehicle_id).with_for_update()
+    return session.scalar(statement.execution_options(populate_existing=True))
+
+
+def lock_vehicle(session: Session, *, owner_id: UUID, vehicle_id: UUID) -> Vehicle:
+    vehicle = find_and_lock_vehicle(session, owner_id=owner_id, vehicle_id=vehicle_id)
+    if vehicle is None:
+        raise NotFoundError(f"Vehicle {vehicle_id} does not exist.")
+    return vehicle
+
+
+def update_vehicle(
+    session: Session, *, owner_id: UUID, vehicle_id: UUID, request: UpdateVehicleRequest
+) -> Vehicle:
+    vehicle = lock_vehicle(session, owner_id=owner_id, vehicle_id=vehicle_id)
+    changes = request.model_dump(by_alias=False, exclude_unset=True, exclude={"mileage_km"})
+    for name, value in changes.items():
+        if value is not None or name in CLEARABLE_FIELDS:
+            setattr(vehicle, name, value)
+    # A form sends the displayed mileage back with every edit, which is not a new reading.
+    if request.mileage_km is not None and request.mileage_km != vehicle.mileage_km:
+        set_mileage(vehicle, mileage_km=request.mileage_km, read_at=get_current_time())
+    return vehicle
+
+
+def set_mileage(vehicle: Vehicle, *, mileage_km: int, read_at: datetime) -> None:
+    """Store an odometer reading on a locked vehicle. It covers the rides that ended by read_at."""
+    vehicle.mileage_m = mileage_km * METRES_PER_KM
+    vehicle.mileage_set_at = read_at
+
+
+def _select_vehicle(owner_id: UUID, vehicle_id: UUID) -> Select[Vehicle]:
+    return select(Vehicle).where(Vehicle.id == vehicle_id, Vehicle.owner_id == owner_id)

@@ -1,0 +1,28 @@
+from http import HTTPStatus
+
+from hairpin.errors import ApiError
+
+
+class ActiveRideExistsError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "active_ride_exists"
+    message = "Another ride of this user is recording or paused."
+
+
+class RideDeletedError(ApiError):
+    status_code = HTTPStatus.GONE
+    code = "ride_deleted"
+    message = "The ride was deleted."
+
+
+class RideNotFinishedError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "ride_not_finished"
+    message = "The ride's state must be finished."
+
+
+class VehicleNotFoundError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "vehicle_not_found"
+    field = "vehicleId"
+    message = "vehicleId must be a vehicle in the user's garage."
