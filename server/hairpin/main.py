@@ -15,13 +15,20 @@ from hairpin.cleanup import CleanupJob, run_cleanup_loop
 from hairpin.config import Settings
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
+from hairpin.garage.router import router as garage_router
 from hairpin.messaging import Mailer, SmsGateway
 from hairpin.openapi import ERROR_RESPONSES, get_operation_id
 from hairpin.rate_limiter import RateLimiter, delete_expired_counters
+from hairpin.rides.router import router as rides_router
+from hairpin.use_cases import delete_ride, delete_vehicle
 
 ROUTERS = [
     health.router,
     accounts_router,
+    garage_router,
+    rides_router,
+    delete_ride.router,
+    delete_vehicle.router,
 ]
 
 # The paths whose bodies may exceed MAX_REQUEST_BODY_BYTES.
