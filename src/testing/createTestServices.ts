@@ -1,0 +1,54 @@
+import type { Network } from "@/services/network";
+import type { SecureStorage } from "@/services/secureStorage";
+import type { Services } from "@/services/Services";
+
+import { createMemoryDatabase } from "./createMemoryDatabase";
+import { FAKE_API_URL, type FakeApi } from "./FakeApi";
+
+export interface FakeNetwork extends Network {
+  setConnected(isConnected: boolean): void;
+}
+
+export function createFakeNetwork(api: FakeApi): FakeNetwork {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+
+  return {
+    fetch: (request, options) =>
+      isConnected ? api.fetch(request, options) : Promise.reject(new TypeError("No connection")),
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => listeners.delete(listener);
+    },
+    setConnected(value) {
+      isConnected = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+export function createMemorySecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    deleteItem: async (key) => void values.delete(key),
+  };
+}
+
+export interface TestServices extends Services {
+  network: FakeNetwork;
+}
+
+/** One fake phone. Rendering twice with the same services simulates a relaunch. */
+export async function createTestServices(api: FakeApi): Promise<TestServices> {
+  return {
+    apiUrl: FAKE_API_URL,
+    database: await createMemoryDatabase(),
+    network: createFakeNetwork(api),
+    secureStorage: createMemorySecureStorage(),
+    openSettings: jest.fn(async () => undefined),
+    reportError: jest.fn(),
+  };
+}
