@@ -1,0 +1,22 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+
+import { ApiContext } from "@/api/ApiContext";
+import { ServicesContext } from "@/services/ServicesContext";
+
+import type { Runtime } from "./createRuntime";
+
+interface Props {
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+export function RuntimeProvider({ runtime, children }: Props): ReactElement {
+  return (
+    <ServicesContext value={runtime.services}>
+      <ApiContext value={runtime.connection}>
+        <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+      </ApiContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,36 @@
+import Constants from "expo-constants";
+import { openSettings } from "expo-linking";
+import { openDatabaseSync } from "expo-sqlite";
+
+import type { Services } from "@/services/Services";
+
+import { startCrashReporting } from "./crashReporting";
+import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
+import { createNetwork } from "./network";
+import { secureStorage } from "./secureStorage";
+
+/** The `extra` section of app.config.ts. */
+interface BuildSettings {
+  apiUrl?: string;
+  sentryDsn?: string;
+  hasMapsKey: { android: boolean; ios: boolean };
+}
+
+export function createNativeServices(): Services {
+  const settings = Constants.expoConfig?.extra as BuildSettings;
+  const reportError = startCrashReporting(settings.sentryDsn);
+  if (!settings.apiUrl) throw new Error("HAIRPIN_API_URL was not set when the app was built");
+
+  const sqlite = openDatabaseSync(DATABASE_NAME);
+  // secure_delete overwrites removed rows, so that a deleted route cannot be read from the file.
+  sqlite.execSync("PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON");
+
+  return {
+    apiUrl: settings.apiUrl,
+    database: wrapSqliteDatabase(sqlite),
+    network: createNetwork(),
+    secureStorage,
+    openSettings,
+    reportError,
+  };
+}

@@ -1,0 +1,30 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+
+import { Icon, type IconName } from "@/components/Icon";
+import { TabBar } from "@/components/TabBar";
+import { i18n } from "@/locales/i18n";
+
+import { HomeRoute } from "./routes/home";
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={icon} size={size} color={focused ? "accent" : "textSecondary"} />
+    ),
+  };
+}
+
+export const MainTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Home: {
+      screen: HomeRoute,
+      options: () => createTabOptions(i18n.t("home.tab"), "home-variant-outline"),
+    },
+  },
+});

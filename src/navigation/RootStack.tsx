@@ -1,0 +1,44 @@
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useAccountId } from "@/api/ApiContext";
+import { UiProvider } from "@/components/UiProvider";
+import { takePendingAction } from "@/hooks/useRequireAccount";
+
+import { MainTabs } from "./MainTabs";
+import { authScreens, signedOutScreens } from "./routes/auth";
+import { garageScreens } from "./routes/garage";
+import { recordingScreens } from "./routes/recording";
+import { ridesScreens } from "./routes/rides";
+
+function useIsSignedOut(): boolean {
+  return useAccountId() === null;
+}
+
+export const RootStack = createNativeStackNavigator({
+  layout: ({ children }) => <UiProvider>{children}</UiProvider>,
+  screenOptions: { headerShown: false },
+  screenListeners: ({ route }) => ({
+    // A guest who closes Sign-in gives up the action that opened it.
+    beforeRemove: () => route.name === "SignIn" && takePendingAction(),
+  }),
+  screens: {
+    Tabs: MainTabs,
+    ...authScreens,
+    ...garageScreens,
+    ...recordingScreens,
+    ...ridesScreens,
+  },
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signedOutScreens },
+  },
+});
+
+type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { HomeScreen } from "@/features/home/HomeScreen";
+
+export function HomeRoute(): ReactElement {
+  return <HomeScreen />;
+}
