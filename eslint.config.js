@@ -10,7 +10,7 @@ function forbidImports(target, from) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["android", "ios", "build", "server", "**/.expo", "src/api/generated"]),
+  globalIgnores(["android", "ios", "build", "server", "**/.expo", "**/dist", "src/api/generated"]),
   expoConfig,
   {
     rules: {
@@ -27,7 +27,10 @@ module.exports = defineConfig([
   {
     files: ["**/*.ts", "**/*.tsx"],
     ignores: [...TEST_FILES, "e2e/**/*.spec.ts"],
-    languageOptions: { parser: typescriptEslint.parser, parserOptions: { projectService: true } },
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { project: "./tsconfig.json" },
+    },
     rules: {
       "@typescript-eslint/explicit-function-return-type": [
         "error",

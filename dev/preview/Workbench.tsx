@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from "react";
+
+import { API_URL } from "./apiUrl";
+import { DeviceControls } from "./controls/DeviceControls";
+import { MessageInbox } from "./controls/MessageInbox";
+
+export function Workbench(): ReactElement {
+  const [launchCount, setLaunchCount] = useState(0);
+
+  return (
+    <main className="workbench">
+      <div className="phone">
+        <div className="status-bar">9:41</div>
+        <iframe key={launchCount} title="Hairpin" src={`/?phone&api=${API_URL}`} />
+        <div className="home-bar" />
+      </div>
+      <aside className="controls">
+        <h1>Hairpin preview</h1>
+        <DeviceControls onRestart={() => setLaunchCount(launchCount + 1)} />
+        <MessageInbox />
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { networkStore } from "../device/network";
+
+export function DeviceControls({ onRestart }: { onRestart(): void }): ReactElement {
+  const { isOffline } = useStore(networkStore);
+
+  return (
+    <section>
+      <h2>Phone</h2>
+      <label>
+        Offline
+        <input
+          type="checkbox"
+          checked={isOffline}
+          onChange={(event) => networkStore.setState({ isOffline: event.target.checked })}
+        />
+      </label>
+      <button onClick={onRestart}>Restart the app</button>
+    </section>
+  );
+}

@@ -1,0 +1,20 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import { DATABASE_NAME, wrapSqliteDatabase } from "@/native/database";
+import type { Services } from "@/services/Services";
+
+import { API_URL } from "../apiUrl";
+import { network } from "./network";
+import { secureStorage } from "./secureStorage";
+import { openSettings } from "./settings";
+
+export async function createPreviewServices(): Promise<Services> {
+  return {
+    apiUrl: API_URL,
+    database: wrapSqliteDatabase(await openDatabaseAsync(DATABASE_NAME)),
+    network,
+    secureStorage,
+    openSettings,
+    reportError: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,7 @@
+import { createDeviceStore } from "./createDeviceStore";
+
+export const settingsStore = createDeviceStore("settings", { openCount: 0 });
+
+export async function openSettings(): Promise<void> {
+  settingsStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+}
