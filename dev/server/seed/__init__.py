@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.seed.accounts import seed_riders
+from dev.server.seed.rides import seed_garages
 from hairpin.accounts.models import User
 from hairpin.config import Settings
 from hairpin.database import Database
@@ -19,4 +20,5 @@ def seed_database(settings: Settings) -> None:
 
 
 def seed_domains(session: Session, settings: Settings) -> None:
-    seed_riders(session, settings)
+    riders = seed_riders(session, settings)
+    seed_garages(session, riders)
