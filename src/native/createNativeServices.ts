@@ -1,11 +1,13 @@
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import { openDatabaseSync } from "expo-sqlite";
+import { Platform } from "react-native";
 
 import type { Services } from "@/services/Services";
 
 import { startCrashReporting } from "./crashReporting";
 import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
+import { GoogleMapView } from "./GoogleMapView";
 import { createNetwork } from "./network";
 import { secureStorage } from "./secureStorage";
 
@@ -28,6 +30,8 @@ export function createNativeServices(): Services {
   return {
     apiUrl: settings.apiUrl,
     database: wrapSqliteDatabase(sqlite),
+    // The Google Maps SDK crashes without a key.
+    MapView: Platform.select(settings.hasMapsKey) ? GoogleMapView : null,
     network: createNetwork(),
     secureStorage,
     openSettings,

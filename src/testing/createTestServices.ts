@@ -46,6 +46,7 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
   return {
     apiUrl: FAKE_API_URL,
     database: await createMemoryDatabase(),
+    MapView: null,
     network: createFakeNetwork(api),
     secureStorage: createMemorySecureStorage(),
     openSettings: jest.fn(async () => undefined),

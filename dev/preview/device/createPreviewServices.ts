@@ -4,6 +4,7 @@ import { DATABASE_NAME, wrapSqliteDatabase } from "@/native/database";
 import type { Services } from "@/services/Services";
 
 import { API_URL } from "../apiUrl";
+import { FakeMapView } from "./FakeMapView";
 import { network } from "./network";
 import { secureStorage } from "./secureStorage";
 import { openSettings } from "./settings";
@@ -12,6 +13,7 @@ export async function createPreviewServices(): Promise<Services> {
   return {
     apiUrl: API_URL,
     database: wrapSqliteDatabase(await openDatabaseAsync(DATABASE_NAME)),
+    MapView: FakeMapView,
     network,
     secureStorage,
     openSettings,
