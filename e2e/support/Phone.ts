@@ -2,6 +2,8 @@ import type { Locator, Page } from "@playwright/test";
 
 import type { Rider } from "./riders";
 
+const CACHE_SAVE_WAIT_MS = 1_500;
+
 /** The app in the browser preview, with the controls of its fake device. */
 export class Phone {
   constructor(readonly page: Page) {}
@@ -22,6 +24,11 @@ export class Phone {
   /** Kills the app and launches it again. */
   async restart(): Promise<void> {
     await this.page.reload();
+  }
+
+  /** The query cache is written to SQLite shortly after its last change. */
+  async waitForCacheSave(): Promise<void> {
+    await this.page.waitForTimeout(CACHE_SAVE_WAIT_MS);
   }
 
   /** Changes a store of dev/preview/device. */
