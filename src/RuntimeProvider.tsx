@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 
 import { ApiContext } from "@/api/ApiContext";
+import { UploadQueueContext } from "@/features/uploads/UploadQueueContext";
 import { ServicesContext } from "@/services/ServicesContext";
 
 import type { Runtime } from "./createRuntime";
@@ -15,7 +16,9 @@ export function RuntimeProvider({ runtime, children }: Props): ReactElement {
   return (
     <ServicesContext value={runtime.services}>
       <ApiContext value={runtime.connection}>
-        <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={runtime.queryClient}>
+          <UploadQueueContext value={runtime.uploadQueue}>{children}</UploadQueueContext>
+        </QueryClientProvider>
       </ApiContext>
     </ServicesContext>
   );

@@ -52,21 +52,28 @@ function createSnapshot(queryClient: QueryClient): DehydratedState {
   return { mutations: [], queries: [...permanentQueries, ...recentQueries].map(clearError) };
 }
 
+export interface QueryPersistence {
+  /** Saves without the delay, for data that must be on disk before its source is deleted. */
+  saveCache(): Promise<void>;
+  stop(): void;
+}
+
 /**
  * Restores the signed-in account's cache and saves it after changes. An account change empties the
- * cache and deletes the previous account's copy. Returns the function that stops it.
+ * cache and deletes the previous account's copy.
  */
 export async function startQueryPersistence(
   queryClient: QueryClient,
   session: Session,
   { database, reportError }: Pick<Services, "database" | "reportError">,
-): Promise<() => void> {
+): Promise<QueryPersistence> {
   const getOwnerId = (): string => session.getAccountId() ?? DEVICE_OWNER_ID;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function saveSnapshot(): void {
+  function saveCache(): Promise<void> {
+    clearTimeout(saveTimer);
     saveTimer = undefined;
-    writeValue(database, getOwnerId(), STORAGE_KEY, createSnapshot(queryClient)).catch(reportError);
+    return writeValue(database, getOwnerId(), STORAGE_KEY, createSnapshot(queryClient));
   }
 
   const snapshot = await readValue<DehydratedState>(database, getOwnerId(), STORAGE_KEY);
@@ -75,7 +82,7 @@ export async function startQueryPersistence(
   const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
     const hasNewData = event.type === "updated" && event.action.type === "success";
     if (hasNewData || event.type === "removed") {
-      saveTimer ??= setTimeout(saveSnapshot, SAVE_DELAY_MS);
+      saveTimer ??= setTimeout(() => saveCache().catch(reportError), SAVE_DELAY_MS);
     }
   });
   const unsubscribeFromAccount = session.subscribeToAccount((_, previousAccountId) => {
@@ -89,9 +96,12 @@ export async function startQueryPersistence(
     }
   });
 
-  return () => {
-    unsubscribeFromCache();
-    unsubscribeFromAccount();
-    clearTimeout(saveTimer);
+  return {
+    saveCache,
+    stop() {
+      unsubscribeFromCache();
+      unsubscribeFromAccount();
+      clearTimeout(saveTimer);
+    },
   };
 }

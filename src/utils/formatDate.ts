@@ -19,6 +19,7 @@ const PATTERNS = {
   time: { en: "HH:mm", ko: "HH:mm" },
   weekday: { en: "EEE", ko: "EEE" },
   weekdayLong: { en: "EEE", ko: "EEEE" },
+  weekdayFull: { en: "EEEE", ko: "EEEE" },
   dayMonth: { en: "d MMM", ko: "M월 d일" },
   full: { en: "d MMM yyyy", ko: "yyyy년 M월 d일" },
   weekdayDayMonth: { en: "EEE d MMM", ko: "M월 d일 (EEE)" },

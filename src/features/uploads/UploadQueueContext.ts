@@ -23,3 +23,9 @@ export function useUploadProgress(itemId: number | undefined): number | null {
     activeUpload && activeUpload.itemId === itemId ? activeUpload.progress : null,
   );
 }
+
+export function useIsSubjectUploading(subjectId: string): boolean {
+  return useStore(useUploadQueue().store, ({ items, activeUpload }) =>
+    items.some((item) => item.id === activeUpload?.itemId && item.subjectId === subjectId),
+  );
+}

@@ -1,0 +1,45 @@
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+
+import { useAccountId, useApi } from "@/api/ApiContext";
+import { readData } from "@/api/client";
+import { isNotFoundError } from "@/api/errors";
+import { useUploadItems } from "@/features/uploads/UploadQueueContext";
+
+import { applyQueuedChanges, isDeletionPending, listLocalRides } from "./mergeRides";
+import type { RidePages } from "./rideCache";
+import { rideKeys } from "./rideKeys";
+import type { RideDetail, ServerRide, ServerRideDetail } from "./types";
+
+export interface RideResult {
+  /** Null when the ride does not exist, and undefined while `query` has yet to tell. */
+  ride: RideDetail | null | undefined;
+  query: UseQueryResult<ServerRideDetail | null>;
+}
+
+/** One ride, from the upload queue, the server or a cached list, in that order. */
+export function useRide(rideId: string): RideResult {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const items = useUploadItems();
+  const localRide = listLocalRides(items).find(({ id }) => id === rideId);
+
+  const query = useQuery({
+    queryKey: rideKeys.getDetail(rideId),
+    queryFn: ({ signal }) =>
+      readData(api.GET("/rides/{id}", { params: { path: { id: rideId } }, signal })).catch(
+        (error: unknown) => (isNotFoundError(error) ? null : Promise.reject(error)),
+      ),
+    enabled: useAccountId() !== null && !localRide,
+  });
+
+  function findListedRide(): ServerRide | undefined {
+    return queryClient
+      .getQueriesData<RidePages>({ queryKey: rideKeys.lists })
+      .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+      .find(({ id }) => id === rideId);
+  }
+
+  if (isDeletionPending(rideId, items)) return { ride: null, query };
+  const ride = localRide ?? (query.data === undefined ? findListedRide() : query.data);
+  return { ride: ride && applyQueuedChanges(ride, items), query };
+}
