@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
+    // Mods run in reverse order, so a plugin that removes a setting comes first.
+    "./plugins/withoutBackgroundFetch",
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: BACKGROUND_COLOR },

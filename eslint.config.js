@@ -26,7 +26,7 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.ts", "**/*.tsx"],
-    ignores: [...TEST_FILES, "e2e/**/*.spec.ts"],
+    ignores: [...TEST_FILES, "e2e/**/*.spec.ts", "**/*.check.ts"],
     languageOptions: {
       parser: typescriptEslint.parser,
       parserOptions: { project: "./tsconfig.json" },

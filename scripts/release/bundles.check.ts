@@ -1,0 +1,28 @@
+import assert from "node:assert/strict";
+import { before, describe, it } from "node:test";
+
+import { exportBundle, type Bundle } from "./exportBundle";
+
+const DEVELOPMENT_PATH = /^\/(dev|e2e|benchmarks|scripts|src\/testing)\/|\.test\.tsx?$/;
+
+for (const platform of ["android", "ios"] as const) {
+  describe(`the ${platform} bundle`, () => {
+    let bundle: Bundle;
+
+    before(() => {
+      bundle = exportBundle(platform);
+    });
+
+    it("holds the app and its native services", () => {
+      assert.ok(bundle.sourcePaths.includes("/src/App.tsx"));
+      assert.ok(bundle.sourcePaths.includes("/src/native/createNativeServices.ts"));
+    });
+
+    it("holds no development or test code", () => {
+      assert.deepEqual(
+        bundle.sourcePaths.filter((path) => DEVELOPMENT_PATH.test(path)),
+        [],
+      );
+    });
+  });
+}
