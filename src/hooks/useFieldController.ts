@@ -7,6 +7,8 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { LIMITS } from "@/api/generated/limits";
+
 export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -17,7 +19,10 @@ interface FieldController<Values extends FieldValues> {
   error: string | undefined;
 }
 
-/** Binds a field and translates its error, whose message is a `fieldErrors` code or a full key. */
+/**
+ * Binds a field and translates its error, whose message is a `fieldErrors` code or a full key.
+ * `fieldErrors.<name>_<code>` takes precedence, and any of the texts can interpolate LIMITS.
+ */
 export function useFieldController<Values extends FieldValues, Output>(
   binding: FieldBinding<Values, Output>,
 ): FieldController<Values> {
@@ -27,5 +32,6 @@ export function useFieldController<Values extends FieldValues, Output>(
     return { field, error: undefined };
   }
   const code = fieldState.error.message ?? "";
-  return { field, error: t([`fieldErrors.${code}`, code], t("fieldErrors.invalid")) };
+  const keys = [`fieldErrors.${binding.name}_${code}`, `fieldErrors.${code}`, code];
+  return { field, error: t(keys, t("fieldErrors.invalid"), { replace: LIMITS }) };
 }

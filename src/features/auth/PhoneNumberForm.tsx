@@ -1,0 +1,42 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormInput } from "@/components/FormInput";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+import { useSendPhoneCodeMutation } from "./queries";
+import { phoneNumberFormSchema } from "./schemas";
+import { SubmitButton } from "./SubmitButton";
+
+export function PhoneNumberForm(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(phoneNumberFormSchema),
+    defaultValues: { phoneNumber: "" },
+  });
+  const sendCode = useSendPhoneCodeMutation();
+  const submission = useFormSubmit(form, async ({ phoneNumber }) => {
+    await sendCode.mutateAsync(phoneNumber);
+    navigation.navigate("PhoneSignIn", { phoneNumber });
+  });
+
+  return (
+    <>
+      <FormInput
+        control={form.control}
+        name="phoneNumber"
+        label={t("auth.phoneNumber")}
+        hint={t("auth.phoneNumberHint")}
+        placeholder="010-1234-5678"
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t("auth.sendCode")} submission={submission} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState, type ReactElement } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ApiError } from "@/api/errors";
+import { Screen } from "@/components/Screen";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+import { CodeInput } from "./CodeInput";
+import { ProfileFields } from "./ProfileFields";
+import { usePhoneSignInMutation, useSendPhoneCodeMutation } from "./queries";
+import { ResendCodeButton } from "./ResendCodeButton";
+import { codeFormSchema, profileFormSchema } from "./schemas";
+import { StepHeading } from "./StepHeading";
+import { SubmitButton } from "./SubmitButton";
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Takes the code that was sent to `phoneNumber`, then a profile if the number is new. */
+export function PhoneSignInScreen({ phoneNumber }: { phoneNumber: string }): ReactElement {
+  const { t } = useTranslation();
+  const [verifiedCode, setVerifiedCode] = useState<string | null>(null);
+  const signIn = usePhoneSignInMutation();
+  const sendCode = useSendPhoneCodeMutation();
+  const codeForm = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
+  const profileForm = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: { nickname: "", acceptsTerms: false },
+  });
+  useDiscardPrompt(profileForm.formState.isDirty);
+
+  const codeSubmission = useFormSubmit(codeForm, async ({ code }) => {
+    try {
+      await signIn.mutateAsync({ phoneNumber, code });
+    } catch (error) {
+      if (!hasErrorCode(error, "profile_required")) throw error;
+      setVerifiedCode(code);
+    }
+  });
+  const profileSubmission = useFormSubmit(profileForm, async (profile) => {
+    if (verifiedCode === null) return;
+    try {
+      await signIn.mutateAsync({ phoneNumber, code: verifiedCode, profile });
+    } catch (error) {
+      if (!hasErrorCode(error, "expired_code")) throw error;
+      // The code can expire while the rider reads the terms. The profile form keeps its values.
+      codeForm.setError("code", { message: "expired_code" });
+      setVerifiedCode(null);
+    }
+  });
+
+  if (verifiedCode !== null) {
+    return (
+      <Screen
+        title={t("auth.createAccount")}
+        footer={<SubmitButton label={t("auth.createAccount")} submission={profileSubmission} />}
+      >
+        <StepHeading
+          icon="account-plus-outline"
+          title={t("auth.profileTitle")}
+          message={t("auth.profileMessage")}
+        />
+        <FormProvider {...profileForm}>
+          <ProfileFields />
+        </FormProvider>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t("auth.phoneSignIn")}>
+      <StepHeading
+        icon="message-text-outline"
+        title={t("auth.phoneCodeTitle")}
+        message={t("auth.phoneCodeMessage", { phoneNumber })}
+      />
+      <FormProvider {...codeForm}>
+        <CodeInput onComplete={codeSubmission.submit} />
+      </FormProvider>
+      <SubmitButton label={t("auth.continue")} submission={codeSubmission} />
+      <ResendCodeButton recipient={phoneNumber} sendCode={sendCode} onSent={codeForm.reset} />
+    </Screen>
+  );
+}
