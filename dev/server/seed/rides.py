@@ -100,7 +100,15 @@ def _seed_garage(
 
 
 def _create_vehicle(session: Session, user: User, demo: DemoVehicle, kind: VehicleKind) -> Vehicle:
-    request = CreateVehicleRequest(id=uuid4(), kind=kind, **vars(demo))
+    request = CreateVehicleRequest(
+        id=uuid4(),
+        kind=kind,
+        manual_brand=demo.brand,
+        manual_model=demo.model,
+        category=demo.category,
+        year=demo.year,
+        displacement_cc=demo.displacement_cc,
+    )
     vehicle = create_vehicle(session, owner_id=user.id, request=request)
     if kind == VehicleKind.OWNED:
         set_mileage(vehicle, mileage_km=demo.mileage_km, read_at=user.created_at)

@@ -41,8 +41,8 @@ MileageKm = Annotated[int, Field(ge=0, le=MAX_VEHICLE_MILEAGE_KM)]
 class CreateVehicleRequest(ApiModel):
     id: UUID
     kind: VehicleKind
-    brand: Brand
-    model: ModelName
+    manual_brand: Brand
+    manual_model: ModelName
     category: MotorcycleCategory | None = None
     year: ModelYear | None = None
     displacement_cc: DisplacementCc | None = None
@@ -53,8 +53,8 @@ class UpdateVehicleRequest(ApiModel):
     """An omitted field is unchanged. Null clears category, year and displacementCc only."""
 
     kind: VehicleKind | None = None
-    brand: Brand | None = None
-    model: ModelName | None = None
+    manual_brand: Brand | None = None
+    manual_model: ModelName | None = None
     category: MotorcycleCategory | None = None
     year: ModelYear | None = None
     displacement_cc: DisplacementCc | None = None

@@ -26,7 +26,10 @@ def create_vehicle(session: Session, *, owner_id: UUID, request: CreateVehicleRe
         raise GarageFullError
 
     vehicle = Vehicle(
-        owner_id=owner_id, **request.model_dump(by_alias=False, exclude={"mileage_km"})
+        owner_id=owner_id,
+        brand=request.manual_brand,
+        model=request.manual_model,
+        **request.model_dump(by_alias=False, include={"id", "kind", *CLEARABLE_FIELDS}),
     )
     if request.mileage_km > 0:
         set_mileage(vehicle, mileage_km=request.mileage_km, read_at=get_current_time())
@@ -65,10 +68,11 @@ def update_vehicle(
     session: Session, *, owner_id: UUID, vehicle_id: UUID, request: UpdateVehicleRequest
 ) -> Vehicle:
     vehicle = lock_vehicle(session, owner_id=owner_id, vehicle_id=vehicle_id)
-    changes = request.model_dump(by_alias=False, exclude_unset=True, exclude={"mileage_km"})
-    for name, value in changes.items():
-        if value is not None or name in CLEARABLE_FIELDS:
-            setattr(vehicle, name, value)
+    vehicle.kind = request.kind or vehicle.kind
+    vehicle.brand = request.manual_brand or vehicle.brand
+    vehicle.model = request.manual_model or vehicle.model
+    for name in CLEARABLE_FIELDS & request.model_fields_set:
+        setattr(vehicle, name, getattr(request, name))
     # A form sends the displayed mileage back with every edit, which is not a new reading.
     if request.mileage_km is not None and request.mileage_km != vehicle.mileage_km:
         set_mileage(vehicle, mileage_km=request.mileage_km, read_at=get_current_time())

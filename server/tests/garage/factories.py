@@ -5,7 +5,8 @@ from tests.factories import save
 
 
 def build_vehicle_body(**overrides):
-    return {"id": str(uuid4()), "kind": "owned", "brand": "Yamaha", "model": "MT-07"} | overrides
+    defaults = {"kind": "owned", "manualBrand": "Yamaha", "manualModel": "MT-07"}
+    return {"id": str(uuid4()), **defaults, **overrides}
 
 
 def create_vehicle(session, rider, **overrides):
