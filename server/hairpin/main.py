@@ -16,9 +16,14 @@ from hairpin.config import Settings
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
 from hairpin.garage.router import router as garage_router
+from hairpin.limits.photos import MAX_PHOTO_BYTES
 from hairpin.messaging import Mailer, SmsGateway
 from hairpin.openapi import ERROR_RESPONSES, get_operation_id
+from hairpin.photos.cleanup import clean_up_photos
+from hairpin.photos.processor import PhotoProcessor
+from hairpin.photos.router import router as photos_router
 from hairpin.rate_limiter import RateLimiter, delete_expired_counters
+from hairpin.rides.photos import router as ride_photos_router
 from hairpin.rides.router import router as rides_router
 from hairpin.use_cases import delete_ride, delete_vehicle
 
@@ -26,13 +31,17 @@ ROUTERS = [
     health.router,
     accounts_router,
     garage_router,
+    photos_router,
     rides_router,
+    ride_photos_router,
     delete_ride.router,
     delete_vehicle.router,
 ]
 
 # The paths whose bodies may exceed MAX_REQUEST_BODY_BYTES.
-MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {
+    "/photos": MAX_PHOTO_BYTES,
+}
 
 
 def create_app(
@@ -43,6 +52,7 @@ def create_app(
     app.state.settings = settings
     app.state.database = Database(settings.database_url, pool_size=settings.database_pool_size)
     app.state.rate_limiter = RateLimiter(settings)
+    app.state.photo_processor = PhotoProcessor(settings.media_directory)
     app.state.sms_gateway = sms_gateway
     app.state.mailer = mailer
     return app
@@ -73,6 +83,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         delete_expired_codes,
         delete_expired_counters,
         delete_expired_sessions,
+        lambda session: clean_up_photos(session, app.state.settings.media_directory),
     ]
     cleanup_task = asyncio.create_task(run_cleanup_loop(app.state.database, cleanup_jobs))
     yield

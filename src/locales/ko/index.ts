@@ -4,6 +4,7 @@ import common from "./common.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
+import photos from "./photos.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
 import uploads from "./uploads.json";
@@ -13,6 +14,7 @@ export const ko = mergeFiles(errors, {
   common,
   garage,
   home,
+  photos,
   recording,
   rides,
   uploads,
