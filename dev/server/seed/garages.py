@@ -52,7 +52,7 @@ DEMO_GARAGES = {
     "seoyeon": DemoGarage(
         owned=(DemoVehicle("Kawasaki", "Ninja 400", Category.SPORT, 2022, 399, 11_300),),
         interested=(DemoVehicle("Aprilia", "RS 660", Category.SPORT, 2024, 659),),
-        home=(37.5660, 127.1900, 24),
+        home=(37.6030, 127.1290, 30),
         workplace=(37.5133, 127.1001, 20),
         tours=CAPITAL_AREA_TOURS,
         tour_count=7,

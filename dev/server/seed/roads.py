@@ -205,4 +205,7 @@ def start_from(home: Waypoint, road: Road) -> Road:
 
 
 def build_commute_road(home: Waypoint, workplace: Waypoint) -> Road:
-    return Road((home, workplace), cruise_speed_kmh=52, curviness=0.7, stops_per_km=0.6)
+    """Two right-angle turns, as on a city's grid."""
+    middle_lat = (home[0] + workplace[0]) / 2
+    turns = ((middle_lat, home[1], home[2]), (middle_lat, workplace[1], workplace[2]))
+    return Road((home, *turns, workplace), cruise_speed_kmh=50, curviness=0.4, stops_per_km=0.4)

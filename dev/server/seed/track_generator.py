@@ -20,6 +20,9 @@ FloatArray = NDArray[np.float64]
 Waypoint = tuple[float, float, float]
 
 ROAD_STEP_M = 10
+CORNER_RADIUS_STEPS = 500
+# The wavelength and the amplitude, in metres, of a valley, a hillside and a single corner.
+BENDS = ((4200, 1900), (1300, 620), (380, 110))
 METRES_PER_DEGREE = float(np.radians(EARTH_RADIUS_M))
 MAX_LATERAL_ACCELERATION_MPS2 = 2.5
 MAX_ACCELERATION_MPS2 = 1.3
@@ -100,20 +103,30 @@ def _build_path(road: Road) -> FloatArray:
     waypoint_distances_m = _accumulate_distances_m(waypoints)
     distances_m = np.arange(0, waypoint_distances_m[-1], ROAD_STEP_M, dtype=np.float64)
     path = np.column_stack(
-        [np.interp(distances_m, waypoint_distances_m, column) for column in waypoints.T]
+        [
+            _round_corners(np.interp(distances_m, waypoint_distances_m, column))
+            for column in waypoints.T
+        ]
     )
 
     # Numbers hash to the same value in every process.
     rng = np.random.default_rng(abs(hash(tuple(road.waypoints))))
-    # The offset fades out at both ends, so that every ride from home starts at the same point.
-    fade = np.minimum(1, np.minimum(distances_m, distances_m[::-1]) / 1500)
-    for axis in (0, 1):
-        offsets_m = sum(
-            amplitude_m * _generate_smooth_noise(distances_m, wavelength_m, rng)
-            for wavelength_m, amplitude_m in ((3200, 620), (1100, 230), (320, 60))
-        )
-        path[:, axis] += road.curviness * fade * offsets_m / scale[axis]
+    # The bends fade out at both ends, so that every ride from home starts at the same point.
+    fade = np.minimum(1, np.minimum(distances_m, distances_m[::-1]) / 2000)
+    for wavelength_m, amplitude_m in BENDS:
+        north_m, east_m = np.gradient(path[:, :2] * scale, axis=0).T
+        normals = np.array([east_m, -north_m]) / np.hypot(north_m, east_m)
+        offsets_m = amplitude_m * _generate_smooth_noise(distances_m, wavelength_m, rng)
+        path[:, :2] += (road.curviness * fade * offsets_m * normals).T / scale
     return path
+
+
+def _round_corners(values: FloatArray) -> FloatArray:
+    """Return a moving average that keeps the first and last value."""
+    radius = min(CORNER_RADIUS_STEPS, len(values) // 8)
+    padded = np.pad(values, radius, mode="reflect", reflect_type="odd")
+    window = np.hanning(2 * radius + 1)
+    return np.convolve(padded, window / window.sum(), mode="valid").astype(np.float64)
 
 
 def _simulate_riding(
@@ -124,8 +137,8 @@ def _simulate_riding(
     north_m, east_m = np.gradient(path[:, :2] * _get_metres_per_degree(path), axis=0).T
     headings = np.unwrap(np.arctan2(east_m, north_m))
     curvatures = np.abs(np.gradient(headings, distances_m)) + 1e-6
-    traffic = 1 + 0.2 * _generate_smooth_noise(distances_m, 5000, rng)
-    traffic += 0.07 * _generate_smooth_noise(distances_m, 700, rng)
+    traffic = 1 + 0.28 * _generate_smooth_noise(distances_m, 5000, rng)
+    traffic += 0.1 * _generate_smooth_noise(distances_m, 700, rng)
     limits_mps = np.minimum(
         road.cruise_speed_kmh / 3.6 * traffic, np.sqrt(MAX_LATERAL_ACCELERATION_MPS2 / curvatures)
     )

@@ -55,11 +55,12 @@ def simplify_lines(lines: list[Line], *, max_vertex_count: int) -> list[Line]:
         for line in lines
     ]
     tolerance_m = INITIAL_TOLERANCE_M
-    while True:
-        simplified = shapely.simplify(geometries, tolerance_m, preserve_topology=False)
-        if shapely.get_num_coordinates(simplified).sum() <= max_vertex_count:
-            return [shapely.get_coordinates(line) / metres_per_degree for line in simplified]
+    # The later passes start from this one, which drops most of the points.
+    detailed = simplified = shapely.simplify(geometries, tolerance_m, preserve_topology=False)
+    while shapely.get_num_coordinates(simplified).sum() > max_vertex_count:
         tolerance_m *= TOLERANCE_GROWTH_FACTOR
+        simplified = shapely.simplify(detailed, tolerance_m, preserve_topology=False)
+    return [shapely.get_coordinates(line) / metres_per_degree for line in simplified]
 
 
 def encode_lines(lines: list[Line]) -> list[str]:

@@ -52,6 +52,18 @@ def test_route_fits_the_vertex_limit_when_every_point_is_a_segment():
     assert sum(len(line) for line in decode_route(track)) <= 2000
 
 
+def test_route_fits_the_vertex_limit_when_every_segment_is_a_closed_loop():
+    track = create_northbound_track(16 * 5)
+    track["segment"] = track["seq"] // 5
+    track["lat"] = np.tile([37, 37.01, 37.01, 37, 37], 16)
+    track["lng"] = np.tile([127, 127, 127.01, 127.01, 127], 16)
+
+    lines = decode_route(track, max_vertex_count=64)
+
+    assert sum(map(len, lines)) <= 64
+    assert [line[0] for line in lines] == [(37, 127)] * 16
+
+
 def test_route_with_too_many_segments_keeps_the_widest_gap():
     track = create_northbound_track(40)
     track["segment"] = track["seq"] // 10
