@@ -57,9 +57,10 @@ class Ride(Base):
         Computed("CASE WHEN state <> 'finished' THEN 1 END", persisted=True), deferred=True
     )
     revision: Mapped[int] = mapped_column(BigInteger)
-    # started_at and ended_at are on the phone's clock, and finished_at is on the server's.
+    # On the phone's clock.
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime | None]
+    # On the server's clock: when the recording phone first reported the ride as finished.
     finished_at: Mapped[datetime | None]
 
     distance_m: Mapped[float] = mapped_column(default=0)
@@ -87,10 +88,10 @@ class Ride(Base):
     def is_covered_by_odometer(self) -> bool:
         """Whether the vehicle's latest odometer reading was taken after this ride ended."""
         read_at = self.vehicle.mileage_set_at if self.vehicle else None
-        if read_at is None or self.ended_at is None or self.finished_at is None:
+        if read_at is None or self.ended_at is None:
             return False
         # finished_at bounds the end of a ride whose phone's clock runs ahead.
-        return min(self.ended_at, self.finished_at) <= read_at
+        return min(self.ended_at, self.finished_at or self.ended_at) <= read_at
 
     @property
     def mileage_status(self) -> MileageStatus:

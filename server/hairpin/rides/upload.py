@@ -36,8 +36,7 @@ def save_ride(session: Session, *, owner_id: UUID, ride_id: UUID, request: SaveR
     ride.revision = request.revision
     if request.state == RideState.FINISHED:
         with synchronize_vehicle(session, ride):
-            _store_figures(ride, request)
-            _mark_finished(ride, ended_at=request.ended_at or ride.started_at)
+            _store_finish(ride, request)
     else:
         _store_figures(ride, request)
         ride.state = request.state
@@ -60,8 +59,7 @@ def finish_ride(
         return ride, []
 
     with synchronize_vehicle(session, ride):
-        _store_figures(ride, request)
-        _mark_finished(ride, ended_at=request.ended_at)
+        _store_finish(ride, request)
     ride.point_count = request.point_count
     track = read_track(session, ride=ride)
     missing_ranges = find_missing_ranges(track["seq"], request.point_count)
@@ -135,8 +133,13 @@ def _store_figures(ride: Ride, request: SaveRideRequest | FinishRideRequest) -> 
     ride.max_speed_kmh = request.max_speed_kmh
 
 
+def _store_finish(ride: Ride, request: SaveRideRequest | FinishRideRequest) -> None:
+    _store_figures(ride, request)
+    _mark_finished(ride, ended_at=request.ended_at or ride.started_at)
+    ride.finished_at = ride.finished_at or get_current_time()
+
+
 def _mark_finished(ride: Ride, *, ended_at: datetime) -> None:
     ride.state = RideState.FINISHED
     # The phone's clock may have moved back during the ride.
     ride.ended_at = max(ended_at, ride.started_at)
-    ride.finished_at = get_current_time()

@@ -136,6 +136,18 @@ def test_retry_after_a_reading_adds_nothing(rider, vehicle):
     assert fetch_mileages_km(rider, vehicle) == [1100]
 
 
+def test_repeated_finish_after_a_reading_adds_nothing_when_the_clock_runs_ahead(rider, vehicle):
+    finish = {"endedAt": "2999-01-01T00:00:00Z", "distanceM": 20_000, "pointCount": 1}
+    ride_id = start_ride(rider, vehicle)
+    post_finish(rider, ride_id, **finish)
+    confirm_mileage(rider, ride_id)
+    set_mileage(rider, vehicle, 1100)
+
+    post_finish(rider, ride_id, **finish)
+
+    assert fetch_mileages_km(rider, vehicle) == [1100]
+
+
 def test_added_distance_moves_with_the_ride(rider, vehicle, second_vehicle):
     move_ride(rider, upload_confirmed_ride(rider, vehicle), second_vehicle)
 
