@@ -14,6 +14,8 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     name: `${brand} ${model}`,
     brand,
     model,
+    manualBrand: brand,
+    manualModel: model,
     category: "naked",
     year: 2023,
     displacementCc: 689,

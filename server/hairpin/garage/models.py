@@ -45,6 +45,14 @@ class Vehicle(Base):
         return f"{self.brand} {self.model}"
 
     @property
+    def manual_brand(self) -> str | None:
+        return self.brand
+
+    @property
+    def manual_model(self) -> str | None:
+        return self.model
+
+    @property
     def mileage_km(self) -> int:
         """Rounded half up, as the app rounds."""
         return (self.mileage_m + METRES_PER_KM // 2) // METRES_PER_KM

@@ -67,6 +67,8 @@ class VehicleResponse(ApiModel):
     name: str
     brand: str
     model: str
+    manual_brand: str | None
+    manual_model: str | None
     category: MotorcycleCategory | None
     year: int | None
     displacement_cc: int | None

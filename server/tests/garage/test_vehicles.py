@@ -45,8 +45,8 @@ def test_create_vehicle_rejects_another_riders_id(rider, other_rider, session):
 @pytest.mark.parametrize(
     ("field", "value", "expected_code"),
     [
-        ("brand", "  ", "required"),
-        ("model", "가" * 81, "too_long"),
+        ("manualBrand", "  ", "required"),
+        ("manualModel", "가" * 81, "too_long"),
         ("mileageKm", -1, "out_of_range"),
         ("year", datetime.now(UTC).year + 3, "out_of_range"),
         ("category", "tractor", "invalid"),
@@ -84,7 +84,7 @@ def test_another_riders_vehicle_is_not_found(rider, other_rider, session, method
 def test_update_vehicle_changes_only_the_sent_fields(rider, session):
     vehicle = create_vehicle(session, rider, year=2020, displacement_cc=689)
 
-    rider.client.patch(f"/vehicles/{vehicle.id}", json={"model": "XSR700", "year": None})
+    rider.client.patch(f"/vehicles/{vehicle.id}", json={"manualModel": "XSR700", "year": None})
 
     body = fetch_vehicle(rider, vehicle)
     assert (body["name"], body["year"], body["displacementCc"]) == ("Yamaha XSR700", None, 689)
@@ -94,7 +94,7 @@ def test_update_vehicle_renames_it_on_its_rides(rider, session):
     vehicle = create_vehicle(session, rider)
     ride_id = upload_ride(rider, vehicle)
 
-    rider.client.patch(f"/vehicles/{vehicle.id}", json={"model": "XSR700"})
+    rider.client.patch(f"/vehicles/{vehicle.id}", json={"manualModel": "XSR700"})
 
     assert fetch_ride(rider, ride_id)["vehicleName"] == "Yamaha XSR700"
 
@@ -155,7 +155,7 @@ def test_delete_vehicle_is_allowed_during_another_vehicles_ride(rider, session):
 def test_delete_vehicle_leaves_its_latest_name_on_past_rides(rider, session):
     vehicle = create_vehicle(session, rider)
     ride_id = upload_ride(rider, vehicle)
-    rider.client.patch(f"/vehicles/{vehicle.id}", json={"model": "XSR700"})
+    rider.client.patch(f"/vehicles/{vehicle.id}", json={"manualModel": "XSR700"})
 
     rider.client.delete(f"/vehicles/{vehicle.id}")
 

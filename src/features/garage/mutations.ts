@@ -1,0 +1,78 @@
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+
+import { useAccountId, useApi } from "@/api/ApiContext";
+import { readData, type Schemas } from "@/api/client";
+import { ApiError, isNotFoundError } from "@/api/errors";
+import { findActiveRide } from "@/features/recording/localRides";
+import { useServices } from "@/services/ServicesContext";
+
+import { vehicleKeys, type Vehicle } from "./queries";
+
+export type NewVehicle = Schemas["CreateVehicleRequest"];
+export type VehicleChanges = Schemas["UpdateVehicleRequest"];
+
+/** Shows a change at once. The refetch also cancels a request that predates the change. */
+function updateCachedVehicles(
+  queryClient: QueryClient,
+  update: (vehicles: Vehicle[]) => Vehicle[],
+): void {
+  queryClient.setQueryData<Vehicle[]>(vehicleKeys.list, (vehicles) => vehicles && update(vehicles));
+  void queryClient.invalidateQueries({ queryKey: vehicleKeys.list });
+}
+
+export function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
+  updateCachedVehicles(queryClient, (vehicles) =>
+    vehicles.some((vehicle) => vehicle.id === saved.id)
+      ? vehicles.map((vehicle) => (vehicle.id === saved.id ? saved : vehicle))
+      : [...vehicles, saved],
+  );
+}
+
+export function useCreateVehicleMutation(): UseMutationResult<Vehicle, Error, NewVehicle> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => readData(api.POST("/vehicles", { body })),
+    onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
+  });
+}
+
+export function useUpdateVehicleMutation(
+  id: string,
+): UseMutationResult<Vehicle, Error, VehicleChanges> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => readData(api.PATCH("/vehicles/{id}", { params: { path: { id } }, body })),
+    onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
+  });
+}
+
+export function useDeleteVehicleMutation(): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  const accountId = useAccountId();
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (id) => {
+      // The server cannot refuse for a ride that this phone has not uploaded yet.
+      const activeRide = accountId ? await findActiveRide(database, accountId) : null;
+      if (activeRide?.vehicleId === id) throw new ApiError(409, "vehicle_has_active_ride");
+      try {
+        await readData(api.DELETE("/vehicles/{id}", { params: { path: { id } } }));
+      } catch (error) {
+        // A retry after a lost response finds the vehicle already deleted.
+        if (!isNotFoundError(error)) throw error;
+      }
+    },
+    onSuccess: (_, id) =>
+      updateCachedVehicles(queryClient, (vehicles) =>
+        vehicles.filter((vehicle) => vehicle.id !== id),
+      ),
+  });
+}
