@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 
 import uvicorn
 from sqlalchemy import make_url
@@ -19,6 +20,13 @@ from hairpin import provisioning
 from hairpin.config import Settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # One Ctrl-C arrives twice: from the terminal and from `npm run dev`. Uvicorn skips its
+        # shutdown on a second SIGINT, but not on a second SIGTERM.
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -76,13 +84,14 @@ def run_dev_server() -> None:
         provisioning.migrate_database(settings.database_url)
         if not arguments.no_seed:
             seed_database(settings)
-        uvicorn.run(
+        config = uvicorn.Config(
             create_dev_app(settings),
             host=arguments.host,
             port=arguments.port,
             log_level="warning",
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
+        DevServer(config).run()
 
 
 if __name__ == "__main__":
