@@ -11,11 +11,14 @@ from hairpin.accounts.codes import delete_expired_codes
 from hairpin.accounts.router import router as accounts_router
 from hairpin.accounts.sessions import delete_expired_sessions
 from hairpin.body_limit import BodyLimitMiddleware
+from hairpin.catalog import admin_router as catalog_admin
+from hairpin.catalog.router import router as catalog_router
 from hairpin.cleanup import CleanupJob, run_cleanup_loop
 from hairpin.config import Settings
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
 from hairpin.garage.router import router as garage_router
+from hairpin.limits.catalog import MAX_CATALOG_IMPORT_BYTES
 from hairpin.limits.photos import MAX_PHOTO_BYTES
 from hairpin.messaging import Mailer, SmsGateway
 from hairpin.openapi import ERROR_RESPONSES, get_operation_id
@@ -30,6 +33,8 @@ from hairpin.use_cases import delete_ride, delete_vehicle
 ROUTERS = [
     health.router,
     accounts_router,
+    catalog_router,
+    catalog_admin.router,
     garage_router,
     photos_router,
     rides_router,
@@ -40,6 +45,7 @@ ROUTERS = [
 
 # The paths whose bodies may exceed MAX_REQUEST_BODY_BYTES.
 MAX_BODY_BYTES_BY_PATH: dict[str, int] = {
+    catalog_admin.IMPORT_PATH: MAX_CATALOG_IMPORT_BYTES,
     "/photos": MAX_PHOTO_BYTES,
 }
 

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.seed.accounts import seed_riders
+from dev.server.seed.catalog import seed_catalog
 from dev.server.seed.rides import seed_garages
 from hairpin.accounts.models import User
 from hairpin.config import Settings
@@ -20,5 +21,6 @@ def seed_database(settings: Settings) -> None:
 
 
 def seed_domains(session: Session, settings: Settings) -> None:
+    seed_catalog(session)
     riders = seed_riders(session, settings)
     seed_garages(session, riders)

@@ -1,5 +1,6 @@
 import { mergeFiles } from "../mergeFiles";
 import auth from "./auth.json";
+import catalog from "./catalog.json";
 import common from "./common.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
@@ -11,6 +12,7 @@ import uploads from "./uploads.json";
 
 export const en = mergeFiles(errors, {
   auth,
+  catalog,
   common,
   garage,
   home,
