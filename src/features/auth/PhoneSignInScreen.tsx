@@ -55,10 +55,7 @@ export function PhoneSignInScreen({ phoneNumber }: { phoneNumber: string }): Rea
 
   if (verifiedCode !== null) {
     return (
-      <Screen
-        title={t("auth.createAccount")}
-        footer={<SubmitButton label={t("auth.createAccount")} submission={profileSubmission} />}
-      >
+      <Screen title={t("auth.createAccount")}>
         <StepHeading
           icon="account-plus-outline"
           title={t("auth.profileTitle")}
@@ -67,6 +64,7 @@ export function PhoneSignInScreen({ phoneNumber }: { phoneNumber: string }): Rea
         <FormProvider {...profileForm}>
           <ProfileFields />
         </FormProvider>
+        <SubmitButton label={t("auth.createAccount")} submission={profileSubmission} />
       </Screen>
     );
   }

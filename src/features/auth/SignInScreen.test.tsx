@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createCredentials, TEST_USER } from "@/testing/accounts";
 import { createAuthApi, TEST_PASSWORD } from "@/testing/authApi";
@@ -55,8 +55,8 @@ it("keeps the typed e-mail while the rider looks at the phone form", async () =>
   await renderSignIn();
   fillInput("E-mail", "jiho@");
 
-  fireEvent.press(screen.getByRole("tab", { name: "Phone" }));
-  fireEvent.press(screen.getByRole("tab", { name: "E-mail" }));
+  await userEvent.press(screen.getByRole("tab", { name: "Phone" }));
+  await userEvent.press(screen.getByRole("tab", { name: "E-mail" }));
 
   expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue("jiho@");
 });
@@ -103,5 +103,5 @@ it("says why the rider was signed out after a refused refresh", async () => {
 
   await act(() => runtime.connection.session.refresh(createCredentials().accessToken));
 
-  expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
 });

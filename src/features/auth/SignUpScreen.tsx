@@ -27,10 +27,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
   useDiscardPrompt(form.formState.isDirty);
 
   return (
-    <Screen
-      title={t("auth.createAccount")}
-      footer={<SubmitButton label={t("auth.createAccount")} submission={submission} />}
-    >
+    <Screen title={t("auth.createAccount")}>
       <StepHeading
         icon="motorbike"
         title={t("auth.signUpTitle")}
@@ -57,6 +54,7 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
+      <SubmitButton label={t("auth.createAccount")} submission={submission} />
     </Screen>
   );
 }
