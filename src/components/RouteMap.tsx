@@ -78,6 +78,8 @@ export function RouteMap({
   const [isPanned, setIsPanned] = useState(false);
 
   const isFollowing = mode === "follow";
+  // Tiles may be missing offline. A live ride keeps its map, so that weak signal causes no flicker.
+  const hasTiles = MapView !== null && (isOnline || isFollowing);
   const insets = { top: topInset, bottom: bottomInset };
   const segments = useMemo(() => route.filter((segment) => segment.length > 0), [route]);
   const start = segments[0]?.[0];
@@ -96,8 +98,6 @@ export function RouteMap({
   };
 
   function renderMap(viewSize: Size, lastPoint: Coordinate): ReactElement | null {
-    // A ride keeps its map offline, because the tiles around the rider are usually cached.
-    const hasTiles = MapView !== null && (isOnline || isFollowing);
     const camera =
       hasTiles && isFollowing
         ? { center: lastPoint, zoom: FOLLOW_ZOOM }
@@ -151,7 +151,7 @@ export function RouteMap({
           </View>
         </>
       )}
-      {isPanned && (
+      {hasTiles && isPanned && (
         <IconButton
           variant="outlined"
           size={isFollowing ? "glove" : "regular"}

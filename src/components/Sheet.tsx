@@ -30,7 +30,11 @@ interface SheetProps {
   title?: string;
   /** Asks before closing, and disables the swipe down. */
   isDirty?: boolean;
-  /** Mounted only while the sheet is open. It sees UiProvider's contexts, not the screen's. */
+  /**
+   * Mounted only while the sheet is open. It sees UiProvider's contexts, not the screen's. Keep an
+   * input's text in state inside the children, or use FormInput: props from outside arrive one
+   * render late, which breaks the composition of Korean syllables.
+   */
   children: ReactNode;
 }
 

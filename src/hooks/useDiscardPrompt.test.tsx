@@ -1,0 +1,78 @@
+import { NavigationContainer, useNavigation } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { render, screen, userEvent } from "@testing-library/react-native";
+
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { UiProvider } from "@/components/UiProvider";
+
+import { useDiscardPrompt } from "./useDiscardPrompt";
+
+const Stack = createNativeStackNavigator();
+
+function FormScreen({ isDirty }: { isDirty: boolean }) {
+  const navigation = useNavigation();
+  const { allowLeave } = useDiscardPrompt(isDirty);
+  return (
+    <Screen title="Edit ride">
+      <Button
+        label="Save"
+        onPress={() => {
+          allowLeave();
+          navigation.goBack();
+        }}
+      />
+    </Screen>
+  );
+}
+
+function renderForm(isDirty: boolean) {
+  render(
+    <NavigationContainer initialState={{ routes: [{ name: "List" }, { name: "Form" }] }}>
+      <UiProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="List">{() => null}</Stack.Screen>
+          <Stack.Screen name="Form">{() => <FormScreen isDirty={isDirty} />}</Stack.Screen>
+        </Stack.Navigator>
+      </UiProvider>
+    </NavigationContainer>,
+  );
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+it("leaves an unchanged form without asking", async () => {
+  renderForm(false);
+
+  await pressButton("Back");
+
+  expect(screen.queryByText("Edit ride")).toBeNull();
+});
+
+it("stays on a changed form when the rider keeps editing", async () => {
+  renderForm(true);
+
+  await pressButton("Back");
+  await pressButton("Keep editing");
+
+  expect(screen.getByText("Edit ride")).toBeOnTheScreen();
+});
+
+it("leaves a changed form when the rider discards it", async () => {
+  renderForm(true);
+
+  await pressButton("Back");
+  await pressButton("Discard");
+
+  expect(screen.queryByText("Edit ride")).toBeNull();
+});
+
+it("leaves without asking after allowLeave", async () => {
+  renderForm(true);
+
+  await pressButton("Save");
+
+  expect(screen.queryByText("Edit ride")).toBeNull();
+});
