@@ -12,6 +12,8 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/src/testing/setupJest.ts"],
   // The first render in a file also loads React Native's lazily required modules.
   testTimeout: 60_000,
+  // The preset transforms no .mjs file, and the d3 packages ship only those.
+  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [
     nodeModulesPattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
     ...otherIgnorePatterns,
