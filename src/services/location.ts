@@ -11,6 +11,12 @@ export interface LocationFix {
 /** Only `granted` can record: approximate positions fail the accuracy limit on every fix. */
 export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "off";
 
+/**
+ * What a launch knows about updates that an earlier launch started. `registered` means that the
+ * system has restored them, and that they may have been stopped while the app was not running.
+ */
+export type LocationUpdateStatus = "running" | "registered" | "stopped";
+
 /** The text of Android's foreground-service notification. */
 export interface LocationNotification {
   title: string;
@@ -28,8 +34,7 @@ export interface LocationService {
   /** Starts updates that continue in the background. Android requires a visible app. */
   startUpdates(notification: LocationNotification): Promise<void>;
   stopUpdates(): Promise<void>;
-  /** Whether updates are registered with the system, which outlives the app's process. */
-  hasStartedUpdates(): Promise<boolean>;
+  getUpdateStatus(): Promise<LocationUpdateStatus>;
   /** Fixes that arrive before a handler is set wait for it. */
   setFixHandler(handler: FixHandler): void;
   /** The time in milliseconds on the clock that stamps fixes. */

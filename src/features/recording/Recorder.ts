@@ -1,6 +1,9 @@
+import type { StoreApi } from "zustand";
+
 import type { SqlExecutor } from "@/services/database";
 
 import type { LocalRide } from "./localRides";
+import type { RecorderState } from "./recorderState";
 
 export interface RideEvent {
   type: "started" | "paused" | "resumed" | "finished" | "discarded";
@@ -23,6 +26,10 @@ export interface RideVehicle {
 
 /** Calls run one at a time. A rejected call leaves the ride as it was. */
 export interface Recorder {
+  /** Mirrors the signed-in account's active ride for the screens. */
+  store: StoreApi<RecorderState>;
+  /** Must be called before `setOwner`. Recording fixes needs neither. */
+  setHooks(hooks: RideEventHooks): void;
   /** Loads the account's active ride. Another account's recording ride is paused and GPS stops. */
   setOwner(ownerId: string | null): Promise<void>;
   /** Resolves to the account's active ride when it already has one. */
@@ -31,4 +38,9 @@ export interface Recorder {
   resumeRide(): Promise<void>;
   finishRide(): Promise<LocalRide>;
   discardRide(): Promise<void>;
+  dismissGap(): Promise<void>;
+  /** Advances the moving time between fixes, and retries a failed write. Never rejects. */
+  advanceTime(): Promise<void>;
+  /** Restarts a recording ride's updates, or pauses it when location access is gone. */
+  restoreUpdates(): Promise<void>;
 }

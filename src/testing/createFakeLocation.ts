@@ -1,0 +1,50 @@
+import type {
+  FixHandler,
+  LocationAccess,
+  LocationFix,
+  LocationService,
+  LocationUpdateStatus,
+} from "@/services/location";
+
+import { START_TIME_MS } from "./generateFixes";
+
+export interface FakeLocation extends LocationService {
+  access: LocationAccess;
+  updateStatus: LocationUpdateStatus;
+  timeMs: number;
+  openedSettings: LocationAccess[];
+  /** Moves the clock to each fix in turn, and delivers the fix unless updates are stopped. */
+  playFixes(fixes: readonly LocationFix[]): Promise<void>;
+}
+
+export function createFakeLocation(): FakeLocation {
+  let fixHandler: FixHandler | undefined;
+
+  const location: FakeLocation = {
+    access: "granted",
+    updateStatus: "stopped",
+    timeMs: START_TIME_MS,
+    openedSettings: [],
+    getAccess: async () => location.access,
+    requestAccess: async () => location.access,
+    openSettings: async (access) => void location.openedSettings.push(access),
+    async startUpdates() {
+      location.updateStatus = "running";
+    },
+    async stopUpdates() {
+      location.updateStatus = "stopped";
+    },
+    getUpdateStatus: async () => location.updateStatus,
+    setFixHandler(handler) {
+      fixHandler = handler;
+    },
+    getTimeMs: () => location.timeMs,
+    async playFixes(fixes) {
+      for (const fix of fixes) {
+        location.timeMs = fix.timeMs;
+        if (location.updateStatus !== "stopped") await fixHandler?.([fix]);
+      }
+    },
+  };
+  return location;
+}
