@@ -23,7 +23,8 @@ it("stays within the vertex limit after every point", () => {
 it("keeps the shape of a simplified route", () => {
   const { segments } = extendRoute(EMPTY_ROUTE, createPoints(Infinity));
 
-  expect(calculatePathLengthM(segments.flat()) / distanceM).toBeGreaterThan(0.97);
+  const path = segments.flat().map(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
+  expect(calculatePathLengthM(path) / distanceM).toBeGreaterThan(0.97);
 });
 
 it("stays within the vertex limit with thousands of segments", () => {

@@ -1,6 +1,7 @@
 import simplify from "simplify-js";
 
-import type { Position } from "./rules/geometry";
+import type { Coordinate } from "@/utils/route";
+
 import type { RidePoint } from "./rules/types";
 
 export const MAX_ROUTE_VERTEX_COUNT = 2000;
@@ -11,7 +12,7 @@ const INITIAL_TOLERANCE_DEGREES = 0.00001;
 
 /** The route that the live map draws. */
 export interface LiveRoute {
-  segments: Position[][];
+  segments: Coordinate[][];
   lastSegment: number | null;
   toleranceDegrees: number;
 }
@@ -22,13 +23,13 @@ export const EMPTY_ROUTE: LiveRoute = {
   toleranceDegrees: INITIAL_TOLERANCE_DEGREES,
 };
 
-export function countVertices(segments: readonly Position[][]): number {
+export function countVertices(segments: readonly Coordinate[][]): number {
   return segments.reduce((count, segment) => count + segment.length, 0);
 }
 
-function simplifySegment(segment: readonly Position[], toleranceDegrees: number): Position[] {
-  const vertices = segment.map(({ lat, lng }) => ({ x: lng, y: lat }));
-  return simplify(vertices, toleranceDegrees).map(({ x, y }) => ({ lat: y, lng: x }));
+function simplifySegment(segment: readonly Coordinate[], toleranceDegrees: number): Coordinate[] {
+  const vertices = segment.map(({ latitude, longitude }) => ({ x: longitude, y: latitude }));
+  return simplify(vertices, toleranceDegrees).map(({ x, y }) => ({ latitude: y, longitude: x }));
 }
 
 function simplifyRoute(route: LiveRoute): LiveRoute {
@@ -54,7 +55,7 @@ export function extendRoute(route: LiveRoute, points: readonly RidePoint[]): Liv
       segments.push(openSegment);
       openSegment = [];
     }
-    openSegment.push({ lat, lng });
+    openSegment.push({ latitude: lat, longitude: lng });
     lastSegment = segment;
   }
   segments.push(openSegment);

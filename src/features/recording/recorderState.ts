@@ -1,7 +1,9 @@
+import type { Coordinate } from "@/utils/route";
+
 import type { ActiveRide } from "./activeRide";
 import type { LocalRide } from "./localRides";
 import { getCurrentSpeedMps } from "./rules/driftFilter";
-import { getAccuracyM, KMH_PER_MPS, type Position } from "./rules/geometry";
+import { getAccuracyM, KMH_PER_MPS } from "./rules/geometry";
 import { getRideTimeMs } from "./rules/rideClock";
 
 const SIGNAL_TIMEOUT_MS = 8000;
@@ -15,8 +17,9 @@ export interface RecorderState {
   /** Null while paused or without a signal. */
   speedKmh: number | null;
   gpsQuality: GpsQuality;
-  position: Position | null;
-  segments: Position[][];
+  /** Ahead of the route while the rider is within one step of its end. */
+  position: Coordinate | null;
+  segments: Coordinate[][];
   gapMs: number | null;
   hasWriteError: boolean;
 }
@@ -43,7 +46,7 @@ export function createRecorderState(
     ride,
     speedKmh: hasSignal ? getCurrentSpeedMps(session.drift) * KMH_PER_MPS : null,
     gpsQuality: hasSignal ? signalQuality : "searching",
-    position: fix ?? route.segments.at(-1)?.at(-1) ?? null,
+    position: fix ? { latitude: fix.lat, longitude: fix.lng } : null,
     segments: route.segments,
     gapMs: session.gapMs,
     hasWriteError,

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from "react";
 
+import type { RideVehicle } from "../Recorder";
 import { useRecorderState } from "../RecorderContext";
 import { ActiveRideView } from "./ActiveRideView";
-import { ReadyView } from "./ReadyView";
+import { ReadyView, type ReadyViewProps } from "./ReadyView";
 
-interface LiveRideScreenProps {
-  /** Preselected while no ride is active. Opening the screen never starts one. */
-  vehicleId?: string;
-}
-
-export function LiveRideScreen({ vehicleId }: LiveRideScreenProps): ReactElement {
+/** Shows the active ride, or else a Start button. Opening it never starts a ride. */
+export function LiveRideScreen<Vehicle extends RideVehicle>(
+  props: ReadyViewProps<Vehicle>,
+): ReactElement {
   const hasRide = useRecorderState(({ ride }) => ride !== null);
   // The screen closes when its ride ends, and must not show the ready state on the way out.
   const [hasShownRide, setHasShownRide] = useState(hasRide);
   if (hasRide && !hasShownRide) setHasShownRide(true);
 
-  return hasShownRide ? <ActiveRideView /> : <ReadyView vehicleId={vehicleId} />;
+  // A second link to the open screen brings another vehicleId.
+  return hasShownRide ? <ActiveRideView /> : <ReadyView key={props.vehicleId} {...props} />;
 }
