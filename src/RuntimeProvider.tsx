@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 
 import { ApiContext } from "@/api/ApiContext";
+import { RecorderContext } from "@/features/recording/RecorderContext";
 import { UploadQueueContext } from "@/features/uploads/UploadQueueContext";
 import { ServicesContext } from "@/services/ServicesContext";
 
@@ -17,7 +18,9 @@ export function RuntimeProvider({ runtime, children }: Props): ReactElement {
     <ServicesContext value={runtime.services}>
       <ApiContext value={runtime.connection}>
         <QueryClientProvider client={runtime.queryClient}>
-          <UploadQueueContext value={runtime.uploadQueue}>{children}</UploadQueueContext>
+          <UploadQueueContext value={runtime.uploadQueue}>
+            <RecorderContext value={runtime.recorder}>{children}</RecorderContext>
+          </UploadQueueContext>
         </QueryClientProvider>
       </ApiContext>
     </ServicesContext>

@@ -3,7 +3,10 @@ import type { QueryClient } from "@tanstack/react-query";
 import { openApiConnection, type ApiConnection } from "@/api/connection";
 import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
+import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
+import type { Recorder } from "@/features/recording/Recorder";
 import { createRideCache } from "@/features/rides/rideCache";
+import { createRideEventHooks } from "@/features/rides/upload/createRideEventHooks";
 import { createRideHandlers } from "@/features/rides/upload/createRideHandlers";
 import { startUploadQueue } from "@/features/uploads/startUploadQueue";
 import type { UploadQueue } from "@/features/uploads/UploadQueue";
@@ -16,6 +19,7 @@ export interface Runtime {
   connection: ApiConnection;
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
+  recorder: Recorder;
   stop(): void;
 }
 
@@ -39,13 +43,17 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     reportError,
     handlers: [...createRideHandlers({ database, createAccountApi, cache: rideCache })],
   });
+  const rideEventHooks = createRideEventHooks(uploadQueue, reportError);
+  const disconnectRecorder = await connectRecorder(services, connection.session, rideEventHooks);
 
   return {
     services,
     connection,
     queryClient,
     uploadQueue,
+    recorder: getRecorder(services),
     stop() {
+      disconnectRecorder();
       uploadQueue.stop();
       stopFocusTracking();
       persistence.stop();

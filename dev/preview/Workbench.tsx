@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { API_URL } from "./apiUrl";
 import { DeviceControls } from "./controls/DeviceControls";
+import { LocationControls } from "./controls/LocationControls";
 import { MessageInbox } from "./controls/MessageInbox";
 
 export function Workbench(): ReactElement {
@@ -17,6 +18,7 @@ export function Workbench(): ReactElement {
       <aside className="controls">
         <h1>Hairpin preview</h1>
         <DeviceControls onRestart={() => setLaunchCount(launchCount + 1)} />
+        <LocationControls />
         <MessageInbox />
       </aside>
     </main>

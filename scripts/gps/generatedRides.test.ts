@@ -155,7 +155,10 @@ it("does not count a jump to a position that cannot be reached", () => {
 });
 
 it("adds at most 50 m in ten minutes parked", () => {
-  const errors = { jitterM: fc.integer({ min: 0, max: 5 }), driftM: fc.integer({ min: 0, max: 3 }) };
+  const errors = {
+    jitterM: fc.integer({ min: 0, max: 5 }),
+    driftM: fc.integer({ min: 0, max: 3 }),
+  };
   fc.assert(
     fc.property(fc.record({ ...receivers, ...errors }), (options) => {
       const { fixes } = generateFixes({ ...options, durationSeconds: 600, speedMps: 0 });

@@ -11,7 +11,7 @@ it.each(Object.entries(expectedResults))("puts %s in range", (fileName, { expect
 
   const { figures } = replayGpsLog(rows);
 
-  for (const [name, [minimum, maximum]] of Object.entries(expected)) {
+  for (const [name, [minimum = NaN, maximum = NaN]] of Object.entries(expected)) {
     expect(figures[name as keyof typeof figures]).toBeGreaterThanOrEqual(minimum);
     expect(figures[name as keyof typeof figures]).toBeLessThanOrEqual(maximum);
   }

@@ -37,7 +37,8 @@ export function parseGpsLog(csv: string): GpsLogRow[] {
   const records = parse(csv, { columns: true, bom: true, trim: true, skip_empty_lines: true });
   return records.map((record, index) => {
     const { data, error } = rowSchema.safeParse(record);
-    if (error) throw new Error(`row ${index + 1}: ${error.issues[0]?.path.join()} must be a number`);
+    if (error)
+      throw new Error(`row ${index + 1}: ${error.issues[0]?.path.join()} must be a number`);
     return {
       timeMs: data.timestamp_ms,
       lat: data.lat,

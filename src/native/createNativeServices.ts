@@ -8,6 +8,7 @@ import type { Services } from "@/services/Services";
 import { startCrashReporting } from "./crashReporting";
 import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
 import { GoogleMapView } from "./GoogleMapView";
+import { createLocationService } from "./location";
 import { createNetwork } from "./network";
 import { secureStorage } from "./secureStorage";
 
@@ -32,6 +33,7 @@ export function createNativeServices(): Services {
     database: wrapSqliteDatabase(sqlite),
     // The Google Maps SDK crashes without a key.
     MapView: Platform.select(settings.hasMapsKey) ? GoogleMapView : null,
+    location: createLocationService(),
     network: createNetwork(),
     secureStorage,
     openSettings,

@@ -17,7 +17,14 @@ jest.mock("expo-location", () => ({
   stopLocationUpdatesAsync: jest.fn(),
 }));
 
-const COORDS = { latitude: 37.5, longitude: 127, accuracy: 5, speed: 12, altitude: 40, altitudeAccuracy: 3 };
+const COORDS = {
+  latitude: 37.5,
+  longitude: 127,
+  accuracy: 5,
+  speed: 12,
+  altitude: 40,
+  altitudeAccuracy: 3,
+};
 
 function runTask(body: object) {
   return jest.mocked(defineTask).mock.lastCall![1](body as never);

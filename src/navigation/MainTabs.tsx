@@ -5,6 +5,7 @@ import {
 
 import { Icon, type IconName } from "@/components/Icon";
 import { TabBar } from "@/components/TabBar";
+import { ActiveRideBar } from "@/features/recording/ActiveRideBar";
 import { i18n } from "@/locales/i18n";
 
 import { HomeRoute } from "./routes/home";
@@ -20,7 +21,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => <TabBar {...props} accessory={<ActiveRideBar />} />,
   screens: {
     Home: {
       screen: HomeRoute,

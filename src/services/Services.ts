@@ -1,4 +1,5 @@
 import type { Database } from "./database";
+import type { LocationService } from "./location";
 import type { MapView } from "./map";
 import type { Network } from "./network";
 import type { SecureStorage } from "./secureStorage";
@@ -8,6 +9,7 @@ export interface Services {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   database: Database;
+  location: LocationService;
   /** Null without a Google Maps key: routes are then drawn without tiles. */
   MapView: MapView | null;
   network: Network;

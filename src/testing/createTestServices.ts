@@ -2,6 +2,7 @@ import type { Network } from "@/services/network";
 import type { SecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/Services";
 
+import { createFakeLocation, type FakeLocation } from "./createFakeLocation";
 import { createMemoryDatabase } from "./createMemoryDatabase";
 import { FAKE_API_URL, type FakeApi } from "./FakeApi";
 
@@ -38,6 +39,7 @@ export function createMemorySecureStorage(): SecureStorage {
 }
 
 export interface TestServices extends Services {
+  location: FakeLocation;
   network: FakeNetwork;
 }
 
@@ -47,6 +49,7 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
     apiUrl: FAKE_API_URL,
     database: await createMemoryDatabase(),
     MapView: null,
+    location: createFakeLocation(),
     network: createFakeNetwork(api),
     secureStorage: createMemorySecureStorage(),
     openSettings: jest.fn(async () => undefined),

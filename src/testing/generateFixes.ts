@@ -63,7 +63,11 @@ export function generateFixes({
     eastErrorM = updateDrift(eastErrorM);
     const measuredMps = Math.abs(trueSpeedMps + 0.15 * sampleNormal());
     fixes.push({
-      ...moveFix(truth, northErrorM + jitterM * sampleNormal(), eastErrorM + jitterM * sampleNormal()),
+      ...moveFix(
+        truth,
+        northErrorM + jitterM * sampleNormal(),
+        eastErrorM + jitterM * sampleNormal(),
+      ),
       timeMs: START_TIME_MS + second * 1000,
       accuracyM: Math.max(4, 1.5 * Math.hypot(driftM, jitterM)) + 4 * random(),
       speedMps: { measured: measuredMps, zero: 0, missing: null }[deviceSpeed],

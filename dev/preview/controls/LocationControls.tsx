@@ -43,7 +43,12 @@ export function LocationControls(): ReactElement {
       <SettingSelect
         label="Access"
         name="access"
-        options={{ Allowed: "granted", Denied: "denied", Approximate: "approximate", "Switched off": "off" }}
+        options={{
+          Allowed: "granted",
+          Denied: "denied",
+          Approximate: "approximate",
+          "Switched off": "off",
+        }}
       />
       <SettingSelect
         label="Route"

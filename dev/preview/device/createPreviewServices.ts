@@ -5,6 +5,7 @@ import type { Services } from "@/services/Services";
 
 import { API_URL } from "../apiUrl";
 import { FakeMapView } from "./FakeMapView";
+import { createPreviewLocation } from "./location/createPreviewLocation";
 import { network } from "./network";
 import { secureStorage } from "./secureStorage";
 import { openSettings } from "./settings";
@@ -14,6 +15,7 @@ export async function createPreviewServices(): Promise<Services> {
     apiUrl: API_URL,
     database: wrapSqliteDatabase(await openDatabaseAsync(DATABASE_NAME)),
     MapView: FakeMapView,
+    location: createPreviewLocation(),
     network,
     secureStorage,
     openSettings,

@@ -22,7 +22,9 @@ export function ActiveRideBar(): ReactElement | null {
   const ride = useRecorderState((state) => state.ride);
   const problem = useRecorderState(({ hasWriteError, gapMs }) => {
     if (hasWriteError) return t("recording.writeError.title");
-    return gapMs === null ? null : t("recording.gap.title", { duration: format.duration(gapMs / 1000) });
+    return gapMs === null
+      ? null
+      : t("recording.gap.title", { duration: format.duration(gapMs / 1000) });
   });
   if (!ride) return null;
 

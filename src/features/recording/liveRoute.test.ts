@@ -23,7 +23,9 @@ it("stays within the vertex limit after every point", () => {
 it("keeps the shape of a simplified route", () => {
   const { segments } = extendRoute(EMPTY_ROUTE, createPoints(Infinity));
 
-  const path = segments.flat().map(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
+  const path = segments
+    .flat()
+    .map(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
   expect(calculatePathLengthM(path) / distanceM).toBeGreaterThan(0.97);
 });
 

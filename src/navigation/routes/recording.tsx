@@ -1,12 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { LiveRideScreen } from "@/features/recording/live/LiveRideScreen";
+import { ActiveRideView } from "@/features/recording/live/ActiveRideView";
 
-function LiveRideRoute({
-  route,
-}: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
-  return <LiveRideScreen vehicleId={route.params?.vehicleId} />;
+function LiveRideRoute(_: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
+  return <ActiveRideView />;
 }
 
 export const recordingScreens = {

@@ -42,7 +42,11 @@ export function moveRider(rider: RiderState, distanceM: number): RiderState {
 }
 
 /** Advances one second, slowing for bends and for a stop after `remainingM`. */
-export function advanceRider(rider: RiderState, movement: Movement, remainingM: number): RiderState {
+export function advanceRider(
+  rider: RiderState,
+  movement: Movement,
+  remainingM: number,
+): RiderState {
   const curvature = Math.abs(getHeading(rider.odometerM + 40) - getHeading(rider.odometerM)) / 40;
   const targetMps = Math.min(CRUISING_SPEEDS_MPS[movement], Math.sqrt(CORNERING_MPS2 / curvature));
   const changeMps = Math.max(

@@ -58,7 +58,10 @@ export function ReadyView<Vehicle extends RideVehicle>({
           icon="account-outline"
           title={t("recording.ready.guestTitle")}
           message={t("recording.ready.guestMessage")}
-          action={{ label: t("recording.ready.signIn"), onPress: () => navigation.navigate("SignIn") }}
+          action={{
+            label: t("recording.ready.signIn"),
+            onPress: () => navigation.navigate("SignIn"),
+          }}
         />
       );
     }

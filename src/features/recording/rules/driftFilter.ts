@@ -109,7 +109,9 @@ function hasLeftAnchor(filter: DriftFilter, anchor: LocationFix, fix: LocationFi
   );
   return filter.window
     .slice(-EXIT_FIX_COUNT)
-    .every((recent) => recent.timeMs > anchor.timeMs && calculateDistanceM(anchor, recent) > radiusM);
+    .every(
+      (recent) => recent.timeMs > anchor.timeMs && calculateDistanceM(anchor, recent) > radiusM,
+    );
 }
 
 /** The position of `fix` at another time, which adds time to a track but no distance. */
