@@ -1,12 +1,35 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { ActiveRideView } from "@/features/recording/live/ActiveRideView";
+import { useOwnedVehicles, useVehiclesQuery } from "@/features/garage/queries";
+import { VehicleImage } from "@/features/garage/VehicleImage";
+import { LiveRideScreen } from "@/features/recording/live/LiveRideScreen";
 
-function LiveRideRoute(_: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
-  return <ActiveRideView />;
+function LiveRideRoute({
+  route,
+}: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
+  const navigation = useNavigation();
+  const vehiclesQuery = useVehiclesQuery();
+  const vehicles = useOwnedVehicles();
+
+  return (
+    <LiveRideScreen
+      vehicleId={route.params?.vehicleId}
+      vehicles={vehicles}
+      vehiclesQuery={vehiclesQuery}
+      renderVehicleImage={(vehicle) => (
+        <VehicleImage vehicle={vehicle} variant="cover" style={styles.image} />
+      )}
+      onAddVehicle={() => navigation.dispatch(StackActions.push("AddVehicle", { kind: "owned" }))}
+    />
+  );
 }
 
 export const recordingScreens = {
   LiveRide: { screen: LiveRideRoute, options: { animation: "slide_from_bottom" } },
 } as const;
+
+const styles = StyleSheet.create({
+  image: { width: "100%", aspectRatio: 16 / 9 },
+});
