@@ -5,6 +5,7 @@ import type { Schemas } from "@/api/client";
 import { createApiError, type FakeApi, type FakeRequest } from "./FakeApi";
 
 type Vehicle = Schemas["VehicleResponse"];
+type VehicleChanges = Omit<Schemas["UpdateVehicleRequest"], "kind">;
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   const { brand = "Yamaha", model = "MT-07" } = overrides;
@@ -14,6 +15,8 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     name: `${brand} ${model}`,
     brand,
     model,
+    modelId: null,
+    catalogModel: null,
     manualBrand: brand,
     manualModel: model,
     category: "naked",
@@ -24,19 +27,20 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     rideCount: 0,
     recordedDistanceM: 0,
     longestRideM: 0,
+    signaturePhotoId: null,
+    signaturePhoto: null,
     createdAt: "2026-03-01T00:00:00Z",
     ...overrides,
   };
 }
 
-function applyChanges(vehicle: Vehicle, changes: Schemas["UpdateVehicleRequest"]): Vehicle {
-  const { kind, manualBrand, manualModel, mileageKm, ...clearableFields } = changes;
+function applyChanges(vehicle: Vehicle, changes: VehicleChanges): Vehicle {
+  const { manualBrand, manualModel, mileageKm, ...clearableFields } = changes;
   const brand = manualBrand ?? vehicle.brand;
   const model = manualModel ?? vehicle.model;
   return {
     ...vehicle,
     ...clearableFields,
-    kind: kind ?? vehicle.kind,
     name: `${brand} ${model}`,
     brand,
     model,

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from dev.server.seed.accounts import seed_riders
 from dev.server.seed.catalog import seed_catalog
 from dev.server.seed.rides import seed_garages
+from dev.server.seed.vehicles import seed_album
 from hairpin.accounts.models import User
 from hairpin.config import Settings
 from hairpin.database import Database
@@ -23,4 +24,7 @@ def seed_database(settings: Settings) -> None:
 def seed_domains(session: Session, settings: Settings) -> None:
     seed_catalog(session)
     riders = seed_riders(session, settings)
-    seed_garages(session, riders)
+    garages = seed_garages(session, riders)
+    for garage in garages.values():
+        for vehicle in garage.owned_vehicles:
+            seed_album(session, settings, vehicle)

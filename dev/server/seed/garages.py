@@ -40,8 +40,10 @@ DEMO_GARAGES = {
             DemoVehicle("Honda", "PCX", Category.SCOOTER, 2022, 125, 14_200),
         ),
         interested=(
-            DemoVehicle("Triumph", "Street Triple 765 RS", Category.NAKED, 2024, 765),
+            DemoVehicle("Triumph", "Street Triple RS", Category.NAKED, 2024, 765),
             DemoVehicle("BMW", "F 900 GS", Category.ADVENTURE, 2024, 895),
+            DemoVehicle("Honda", "CB650R", Category.NAKED, 2024, 649),
+            DemoVehicle("Kawasaki", "Z650RS", Category.CLASSIC, 2024, 649),
         ),
         home=(37.5447, 127.0557, 18),
         workplace=(37.4020, 127.1086, 52),
@@ -60,7 +62,7 @@ DEMO_GARAGES = {
     ),
     "jiho": DemoGarage(
         owned=(DemoVehicle("BMW", "R 1250 GS", Category.ADVENTURE, 2021, 1254, 38_600),),
-        interested=(DemoVehicle("Honda", "Gold Wing Tour", Category.TOURING, 2024, 1833),),
+        interested=(DemoVehicle("Honda", "Gold Wing Tour DCT", Category.TOURING, 2024, 1833),),
         home=(37.8560, 127.7480, 95),
         workplace=(37.6970, 127.8888, 135),
         tours=(roads.HANGYERYEONG, roads.CHUNCHEON_LAKES),
@@ -69,7 +71,7 @@ DEMO_GARAGES = {
     ),
     "haeun": DemoGarage(
         owned=(DemoVehicle("Honda", "Super Cub 110", Category.CLASSIC, 2023, 109, 5_100),),
-        interested=(DemoVehicle("Honda", "CT125", Category.CLASSIC, 2024, 124),),
+        interested=(DemoVehicle("Honda", "CT125 Hunter Cub", Category.CLASSIC, 2024, 124),),
         home=(37.5894, 127.0167, 35),
         workplace=(37.5563, 126.9236, 24),
         tours=(roads.NAMHANSANSEONG, roads.BUKHAN_RIVER),
@@ -96,7 +98,7 @@ DEMO_GARAGES = {
     ),
     "taeyang": DemoGarage(
         owned=(DemoVehicle("Honda", "CRF300L", Category.OFFROAD, 2022, 286, 8_900),),
-        interested=(DemoVehicle("Yamaha", "Ténéré 700", Category.ADVENTURE, 2024, 689),),
+        interested=(DemoVehicle("Yamaha", "Tenere 700", Category.ADVENTURE, 2024, 689),),
         home=(36.3550, 127.3800, 50),
         workplace=(36.4250, 127.3920, 48),
         tours=(roads.DAECHEONG_LAKE,),

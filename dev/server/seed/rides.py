@@ -8,14 +8,13 @@ from zoneinfo import ZoneInfo
 import numpy as np
 from sqlalchemy.orm import Session
 
-from dev.server.seed.garages import DEMO_GARAGES, DemoGarage, DemoVehicle
+from dev.server.seed.garages import DEMO_GARAGES, DemoGarage
 from dev.server.seed.roads import build_commute_road, start_from
 from dev.server.seed.track_generator import calculate_figures, generate_track
+from dev.server.seed.vehicles import seed_vehicle
 from hairpin.accounts.models import User
 from hairpin.clock import get_current_time
 from hairpin.garage.models import Vehicle, VehicleKind
-from hairpin.garage.schemas import CreateVehicleRequest
-from hairpin.garage.service import create_vehicle, set_mileage
 from hairpin.rides import service, upload
 from hairpin.rides.models import Ride, RideState
 from hairpin.rides.points import convert_to_datetime
@@ -79,9 +78,9 @@ def upload_track(session: Session, *, vehicle: Vehicle, track: Track) -> Ride:
 def _seed_garage(
     session: Session, user: User, garage: DemoGarage, rng: np.random.Generator
 ) -> SeededGarage:
-    owned = [_create_vehicle(session, user, item, VehicleKind.OWNED) for item in garage.owned]
+    owned = [seed_vehicle(session, user, item, VehicleKind.OWNED) for item in garage.owned]
     interested = [
-        _create_vehicle(session, user, item, VehicleKind.INTERESTED) for item in garage.interested
+        seed_vehicle(session, user, item, VehicleKind.INTERESTED) for item in garage.interested
     ]
     today = get_current_time().astimezone(SEOUL).replace(hour=0, minute=0, second=0, microsecond=0)
     history_days = min(HISTORY_DAYS, (today - user.created_at).days)
@@ -97,22 +96,6 @@ def _seed_garage(
     for ride in rides[:-1]:
         service.confirm_mileage(session, owner_id=user.id, ride_id=ride.id)
     return SeededGarage(owned, interested, rides)
-
-
-def _create_vehicle(session: Session, user: User, demo: DemoVehicle, kind: VehicleKind) -> Vehicle:
-    request = CreateVehicleRequest(
-        id=uuid4(),
-        kind=kind,
-        manual_brand=demo.brand,
-        manual_model=demo.model,
-        category=demo.category,
-        year=demo.year,
-        displacement_cc=demo.displacement_cc,
-    )
-    vehicle = create_vehicle(session, owner_id=user.id, request=request)
-    if kind == VehicleKind.OWNED:
-        set_mileage(vehicle, mileage_km=demo.mileage_km, read_at=user.created_at)
-    return vehicle
 
 
 def _create_ride(session: Session, plan: RidePlan) -> Ride:

@@ -3,11 +3,13 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, String
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from hairpin.catalog.models import CatalogModel
 from hairpin.database import Base, CreatedAt, PrimaryKey
 from hairpin.limits.garage import MAX_VEHICLE_BRAND_LENGTH, MAX_VEHICLE_MODEL_LENGTH
 from hairpin.motorcycle_categories import MotorcycleCategory
+from hairpin.photos.models import Photo, PhotoLink
 
 METRES_PER_KM = 1000
 
@@ -23,6 +25,8 @@ class Vehicle(Base):
     id: Mapped[PrimaryKey]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     kind: Mapped[VehicleKind]
+    model_id: Mapped[UUID | None] = mapped_column(ForeignKey(CatalogModel.id), index=True)
+    # Entered by the rider, or copied from the catalogue model, so that a name needs no join.
     brand: Mapped[str] = mapped_column(String(MAX_VEHICLE_BRAND_LENGTH))
     model: Mapped[str] = mapped_column(String(MAX_VEHICLE_MODEL_LENGTH))
     category: Mapped[MotorcycleCategory | None]
@@ -38,7 +42,14 @@ class Vehicle(Base):
     recorded_distance_m: Mapped[float] = mapped_column(default=0)
     longest_ride_m: Mapped[float] = mapped_column(default=0)
 
+    # One of the album's photos. Null only while the album is empty.
+    signature_photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Photo.id, ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[CreatedAt]
+
+    catalog_model: Mapped[CatalogModel | None] = relationship()
+    signature_photo: Mapped[Photo | None] = relationship()
 
     @property
     def name(self) -> str:
@@ -46,13 +57,21 @@ class Vehicle(Base):
 
     @property
     def manual_brand(self) -> str | None:
-        return self.brand
+        return None if self.model_id else self.brand
 
     @property
     def manual_model(self) -> str | None:
-        return self.model
+        return None if self.model_id else self.model
 
     @property
     def mileage_km(self) -> int:
         """Rounded half up, as the app rounds."""
         return (self.mileage_m + METRES_PER_KM // 2) // METRES_PER_KM
+
+
+class VehiclePhoto(PhotoLink):
+    __tablename__ = "vehicle_photos"
+
+    parent_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Vehicle.id, ondelete="CASCADE"), primary_key=True
+    )

@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta, timezone
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from hairpin.catalog.schemas import ModelResponse
 from hairpin.clock import get_current_time
 from hairpin.errors import FieldErrorCode
 from hairpin.garage.models import VehicleKind
@@ -16,6 +17,7 @@ from hairpin.limits.garage import (
     MIN_VEHICLE_YEAR,
 )
 from hairpin.motorcycle_categories import MotorcycleCategory
+from hairpin.photos.schemas import PhotoResponse
 from hairpin.schemas import ApiModel, SingleLineText
 
 # A year starts here first, so the server never refuses a year that the phone's form allows.
@@ -39,20 +41,14 @@ MileageKm = Annotated[int, Field(ge=0, le=MAX_VEHICLE_MILEAGE_KM)]
 
 
 class CreateVehicleRequest(ApiModel):
+    """Has either modelId, or manualBrand and manualModel.
+
+    With modelId, an omitted category, year or displacementCc is the catalogue model's.
+    """
+
     id: UUID
     kind: VehicleKind
-    manual_brand: Brand
-    manual_model: ModelName
-    category: MotorcycleCategory | None = None
-    year: ModelYear | None = None
-    displacement_cc: DisplacementCc | None = None
-    mileage_km: MileageKm = 0
-
-
-class UpdateVehicleRequest(ApiModel):
-    """An omitted field is unchanged. Null clears category, year and displacementCc only."""
-
-    kind: VehicleKind | None = None
+    model_id: UUID | None = None
     manual_brand: Brand | None = None
     manual_model: ModelName | None = None
     category: MotorcycleCategory | None = None
@@ -61,12 +57,33 @@ class UpdateVehicleRequest(ApiModel):
     mileage_km: MileageKm | None = None
 
 
+class UpdateVehicleRequest(ApiModel):
+    """An omitted field is unchanged. Null clears category, year and displacementCc only."""
+
+    # An owned vehicle can have rides, so it never moves back to Interested.
+    kind: Literal[VehicleKind.OWNED] | None = None
+    manual_brand: Brand | None = None
+    manual_model: ModelName | None = None
+    category: MotorcycleCategory | None = None
+    year: ModelYear | None = None
+    displacement_cc: DisplacementCc | None = None
+    mileage_km: MileageKm | None = None
+
+
+class SetSignaturePhotoRequest(ApiModel):
+    photo_id: UUID
+
+
 class VehicleResponse(ApiModel):
+    """name, brand and model are the catalogue model's or else the manual ones."""
+
     id: UUID
     kind: VehicleKind
     name: str
     brand: str
     model: str
+    model_id: UUID | None
+    catalog_model: ModelResponse | None
     manual_brand: str | None
     manual_model: str | None
     category: MotorcycleCategory | None
@@ -77,6 +94,8 @@ class VehicleResponse(ApiModel):
     ride_count: int
     recorded_distance_m: float
     longest_ride_m: float
+    signature_photo_id: UUID | None
+    signature_photo: PhotoResponse | None
     created_at: datetime
 
 

@@ -1,25 +1,22 @@
 """A ride's photos. Each write concerns one photo, so that queued writes can repeat in any order."""
 
 from http import HTTPStatus
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hairpin.accounts.dependencies import CurrentUser
 from hairpin.database import SessionDep
 from hairpin.limits.photos import MAX_RIDE_PHOTOS
-from hairpin.path_parameters import PathId
+from hairpin.path_parameters import PathId, PathPhotoId
 from hairpin.photos.links import append_photos, list_photos, remove_photo
 from hairpin.photos.models import PhotoLink
 from hairpin.photos.schemas import PhotoResponse
 from hairpin.rides.service import get_ride, lock_ride
 
 router = APIRouter(prefix="/rides/{id}/photos", tags=["rides"])
-
-PathPhotoId = Annotated[UUID, Path(alias="photoId")]
 
 
 class RidePhoto(PhotoLink):

@@ -90,6 +90,22 @@ def test_update_vehicle_changes_only_the_sent_fields(rider, session):
     assert (body["name"], body["year"], body["displacementCc"]) == ("Yamaha XSR700", None, 689)
 
 
+def test_update_vehicle_moves_it_to_owned(rider, session):
+    vehicle = create_vehicle(session, rider, kind="interested")
+
+    rider.client.patch(f"/vehicles/{vehicle.id}", json={"kind": "owned", "mileageKm": 120})
+
+    assert fetch_vehicle(rider, vehicle).items() >= {"kind": "owned", "mileageKm": 120}.items()
+
+
+def test_update_vehicle_rejects_a_move_to_interested(rider, session):
+    vehicle = create_vehicle(session, rider)
+
+    response = rider.client.patch(f"/vehicles/{vehicle.id}", json={"kind": "interested"})
+
+    assert response.json()["fields"] == {"kind": "invalid"}
+
+
 def test_update_vehicle_renames_it_on_its_rides(rider, session):
     vehicle = create_vehicle(session, rider)
     ride_id = upload_ride(rider, vehicle)
