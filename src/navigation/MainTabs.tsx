@@ -8,6 +8,7 @@ import { TabBar } from "@/components/TabBar";
 import { ActiveRideBar } from "@/features/recording/ActiveRideBar";
 import { i18n } from "@/locales/i18n";
 
+import { GarageRoute } from "./routes/garage";
 import { HomeRoute } from "./routes/home";
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
@@ -26,6 +27,10 @@ export const MainTabs = createBottomTabNavigator({
     Home: {
       screen: HomeRoute,
       options: () => createTabOptions(i18n.t("home.tab"), "home-variant-outline"),
+    },
+    Garage: {
+      screen: GarageRoute,
+      options: () => createTabOptions(i18n.t("garage.title"), "garage-variant"),
     },
   },
 });
