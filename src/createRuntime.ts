@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { openApiConnection, type ApiConnection } from "@/api/connection";
 import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
+import { vehicleKeys } from "@/features/garage/queries";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
 import { createRideCache } from "@/features/rides/rideCache";
@@ -36,7 +37,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const rideCache = createRideCache({
     queryClient,
     saveQueryCache: persistence.saveCache,
-    dependentKeys: [["vehicles"]],
+    dependentKeys: [vehicleKeys.all],
   });
   const uploadQueue = await startUploadQueue(connection.session, {
     database,

@@ -18,7 +18,7 @@ export interface FixOptions {
 }
 
 /** The Park-Miller generator: values in (0, 1). */
-function createRandom(seed: number): () => number {
+export function createRandom(seed: number): () => number {
   let state = (Math.abs(seed) % 2_147_483_646) + 1;
   return () => {
     state = (state * 48_271) % 2_147_483_647;

@@ -1,1 +1,34 @@
-export const ridesScreens = {};
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { RideDetailScreen } from "@/features/rides/detail/RideDetailScreen";
+import { EditRideScreen } from "@/features/rides/EditRideScreen";
+import { MyRidesScreen } from "@/features/rides/MyRidesScreen";
+import { RideMapScreen } from "@/features/rides/RideMapScreen";
+
+type RideRouteProps = StaticScreenProps<{ rideId: string }>;
+
+function RideDetailRoute({ route }: RideRouteProps): ReactElement {
+  return <RideDetailScreen rideId={route.params.rideId} />;
+}
+
+function EditRideRoute({ route }: RideRouteProps): ReactElement {
+  return <EditRideScreen rideId={route.params.rideId} />;
+}
+
+function RideMapRoute({ route }: RideRouteProps): ReactElement {
+  return <RideMapScreen rideId={route.params.rideId} />;
+}
+
+function MyRidesRoute({
+  route,
+}: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
+  return <MyRidesScreen initialVehicleId={route.params?.vehicleId} />;
+}
+
+export const ridesScreens = {
+  RideDetail: { screen: RideDetailRoute },
+  EditRide: { screen: EditRideRoute },
+  RideMap: { screen: RideMapRoute },
+  MyRides: { screen: MyRidesRoute },
+};

@@ -1,0 +1,160 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
+import { QueryFallback } from "@/components/QueryFallback";
+import { Screen } from "@/components/Screen";
+import { showToast } from "@/components/showToast";
+import { Skeleton } from "@/components/Skeleton";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useFormat } from "@/hooks/useFormat";
+import { spacing } from "@/theme/tokens";
+
+import { RideFallbackScreen } from "../RideFallbackScreen";
+import type { RideDetail } from "../types";
+import { useRide, type RideResult } from "../useRide";
+import { useRideCommands } from "../useRideCommands";
+import { useRideOverview } from "../useRideOverview";
+import { useRideTitle } from "../useRideTitle";
+import { MileageCard } from "./MileageCard";
+import { RefusalCards } from "./RefusalCards";
+import { RideFigures } from "./RideFigures";
+import { RideMapPreview } from "./RideMapPreview";
+import { RideStory } from "./RideStory";
+import { SpeedCard } from "./SpeedCard";
+import { useMileageOffer } from "./useMileageOffer";
+import { VehicleSheet } from "./VehicleSheet";
+
+/** What other features add. The route fills these, and can read the ride with `useRide`. */
+export interface RideDetailSlots {
+  /** In the top bar, before the menu. */
+  actions?: ReactNode;
+  /** In the menu, before Delete. */
+  menuItems?: readonly MenuItem[];
+  /** Under the mileage confirmation. */
+  reminder?: ReactNode;
+  /** Between the speed chart and the story. */
+  photos?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function RideDetailScreen({
+  rideId,
+  ...slots
+}: RideDetailSlots & { rideId: string }): ReactElement {
+  const { ride, query } = useRide(rideId);
+  return ride ? (
+    <RideContent ride={ride} query={query} {...slots} />
+  ) : (
+    <RideFallbackScreen ride={ride} query={query} />
+  );
+}
+
+interface ContentProps extends RideDetailSlots {
+  ride: RideDetail;
+  query: RideResult["query"];
+}
+
+function RideContent({
+  ride,
+  query,
+  actions,
+  menuItems = [],
+  reminder,
+  photos,
+  footer,
+}: ContentProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const getTitle = useRideTitle();
+  const requestConfirmation = useConfirmation();
+  const runCommand = useRideCommands(ride.id);
+  const overview = useRideOverview(ride);
+  const mileageOffer = useMileageOffer(ride);
+  const [isVehicleSheetOpen, setIsVehicleSheetOpen] = useState(false);
+
+  const openEditor = (): void => navigation.navigate("EditRide", { rideId: ride.id });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("rides.delete.title"),
+      message: t(
+        ride.mileageStatus === "added" ? "rides.delete.mileageMessage" : "rides.delete.message",
+      ),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    // Leaving first keeps the not-found state from showing.
+    navigation.goBack();
+    if (await runCommand(({ deleteRide }) => deleteRide())) showToast(t("rides.delete.done"));
+  }
+
+  const mileageItems: MenuItem[] = mileageOffer?.isDeclined
+    ? [{ label: t("rides.mileage.confirm"), icon: "counter", onPress: mileageOffer.accept }]
+    : [];
+  const allMenuItems: MenuItem[] = [
+    { label: t("rides.detail.edit"), icon: "pencil-outline", onPress: openEditor },
+    {
+      label: t("rides.detail.changeVehicle"),
+      icon: "motorbike",
+      onPress: () => setIsVehicleSheetOpen(true),
+    },
+    ...mileageItems,
+    ...menuItems,
+    {
+      label: t("rides.detail.delete"),
+      icon: "trash-can-outline",
+      destructive: true,
+      onPress: () => void confirmDeletion(),
+    },
+  ];
+  const timeRange = `${format.time(ride.startedAt)} – ${format.time(ride.endedAt ?? ride.startedAt)}`;
+
+  return (
+    <Screen
+      title={getTitle(ride)}
+      subtitle={[format.date(ride.startedAt), timeRange, ride.vehicleName].join(" · ")}
+      actions={
+        <>
+          {actions}
+          <OverflowMenu title={getTitle(ride)} items={allMenuItems} />
+        </>
+      }
+      footer={footer}
+      padded={false}
+      onRefresh={ride.isLocal ? undefined : () => query.refetch()}
+    >
+      <RideMapPreview ride={ride} />
+      <View style={styles.content}>
+        <RideFigures ride={ride} />
+        <RefusalCards rideId={ride.id} onDiscardRide={() => navigation.goBack()} />
+        <MileageCard ride={ride} offer={mileageOffer} />
+        {reminder}
+        {overview ? (
+          <SpeedCard overview={overview} maxSpeedKmh={ride.maxSpeedKmh} />
+        ) : (
+          <QueryFallback
+            query={query}
+            skeleton={<Skeleton height={116} />}
+            errorTitle={t("rides.detail.loadFailed")}
+          />
+        )}
+        {photos}
+        {ride.story !== undefined && <RideStory story={ride.story} onEdit={openEditor} />}
+      </View>
+      <VehicleSheet
+        ride={ride}
+        isOpen={isVehicleSheetOpen}
+        onClose={() => setIsVehicleSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+});
