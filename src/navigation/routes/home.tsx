@@ -1,7 +1,20 @@
 import type { ReactElement } from "react";
 
+import { useAccountId } from "@/api/ApiContext";
+import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
+import { StartRideButton } from "@/features/recording/StartRideButton";
+import { RecentRides } from "@/features/rides/RecentRides";
+import { RemoteRideNotice } from "@/features/rides/RemoteRideNotice";
 
 export function HomeRoute(): ReactElement {
-  return <HomeScreen />;
+  const isSignedIn = useAccountId() !== null;
+
+  return (
+    <HomeScreen>
+      <RemoteRideNotice />
+      <RideStartCard renderStartButton={(vehicle) => <StartRideButton vehicle={vehicle} />} />
+      {isSignedIn && <RecentRides />}
+    </HomeScreen>
+  );
 }
