@@ -1,0 +1,27 @@
+"""What anyone may know about a rider. Every domain shows riders to each other in this shape."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from hairpin.accounts.models import User
+from hairpin.schemas import ApiModel
+
+SELECT_AUTHORS = select(User.id, User.nickname).where(User.id.in_(bindparam("user_ids")))
+
+
+class AuthorResponse(ApiModel):
+    """A rider's public identity. Content whose author deleted their account has null instead."""
+
+    id: UUID
+    nickname: str
+
+
+def load_authors(
+    session: Session, *, user_ids: Iterable[UUID | None]
+) -> dict[UUID | None, AuthorResponse]:
+    """Load a page's authors in one query. `.get(author_id)` is None for a deleted account."""
+    rows = session.execute(SELECT_AUTHORS, {"user_ids": list(set(user_ids) - {None})})
+    return {user_id: AuthorResponse(id=user_id, nickname=nickname) for user_id, nickname in rows}

@@ -1,0 +1,64 @@
+from collections import Counter
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import Session
+
+from hairpin.accounts.locking import lock_user
+from hairpin.limits.moderation import REPORTS_TO_HIDE_CONTENT
+from hairpin.moderation.content import ModeratedContent, get_content_model
+from hairpin.moderation.errors import ContentModeratedError, OwnContentReportError
+from hairpin.moderation.models import ModerationState, Report, ReportReason
+from hairpin.moderation.schemas import CreateReportRequest
+
+
+def create_report(session: Session, *, reporter_id: UUID, request: CreateReportRequest) -> None:
+    """A rider's first report of the content counts; a repeated one changes nothing."""
+    lock_user(session, user_id=reporter_id)
+    if session.get(Report, (request.content_type, request.content_id, reporter_id)) is not None:
+        return
+    content = get_content_model(request.content_type).lock_visible(
+        session, viewer_id=reporter_id, content_id=request.content_id
+    )
+    if content.author_id == reporter_id:
+        raise OwnContentReportError
+    session.add(Report(reporter_id=reporter_id, **request.model_dump(by_alias=False)))
+
+    report_counts = count_open_reports(session, content)
+    if report_counts.total() >= REPORTS_TO_HIDE_CONTENT:
+        [(reason, _)] = report_counts.most_common(1)
+        set_moderation_state(session, content, state=ModerationState.HIDDEN, reason=reason)
+
+
+def count_open_reports(session: Session, content: ModeratedContent) -> Counter[ReportReason]:
+    return Counter(session.scalars(select(Report.reason).where(build_open_condition(content))))
+
+
+def build_open_condition(content: ModeratedContent) -> ColumnElement[bool]:
+    """Matches the content's reports that the operator has not reviewed."""
+    return and_(
+        Report.content_type == content.content_type,
+        Report.content_id == content.id,
+        ~Report.is_reviewed,
+    )
+
+
+def set_moderation_state(
+    session: Session,
+    content: ModeratedContent,
+    *,
+    state: ModerationState,
+    reason: ReportReason | None,
+) -> None:
+    """`content` must be locked."""
+    content.moderation_state = state
+    content.moderation_reason = reason
+    session.flush()
+    model = type(content)
+    model.handle_visibility_change(session, model.id == content.id)
+
+
+def require_unmoderated(content: ModeratedContent) -> None:
+    """Call it before an author's edit."""
+    if content.moderation_state is not ModerationState.VISIBLE:
+        raise ContentModeratedError
