@@ -21,6 +21,8 @@ from hairpin.garage.router import router as garage_router
 from hairpin.limits.catalog import MAX_CATALOG_IMPORT_BYTES
 from hairpin.limits.photos import MAX_PHOTO_BYTES
 from hairpin.messaging import Mailer, SmsGateway
+from hairpin.moderation.admin_router import router as moderation_admin_router
+from hairpin.moderation.router import router as moderation_router
 from hairpin.openapi import ERROR_RESPONSES, get_operation_id
 from hairpin.photos.cleanup import clean_up_photos
 from hairpin.photos.processor import PhotoProcessor
@@ -36,6 +38,8 @@ ROUTERS = [
     catalog_router,
     catalog_admin.router,
     garage_router,
+    moderation_router,
+    moderation_admin_router,
     photos_router,
     rides_router,
     ride_photos_router,

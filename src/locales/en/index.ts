@@ -5,6 +5,7 @@ import common from "./common.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
+import moderation from "./moderation.json";
 import photos from "./photos.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
@@ -16,6 +17,7 @@ export const en = mergeFiles(errors, {
   common,
   garage,
   home,
+  moderation,
   photos,
   recording,
   rides,
