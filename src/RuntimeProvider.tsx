@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 
 import { ApiContext } from "@/api/ApiContext";
+import { CompareContext } from "@/features/catalog/compare/CompareContext";
 import { RecorderContext } from "@/features/recording/RecorderContext";
 import { UploadQueueContext } from "@/features/uploads/UploadQueueContext";
 import { ServicesContext } from "@/services/ServicesContext";
@@ -19,7 +20,9 @@ export function RuntimeProvider({ runtime, children }: Props): ReactElement {
       <ApiContext value={runtime.connection}>
         <QueryClientProvider client={runtime.queryClient}>
           <UploadQueueContext value={runtime.uploadQueue}>
-            <RecorderContext value={runtime.recorder}>{children}</RecorderContext>
+            <RecorderContext value={runtime.recorder}>
+              <CompareContext value={runtime.compareStore}>{children}</CompareContext>
+            </RecorderContext>
           </UploadQueueContext>
         </QueryClientProvider>
       </ApiContext>

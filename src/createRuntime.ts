@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { openApiConnection, type ApiConnection } from "@/api/connection";
 import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
+import { openCompareStore, type CompareStore } from "@/features/catalog/compare/compareStore";
 import { vehicleKeys } from "@/features/garage/queries";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
@@ -21,6 +22,7 @@ export interface Runtime {
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
   recorder: Recorder;
+  compareStore: CompareStore;
   stop(): void;
 }
 
@@ -53,6 +55,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     queryClient,
     uploadQueue,
     recorder: getRecorder(services),
+    compareStore: await openCompareStore(connection.session, services),
     stop() {
       disconnectRecorder();
       uploadQueue.stop();

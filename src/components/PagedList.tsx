@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
@@ -36,6 +36,8 @@ interface PagedListProps<Item> extends Pick<
   errorTitle?: string;
   /** Replaces `query.refetch` on pull to refresh. */
   onRefresh?: () => unknown;
+  /** The list returns to its top when this changes, as for a new search. */
+  scrollResetKey?: string;
 }
 
 /** Has its own page padding and gaps. Put it in a `<Screen scrollable={false}>`. */
@@ -48,12 +50,19 @@ export function PagedList<Item>({
   skeleton,
   errorTitle,
   onRefresh,
+  scrollResetKey,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const refreshControlProps = usePullToRefresh(onRefresh ?? (() => query.refetch()));
   const pages = query.data?.pages;
   const data = useMemo(() => items ?? pages?.flatMap((page) => page.items) ?? [], [items, pages]);
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -80,6 +89,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={data}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 
 import type { Services } from "@/services/Services";
 
+import { openUrl } from "./browser";
 import { startCrashReporting } from "./crashReporting";
 import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
 import { GoogleMapView } from "./GoogleMapView";
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
     network: createNetwork(),
     secureStorage,
     openSettings,
+    openUrl,
     reportError,
   };
 }

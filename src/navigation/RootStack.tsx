@@ -7,6 +7,7 @@ import { takePendingAction } from "@/hooks/useRequireAccount";
 
 import { MainTabs } from "./MainTabs";
 import { authScreens, signedOutScreens } from "./routes/auth";
+import { catalogScreens } from "./routes/catalog";
 import { garageScreens } from "./routes/garage";
 import { recordingScreens } from "./routes/recording";
 import { ridesScreens } from "./routes/rides";
@@ -25,6 +26,7 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: MainTabs,
     ...authScreens,
+    ...catalogScreens,
     ...garageScreens,
     ...recordingScreens,
     ...ridesScreens,

@@ -15,5 +15,7 @@ export interface Services {
   network: Network;
   secureStorage: SecureStorage;
   openSettings(): Promise<void>;
+  /** Opens an http or https URL in the browser, and rejects any other. */
+  openUrl(url: string): Promise<void>;
   reportError(error: unknown): void;
 }

@@ -53,6 +53,7 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
     network: createFakeNetwork(api),
     secureStorage: createMemorySecureStorage(),
     openSettings: jest.fn(async () => undefined),
+    openUrl: jest.fn(async () => undefined),
     reportError: jest.fn(),
   };
 }

@@ -6,6 +6,8 @@ export const colors = {
   /** Skeleton blocks, and tiles that lie on a card. */
   cardRaised: "#313342",
   outline: "#3f424d",
+  /** A bar that is compared with an accented one. */
+  neutralBar: "#5c6072",
   divider: "#2e303d",
   text: "#e9e9ed",
   textSecondary: "#9397ab",

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
+import { browserStore } from "../device/browser";
 import { networkStore } from "../device/network";
 
 export function DeviceControls({ onRestart }: { onRestart(): void }): ReactElement {
   const { isOffline } = useStore(networkStore);
+  const { url } = useStore(browserStore);
 
   return (
     <section>
@@ -18,6 +20,11 @@ export function DeviceControls({ onRestart }: { onRestart(): void }): ReactEleme
         />
       </label>
       <button onClick={onRestart}>Restart the app</button>
+      {url && (
+        <a href={url} target="_blank" rel="noreferrer">
+          The app opened {new URL(url).host}
+        </a>
+      )}
     </section>
   );
 }

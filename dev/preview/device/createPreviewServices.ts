@@ -4,6 +4,7 @@ import { DATABASE_NAME, wrapSqliteDatabase } from "@/native/database";
 import type { Services } from "@/services/Services";
 
 import { API_URL } from "../apiUrl";
+import { openUrl } from "./browser";
 import { FakeMapView } from "./FakeMapView";
 import { createPreviewLocation } from "./location/createPreviewLocation";
 import { network } from "./network";
@@ -19,6 +20,7 @@ export async function createPreviewServices(): Promise<Services> {
     network,
     secureStorage,
     openSettings,
+    openUrl,
     reportError: (error) => console.error(error),
   };
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { VehicleIllustration } from "@/components/VehicleIllustration";
+
+import type { CatalogModel } from "./queries";
+
+interface ModelImageProps {
+  model: CatalogModel;
+  backdrop?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ModelImage({ model, ...imageProps }: ModelImageProps): ReactElement {
+  // The seed equals a garage vehicle's name, so that the bike keeps its colour there.
+  const seed = `${model.brand} ${model.name}`;
+  return <VehicleIllustration category={model.category} seed={seed} {...imageProps} />;
+}

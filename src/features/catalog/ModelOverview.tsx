@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Figure } from "@/components/Figure";
+import { Notice } from "@/components/Notice";
+import { SectionHeading } from "@/components/SectionHeading";
+import { Tag } from "@/components/Tag";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/hooks/useFormat";
+import { spacing } from "@/theme/tokens";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { formatBrand } from "./formatBrand";
+import { ModelImage } from "./ModelImage";
+import type { CatalogModel } from "./queries";
+import { LICENCE_BOUNDARY_CC, SPECS } from "./specs";
+
+export function ModelOverview({ model }: { model: CatalogModel }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const licence = model.displacementCc <= LICENCE_BOUNDARY_CC ? "moped" : "motorcycle";
+
+  return (
+    <>
+      <Card padded={false} style={styles.hero}>
+        <ModelImage model={model} backdrop style={styles.image} />
+        <View style={styles.identity}>
+          <View>
+            <Text variant="caption">{formatBrand(model.brand, model.brandKo, i18n.language)}</Text>
+            <Text variant="title">{model.name}</Text>
+          </View>
+          <View style={styles.tags}>
+            <Tag label={t("catalog.modelYear", { year: model.year })} />
+            <Tag label={t(`common.motorcycleCategories.${model.category}`)} />
+            <Tag
+              tone="accent"
+              icon="card-account-details-outline"
+              label={t(`catalog.detail.licences.${licence}`)}
+            />
+          </View>
+        </View>
+      </Card>
+
+      <Card style={styles.price}>
+        <Text variant="overline">{t("catalog.specs.refPriceKrw")}</Text>
+        {model.refPriceKrw === null ? (
+          <Text variant="heading" color="textSecondary">
+            {t("catalog.noPrice")}
+          </Text>
+        ) : (
+          <Figure size="large" value={format.price(model.refPriceKrw)} />
+        )}
+        <Notice plain message={t("catalog.priceNotice")} />
+      </Card>
+
+      <SectionHeading title={t("catalog.detail.specs")} />
+      <Card style={styles.specs}>
+        {SPECS.map(({ field, unit }) => {
+          const value = model[field];
+          const valueProps =
+            value === null
+              ? ({ value: t("catalog.missing"), color: "textSecondary", size: "small" } as const)
+              : { value: formatNumber(value, 1), unit };
+          return (
+            <Figure
+              key={field}
+              label={t(`catalog.specs.${field}`)}
+              style={styles.spec}
+              {...valueProps}
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: "hidden" },
+  image: { width: "100%", aspectRatio: 2, borderRadius: 0 },
+  identity: { padding: spacing.md, gap: spacing.sm },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  price: { gap: spacing.xs },
+  specs: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md, columnGap: 0 },
+  spec: { width: "50%" },
+});

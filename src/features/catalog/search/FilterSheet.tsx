@@ -1,0 +1,105 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { SectionHeading } from "@/components/SectionHeading";
+import { Sheet } from "@/components/Sheet";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { spacing } from "@/theme/tokens";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { useModelCountQuery } from "../queries";
+import { BrandField, CategoryField, RangeField } from "./FilterFields";
+import { convertFiltersToForm, filterFormSchema, type FilterFormValues } from "./filterForm";
+import {
+  buildModelSearch,
+  FILTER_NAMES,
+  NO_FILTERS,
+  RANGE_FILTER_NAMES,
+  type FilterName,
+  type ModelFilters,
+} from "./filters";
+
+export type FilterSheetScope = FilterName | "all";
+
+interface FilterSheetProps {
+  scope: FilterSheetScope;
+  searchText: string;
+  filters: ModelFilters;
+  onApply: (filters: ModelFilters) => void;
+  onClose: () => void;
+}
+
+/** Edits a draft of `filters`. Mount it only while it is open. */
+export function FilterSheet({
+  scope,
+  searchText,
+  filters,
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, formState, getValues, handleSubmit, reset } = useForm<
+    FilterFormValues,
+    unknown,
+    ModelFilters
+  >({ resolver: zodResolver(filterFormSchema), defaultValues: convertFiltersToForm(filters) });
+  const draft = filterFormSchema.safeParse(useDebouncedValue(useWatch({ control }))).data;
+  const { data: count } = useModelCountQuery(draft ? buildModelSearch(searchText, draft) : null);
+  const names = scope === "all" ? FILTER_NAMES : [scope];
+
+  function resetFields(): void {
+    const emptyValues = convertFiltersToForm(NO_FILTERS);
+    reset(scope === "all" ? emptyValues : { ...getValues(), [scope]: emptyValues[scope] });
+  }
+
+  function renderField(name: FilterName): ReactElement {
+    if (name === "brands") {
+      return <BrandField control={control} isInitiallyExpanded={scope === "brands"} />;
+    }
+    if (name === "categories") {
+      return <CategoryField control={control} />;
+    }
+    return <RangeField control={control} name={name} />;
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t(`catalog.filters.names.${scope}`)}
+      isDirty={RANGE_FILTER_NAMES.some((name) => name in formState.dirtyFields)}
+    >
+      {names.map((name) => (
+        <View key={name} style={styles.section}>
+          {scope === "all" && <SectionHeading title={t(`catalog.filters.names.${name}`)} />}
+          {renderField(name)}
+          {name === "priceKrw" && <Notice plain message={t("catalog.filters.budgetNotice")} />}
+        </View>
+      ))}
+      <View style={styles.actions}>
+        <Button variant="neutral" label={t("common.reset")} onPress={resetFields} />
+        <Button
+          variant="filled"
+          label={
+            count === undefined
+              ? t("catalog.filters.apply")
+              : t("catalog.filters.applyCount", { count, total: formatNumber(count) })
+          }
+          onPress={() => void handleSubmit(onApply)()}
+          style={styles.applyButton}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  actions: { flexDirection: "row", gap: spacing.md },
+  applyButton: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useFormat } from "@/hooks/useFormat";
+import { radii, spacing } from "@/theme/tokens";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { formatBrand } from "../formatBrand";
+import { ModelImage } from "../ModelImage";
+import type { CatalogModel } from "../queries";
+
+// Below this width, relative to the text size, the actions stack to leave room for the name.
+const MIN_WIDE_SCREEN_WIDTH = 360;
+
+interface ModelRowProps {
+  model: CatalogModel;
+  onPress: () => void;
+  /** IconButtons. They are beside the pressable area, so that screen readers reach them. */
+  actions?: ReactNode;
+}
+
+export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_SCREEN_WIDTH;
+  const details = [
+    formatBrand(model.brand, model.brandKo, i18n.language),
+    `${formatNumber(model.displacementCc)}\u00a0cc`,
+    model.year,
+  ];
+
+  return (
+    <Card padded={false} style={styles.card} testID="model-row">
+      <Touchable onPress={onPress} style={styles.content}>
+        <ModelImage model={model} style={[styles.image, isNarrow && styles.narrowImage]} />
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{model.name}</Text>
+          <Text variant="caption">{details.join("\u00a0· ")}</Text>
+          {model.refPriceKrw === null ? (
+            <Text variant="caption">{t("catalog.noPrice")}</Text>
+          ) : (
+            <Text variant="label" tabular>
+              {format.price(model.refPriceKrw)}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <View style={[styles.actions, isNarrow && styles.narrowActions]}>{actions}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 0 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+  },
+  image: { width: 80, height: 60, borderRadius: radii.control },
+  narrowImage: { width: 60, height: 48 },
+  text: { flex: 1 },
+  actions: { flexDirection: "row", minWidth: spacing.md },
+  narrowActions: { flexDirection: "column" },
+});

@@ -1,0 +1,32 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+
+import { CompareScreen } from "@/features/catalog/compare/CompareScreen";
+import { ModelDetailScreen } from "@/features/catalog/ModelDetailScreen";
+import { ModelPickerScreen } from "@/features/catalog/ModelPickerScreen";
+import { ModelSearchScreen } from "@/features/catalog/ModelSearchScreen";
+import type { CatalogModel } from "@/features/catalog/queries";
+
+/** The slot for the garage's "add to Interested" button. */
+const renderModelAction: ((model: CatalogModel) => ReactNode) | undefined = undefined;
+
+function ModelSearchRoute(): ReactElement {
+  return <ModelSearchScreen renderModelAction={renderModelAction} />;
+}
+
+function ModelDetailRoute({ route }: StaticScreenProps<{ modelId: string }>): ReactElement {
+  return <ModelDetailScreen modelId={route.params.modelId} renderModelAction={renderModelAction} />;
+}
+
+function ModelPickerRoute({
+  route,
+}: StaticScreenProps<{ allowsManualEntry: boolean }>): ReactElement {
+  return <ModelPickerScreen allowsManualEntry={route.params.allowsManualEntry} />;
+}
+
+export const catalogScreens = {
+  ModelSearch: ModelSearchRoute,
+  ModelDetail: ModelDetailRoute,
+  ModelPicker: ModelPickerRoute,
+  Compare: CompareScreen,
+};
