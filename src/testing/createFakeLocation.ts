@@ -13,7 +13,9 @@ export interface FakeLocation extends LocationService {
   updateStatus: LocationUpdateStatus;
   timeMs: number;
   openedSettings: LocationAccess[];
-  /** Moves the clock to each fix in turn, and delivers the fix unless updates are stopped. */
+  /** Moves the clock to the last fix, and delivers one batch unless updates are stopped. */
+  deliverFixes(fixes: LocationFix[]): Promise<void>;
+  /** Delivers each fix at its own time. */
   playFixes(fixes: readonly LocationFix[]): Promise<void>;
 }
 
@@ -39,11 +41,12 @@ export function createFakeLocation(): FakeLocation {
       fixHandler = handler;
     },
     getTimeMs: () => location.timeMs,
+    async deliverFixes(fixes) {
+      location.timeMs = fixes.at(-1)?.timeMs ?? location.timeMs;
+      if (location.updateStatus !== "stopped") await fixHandler?.(fixes);
+    },
     async playFixes(fixes) {
-      for (const fix of fixes) {
-        location.timeMs = fix.timeMs;
-        if (location.updateStatus !== "stopped") await fixHandler?.([fix]);
-      }
+      for (const fix of fixes) await location.deliverFixes([fix]);
     },
   };
   return location;

@@ -5,8 +5,8 @@ import { createDatabase } from "@/storage/createDatabase";
 import { migrateDatabase } from "@/storage/migrateDatabase";
 
 /** Opens an empty in-memory SQLite database that runs the same SQL as the phone's. */
-export async function openMemoryConnection(): Promise<SqlExecutor> {
-  const sqlite = new (await initSqlJs()).Database();
+export async function openMemoryConnection(loadSqlJs = initSqlJs): Promise<SqlExecutor> {
+  const sqlite = new (await loadSqlJs()).Database();
 
   async function selectAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
     const statement = sqlite.prepare(sql, parameters);

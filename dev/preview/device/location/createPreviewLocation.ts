@@ -42,6 +42,14 @@ function applySkip(): void {
   });
 }
 
+/** On a phone, access changes in Settings. AppState follows the page's visibility here. */
+function simulateReturnToApp(): void {
+  Object.defineProperty(document, "visibilityState", { value: "hidden", configurable: true });
+  document.dispatchEvent(new Event("visibilitychange"));
+  Reflect.deleteProperty(document, "visibilityState");
+  document.dispatchEvent(new Event("visibilitychange"));
+}
+
 /** Advances the phone's clock at the playback rate, and returns the fixes that became due. */
 function takeDueFixes(): LocationFix[] {
   const { access, movement, signal, playbackRate } = locationStore.getState();
@@ -68,8 +76,7 @@ export function createPreviewLocation(): LocationService {
 
   locationStore.subscribe(({ access }, previous) => {
     applySkip();
-    // On a phone, access changes in Settings, and the app then returns to the foreground.
-    if (access !== previous.access) document.dispatchEvent(new Event("visibilitychange"));
+    if (access !== previous.access) simulateReturnToApp();
   });
 
   async function deliverFixes(handleFixes: FixHandler): Promise<void> {

@@ -1,0 +1,48 @@
+import { holdPosition, setLocation, skipDistance, travelDistance } from "../support/location";
+import { expect, test } from "../support/screenshots";
+import { createVehicle } from "../support/vehicles";
+
+test("recording", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider);
+  await phone.launch(rider);
+  await holdPosition(phone);
+  await setLocation(phone, { access: "denied" });
+  await phone.pressButton(t("recording.start"));
+  for (const access of ["denied", "approximate", "off"] as const) {
+    await setLocation(phone, { access });
+    await expect(phone.getText(t(`recording.access.${access}.title`))).toBeVisible();
+    await saveScreenshot(`ride-location-${access}`);
+  }
+  await setLocation(phone, { access: "granted", signal: "tunnel" });
+  await expect(phone.getText(t("recording.ready.title"))).toBeVisible();
+  await saveScreenshot("ride-ready");
+
+  await phone.pressButton(t("recording.start"));
+  await expect(phone.getButton(t("recording.pause"))).toBeVisible();
+  await saveScreenshot("ride-searching");
+  await phone.pressButton(t("recording.finish"));
+  await saveScreenshot("ride-discard-prompt");
+  await phone.pressButton(t("recording.finishSheet.cancel"));
+
+  await setLocation(phone, { signal: "good" });
+  await travelDistance(phone, 900);
+  await phone.pressButton(t("recording.pause"));
+  await saveScreenshot("ride-paused");
+  await skipDistance(phone, 150);
+  await phone.pressButton(t("recording.resume"));
+  await travelDistance(phone, 600);
+  await setLocation(phone, { stopAtM: null, playbackRate: 3 });
+  await expect(phone.page.getByTestId("live-speed")).toContainText(/[3-9]\d/);
+  await saveScreenshot("ride-recording");
+  await phone.pressButton(t("recording.finish"));
+  await saveScreenshot("ride-finish-prompt");
+  await phone.pressButton(t("recording.finishSheet.cancel"));
+  await phone.pressButton(t("recording.minimize"));
+  await saveScreenshot("ride-bar");
+
+  await setLocation(phone, { stopsOnRestart: true, signal: "weak" });
+  await phone.restart();
+  await phone.pressButton(t("recording.returnToRide"));
+  await expect(phone.getText(t("recording.gps.weak"))).toBeVisible();
+  await saveScreenshot("ride-gap");
+});
