@@ -14,6 +14,7 @@ from hairpin.body_limit import BodyLimitMiddleware
 from hairpin.catalog import admin_router as catalog_admin
 from hairpin.catalog.router import router as catalog_router
 from hairpin.cleanup import CleanupJob, run_cleanup_loop
+from hairpin.community.router import router as community_router
 from hairpin.config import Settings
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
@@ -37,6 +38,7 @@ ROUTERS = [
     accounts_router,
     catalog_router,
     catalog_admin.router,
+    community_router,
     garage_router,
     moderation_router,
     moderation_admin_router,

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.community.factories import create_comment, create_post, get_post, list_ids
+
 
 def list_blocked_nicknames(rider):
     return [item["rider"]["nickname"] for item in rider.client.get("/blocks").json()["items"]]
@@ -32,3 +34,25 @@ def test_block_rejects_own_id(rider):
 
 def test_block_rejects_unknown_rider(rider):
     assert rider.client.put(f"/blocks/{uuid4()}").status_code == 404
+
+
+def test_block_hides_posts_from_the_blocker_only(rider, other_rider, create_rider):
+    post_id = create_post(other_rider)
+
+    rider.client.put(f"/blocks/{other_rider.id}").raise_for_status()
+
+    assert list_ids(rider.client, "/posts") == []
+    assert rider.client.get(f"/posts/{post_id}").status_code == 404
+    assert list_ids(create_rider().client, "/posts") == [post_id]
+
+
+def test_blocked_riders_comments_leave_the_list_and_the_count(rider, other_rider, client):
+    post_id = create_post(rider)
+    create_comment(other_rider, post_id)
+    comment_id = create_comment(rider, post_id)
+
+    rider.client.put(f"/blocks/{other_rider.id}").raise_for_status()
+
+    assert list_ids(rider.client, f"/posts/{post_id}/comments") == [comment_id]
+    assert get_post(rider.client, post_id)["commentCount"] == 1
+    assert get_post(client, post_id)["commentCount"] == 2

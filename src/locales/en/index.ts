@@ -2,6 +2,7 @@ import { mergeFiles } from "../mergeFiles";
 import auth from "./auth.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
+import community from "./community.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
@@ -15,6 +16,7 @@ export const en = mergeFiles(errors, {
   auth,
   catalog,
   common,
+  community,
   garage,
   home,
   moderation,
