@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useAccountId } from "@/api/ApiContext";
+import { ModelSearchButton } from "@/features/catalog/ModelSearchButton";
 import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { StartRideButton } from "@/features/recording/StartRideButton";
@@ -11,7 +12,7 @@ export function HomeRoute(): ReactElement {
   const isSignedIn = useAccountId() !== null;
 
   return (
-    <HomeScreen>
+    <HomeScreen actions={<ModelSearchButton />}>
       <RemoteRideNotice />
       <RideStartCard renderStartButton={(vehicle) => <StartRideButton vehicle={vehicle} />} />
       {isSignedIn && <RecentRides />}
