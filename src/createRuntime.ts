@@ -5,9 +5,12 @@ import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
 import { openCompareStore, type CompareStore } from "@/features/catalog/compare/compareStore";
 import { vehicleKeys } from "@/features/garage/queries";
+import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
+import { createPhotoHandlers } from "@/features/photos/upload/createPhotoHandlers";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
 import { createRideCache } from "@/features/rides/rideCache";
+import { ridePhotoList } from "@/features/rides/ridePhotoList";
 import { createRideEventHooks } from "@/features/rides/upload/createRideEventHooks";
 import { createRideHandlers } from "@/features/rides/upload/createRideHandlers";
 import { startUploadQueue } from "@/features/uploads/startUploadQueue";
@@ -30,6 +33,7 @@ export interface Runtime {
 export async function createRuntime(services: Services): Promise<Runtime> {
   const { database, reportError } = services;
   await migrateDatabase(database);
+  await preparePhotoStorage(services);
   const connection = await openApiConnection(services);
   const queryClient = createQueryClient();
   const persistence = await startQueryPersistence(queryClient, connection.session, services);
@@ -44,7 +48,15 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const uploadQueue = await startUploadQueue(connection.session, {
     database,
     reportError,
-    handlers: [...createRideHandlers({ database, createAccountApi, cache: rideCache })],
+    handlers: [
+      ...createRideHandlers({ database, createAccountApi, cache: rideCache }),
+      ...createPhotoHandlers([ridePhotoList], {
+        database,
+        createAccountApi,
+        queryClient,
+        saveQueryCache: persistence.saveCache,
+      }),
+    ],
   });
   const rideEventHooks = createRideEventHooks(uploadQueue, reportError);
   const disconnectRecorder = await connectRecorder(services, connection.session, rideEventHooks);

@@ -4,6 +4,7 @@ import { API_URL } from "./apiUrl";
 import { DeviceControls } from "./controls/DeviceControls";
 import { LocationControls } from "./controls/LocationControls";
 import { MessageInbox } from "./controls/MessageInbox";
+import { PhotoControls } from "./controls/PhotoControls";
 
 export function Workbench(): ReactElement {
   const [launchCount, setLaunchCount] = useState(0);
@@ -19,6 +20,7 @@ export function Workbench(): ReactElement {
         <h1>Hairpin preview</h1>
         <DeviceControls onRestart={() => setLaunchCount(launchCount + 1)} />
         <LocationControls />
+        <PhotoControls />
         <MessageInbox />
       </aside>
     </main>

@@ -1,7 +1,9 @@
 from starlette.middleware.cors import CORSMiddleware
+from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp
 
 from dev.server.outbox import Outbox
+from dev.server.seed.photos import PHOTO_DIRECTORY
 from hairpin.config import Settings
 from hairpin.main import create_app
 
@@ -12,6 +14,7 @@ def create_dev_app(settings: Settings) -> ASGIApp:
     outbox = Outbox()
     app = create_app(settings, sms_gateway=outbox, mailer=outbox)
     app.add_api_route("/dev/messages", outbox.list_messages, include_in_schema=False)
+    app.mount("/dev/photos", StaticFiles(directory=PHOTO_DIRECTORY))
     # Wrapped from outside, so that a 500 also carries the CORS headers.
     return CORSMiddleware(
         app,

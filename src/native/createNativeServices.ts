@@ -11,6 +11,7 @@ import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
 import { GoogleMapView } from "./GoogleMapView";
 import { createLocationService } from "./location";
 import { createNetwork } from "./network";
+import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
 
 /** The `extra` section of app.config.ts. */
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     MapView: Platform.select(settings.hasMapsKey) ? GoogleMapView : null,
     location: createLocationService(),
     network: createNetwork(),
+    photos: photoService,
     secureStorage,
     openSettings,
     openUrl,

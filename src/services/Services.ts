@@ -2,6 +2,7 @@ import type { Database } from "./database";
 import type { LocationService } from "./location";
 import type { MapView } from "./map";
 import type { Network } from "./network";
+import type { PhotoService } from "./photos";
 import type { SecureStorage } from "./secureStorage";
 
 /** What the app needs from the device. The entry point creates it and hands it to `App`. */
@@ -13,6 +14,7 @@ export interface Services {
   /** Null without a Google Maps key: routes are then drawn without tiles. */
   MapView: MapView | null;
   network: Network;
+  photos: PhotoService;
   secureStorage: SecureStorage;
   openSettings(): Promise<void>;
   /** Opens an http or https URL in the browser, and rejects any other. */

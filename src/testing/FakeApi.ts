@@ -48,7 +48,14 @@ export function createApiError(
   return new ApiError(status, code, fields);
 }
 
+/** A file's value is its content as text. */
+async function readForm(request: Request): Promise<Record<string, string>> {
+  const parts = (await request.text()).matchAll(/; name="(\w+)".*?\r\n\r\n(.*?)\r\n--/gs);
+  return Object.fromEntries([...parts].map(([, name, value]) => [name, value]));
+}
+
 async function readBody(request: Request): Promise<unknown> {
+  if (request.headers.get("Content-Type")?.startsWith("multipart/")) return readForm(request);
   const isJson = request.headers.get("Content-Type") === "application/json";
   return isJson ? request.json() : undefined;
 }

@@ -1,8 +1,10 @@
 import type { Network } from "@/services/network";
+import type { PhotoService } from "@/services/photos";
 import type { SecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/Services";
 
 import { createFakeLocation, type FakeLocation } from "./createFakeLocation";
+import { createFakePhotoService } from "./createFakePhotoService";
 import { createMemoryDatabase } from "./createMemoryDatabase";
 import { FAKE_API_URL, type FakeApi } from "./FakeApi";
 
@@ -41,6 +43,7 @@ export function createMemorySecureStorage(): SecureStorage {
 export interface TestServices extends Services {
   location: FakeLocation;
   network: FakeNetwork;
+  photos: jest.Mocked<PhotoService>;
 }
 
 /** One fake phone. Rendering twice with the same services simulates a relaunch. */
@@ -51,6 +54,7 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
     MapView: null,
     location: createFakeLocation(),
     network: createFakeNetwork(api),
+    photos: createFakePhotoService(),
     secureStorage: createMemorySecureStorage(),
     openSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),

@@ -8,6 +8,7 @@ import { openUrl } from "./browser";
 import { FakeMapView } from "./FakeMapView";
 import { createPreviewLocation } from "./location/createPreviewLocation";
 import { network } from "./network";
+import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
 import { openSettings } from "./settings";
 
@@ -18,6 +19,7 @@ export async function createPreviewServices(): Promise<Services> {
     MapView: FakeMapView,
     location: createPreviewLocation(),
     network,
+    photos: photoService,
     secureStorage,
     openSettings,
     openUrl,

@@ -6,10 +6,10 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
-from hairpin.accounts.dependencies import CurrentClaims
+from hairpin.accounts.dependencies import CurrentClaims, CurrentUser
 from hairpin.accounts.sessions import authenticate_user
 from hairpin.config import SettingsDep
-from hairpin.database import DatabaseDep
+from hairpin.database import DatabaseDep, SessionDep
 from hairpin.errors import NotFoundError
 from hairpin.limits.photos import PHOTO_UPLOAD_RATE
 from hairpin.path_parameters import PathId
@@ -17,14 +17,16 @@ from hairpin.photos import service, storage
 from hairpin.photos.errors import InvalidPhotoUrlError
 from hairpin.photos.models import Photo
 from hairpin.photos.processor import PhotoProcessorDep
-from hairpin.photos.schemas import UploadedPhotoResponse
+from hairpin.photos.schemas import PhotoResponse, UploadedPhotoResponse
 from hairpin.photos.urls import PhotoSize, calculate_remaining_seconds, is_signature_valid
 from hairpin.rate_limiter import RateLimiterDep
+from hairpin.use_cases import list_albums
 
-router = APIRouter(prefix="/photos", tags=["photos"])
+router = APIRouter(tags=["photos"])
+router.include_router(list_albums.router)
 
 
-@router.post("")
+@router.post("/photos")
 async def upload_photo(
     photo_id: Annotated[UUID, Form(alias="id", description="Chosen by the client.")],
     file: UploadFile,
@@ -59,8 +61,19 @@ async def upload_photo(
     return UploadedPhotoResponse.model_validate(photo)
 
 
+@router.get("/photos/{id}")
+def get_photo(photo_id: PathId, user: CurrentUser, session: SessionDep) -> PhotoResponse:
+    """Fresh URLs of one of the user's own photos."""
+    photo = session.get(Photo, photo_id)
+    if photo is None or photo.owner_id != user.id:
+        raise NotFoundError(f"Photo {photo_id} does not exist.")
+    return PhotoResponse.model_validate(photo)
+
+
 @router.get(
-    "/{id}/{size}", response_class=FileResponse, responses={200: {"content": {"image/jpeg": {}}}}
+    "/photos/{id}/{size}",
+    response_class=FileResponse,
+    responses={200: {"content": {"image/jpeg": {}}}},
 )
 async def download_photo(
     photo_id: PathId,

@@ -1,4 +1,5 @@
 import { CREATE_KEY_VALUES } from "./createKeyValues";
+import { CREATE_LOCAL_PHOTOS } from "./createLocalPhotos";
 import { CREATE_LOCAL_RIDES } from "./createLocalRides";
 import { CREATE_UPLOAD_ITEMS } from "./createUploadItems";
 
@@ -7,4 +8,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_KEY_VALUES,
   CREATE_LOCAL_RIDES,
   CREATE_UPLOAD_ITEMS,
+  CREATE_LOCAL_PHOTOS,
 ];
