@@ -5,6 +5,7 @@ import { LIMITS } from "@/api/generated/limits";
 import { calculateFigures } from "@/features/recording/rules/statistics";
 import { generateFixes } from "@/testing/generateFixes";
 
+import type { Phone } from "./Phone";
 import type { Rider } from "./riders";
 
 export interface RideOptions {
@@ -66,4 +67,8 @@ export async function uploadRide(
 
 export async function listServerRides({ api }: Rider): Promise<Schemas["RideResponse"][]> {
   return (await readData(api.GET("/rides"))).items;
+}
+
+export async function finishRide(phone: Phone, labels = ["Finish", "Finish ride"]): Promise<void> {
+  for (const label of labels) await phone.pressButton(label);
 }
