@@ -8,7 +8,10 @@ import { signInRider } from "./support/riders";
 import { finishRide, listServerRides } from "./support/rides";
 import { createVehicle } from "./support/vehicles";
 
-test("a newcomer's offline ride survives a restart and reaches a second phone", async ({ phone, secondPhone }) => {
+test("a newcomer's offline ride survives a restart and reaches a second phone", async ({
+  phone,
+  secondPhone,
+}) => {
   const [email, password] = [`${randomUUID()}@example.com`, "correct horse"];
 
   await test.step("create an account and add a bike", async () => {
@@ -64,7 +67,11 @@ test("a newcomer's offline ride survives a restart and reaches a second phone", 
   });
 });
 
-test("a ride ended from a second phone keeps what the first one recorded", async ({ phone, secondPhone, rider }) => {
+test("a ride ended from a second phone keeps what the first one recorded", async ({
+  phone,
+  secondPhone,
+  rider,
+}) => {
   await createVehicle(rider);
   await phone.launch(rider);
   await holdPosition(phone);

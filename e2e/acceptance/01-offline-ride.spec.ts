@@ -3,7 +3,10 @@ import { holdPosition, travelDistance } from "../support/location";
 import { finishRide, listServerRides } from "../support/rides";
 import { createVehicle } from "../support/vehicles";
 
-test("a 500 m walk recorded offline shows 0.5 km and uploads once online", async ({ phone, rider }) => {
+test("a 500 m walk recorded offline shows 0.5 km and uploads once online", async ({
+  phone,
+  rider,
+}) => {
   await createVehicle(rider);
   await phone.launch(rider);
   await expect(phone.getButton("Start ride")).toBeVisible();

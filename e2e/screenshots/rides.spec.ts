@@ -11,7 +11,8 @@ import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
 
 const TITLE = "북악 스카이웨이 sunrise loop with the Sunday crew";
-const STORY = "Cold start, empty roads. The pass was dry all the way to the lake.\n호수 앞 카페에서 한 잔.";
+const STORY =
+  "Cold start, empty roads. The pass was dry all the way to the lake.\n호수 앞 카페에서 한 잔.";
 
 async function failRequests(page: Page, url: RegExp, status: number, code: string) {
   await page.route(url, (route) =>
@@ -23,13 +24,24 @@ test("uploaded rides", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider, { mileageKm: 0 });
   const scooter = await createVehicle(rider, { manualBrand: "Honda", manualModel: "PCX 125" });
   const now = new Date();
-  await uploadRide(rider, { vehicle, startedAt: subHours(now, 6), durationSeconds: 4000, title: TITLE, story: STORY });
+  await uploadRide(rider, {
+    vehicle,
+    startedAt: subHours(now, 6),
+    durationSeconds: 4000,
+    title: TITLE,
+    story: STORY,
+  });
   for (const seed of [20, 31, 47, 58, 66]) {
     const startedAt = subHours(now, seed * 2);
-    await uploadRide(rider, { vehicle: seed % 2 ? scooter : vehicle, startedAt, seed, durationSeconds: seed * 20 });
+    await uploadRide(rider, {
+      vehicle: seed % 2 ? scooter : vehicle,
+      startedAt,
+      seed,
+      durationSeconds: seed * 20,
+    });
   }
   await phone.launch(rider);
-  await phone.pressButton(t("common.seeAll"));
+  await phone.pressButton(t("rides.recent.seeAll"));
   await saveScreenshot("rides-list");
   await phone.pressButton("Yamaha MT-07");
   await saveScreenshot("rides-list-filtered");
@@ -75,7 +87,7 @@ test("a ride that waits and is refused", async ({ phone, rider, t, saveScreensho
   await saveScreenshot("ride-summary-offline");
   await phone.pressButton(t("rides.mileage.confirm"));
   await phone.pressButton(t("common.back"));
-  await phone.pressButton(t("common.seeAll"));
+  await phone.pressButton(t("rides.recent.seeAll"));
   await saveScreenshot("rides-list-offline");
 
   await failRequests(phone.page, /\/points$/, 413, "request_too_large");
@@ -87,8 +99,15 @@ test("a ride that waits and is refused", async ({ phone, rider, t, saveScreensho
 test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider);
   const id = await uploadRide(rider, { vehicle, startedAt: new Date(), title: TITLE });
-  const activeRide = { vehicleId: vehicle.id, vehicleName: vehicle.name, state: "paused", startedAt: new Date().toISOString() } as const;
-  await readData(rider.api.PUT("/rides/{id}", { params: { path: { id: randomUUID() } }, body: activeRide }));
+  const activeRide = {
+    vehicleId: vehicle.id,
+    vehicleName: vehicle.name,
+    state: "paused",
+    startedAt: new Date().toISOString(),
+  } as const;
+  await readData(
+    rider.api.PUT("/rides/{id}", { params: { path: { id: randomUUID() } }, body: activeRide }),
+  );
   await phone.launch(rider);
   await expect(phone.getText(t("rides.otherPhone.title"))).toBeVisible();
   await saveScreenshot("ride-on-another-phone");
@@ -96,7 +115,7 @@ test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) =
   await saveScreenshot("ride-on-another-phone-start");
   await phone.pressButton(t("common.cancel"));
 
-  await phone.pressButton(t("common.seeAll"));
+  await phone.pressButton(t("rides.recent.seeAll"));
   await phone.setOffline(true);
   await phone.pressButton(new RegExp(TITLE));
   await saveScreenshot("ride-detail-offline");

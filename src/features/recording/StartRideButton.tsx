@@ -5,12 +5,17 @@ import { Button } from "@/components/Button";
 
 import type { RideVehicle } from "./Recorder";
 import { useRecorderState } from "./RecorderContext";
-import { useStartRide } from "./useStartRide";
+import { useStartRide, type ConfirmStart } from "./useStartRide";
+
+interface Props {
+  vehicle: RideVehicle;
+  confirmStart?: ConfirmStart;
+}
 
 /** Starts a ride on `vehicle`, or returns to the ride that is already active. */
-export function StartRideButton({ vehicle }: { vehicle: RideVehicle }): ReactElement {
+export function StartRideButton({ vehicle, confirmStart }: Props): ReactElement {
   const { t } = useTranslation();
-  const { startRide, isStarting } = useStartRide();
+  const { startRide, isStarting } = useStartRide(confirmStart);
   const hasActiveRide = useRecorderState((state) => state.ride !== null);
 
   return (

@@ -5,6 +5,9 @@ import { useRecorder } from "./RecorderContext";
 import { useRequestAccess } from "./useLocationAccess";
 import { useRideCommand } from "./useRideCommand";
 
+/** Asked before a new ride is created. It resolves to false to cancel the start. */
+export type ConfirmStart = () => Promise<boolean>;
+
 interface StartRideFlow {
   startRide(vehicle: RideVehicle): void;
   isStarting: boolean;
@@ -14,7 +17,7 @@ interface StartRideFlow {
  * Starts a ride and opens the live screen. Without location access it creates no ride and that
  * screen explains why; with a ride already active it opens that ride.
  */
-export function useStartRide(): StartRideFlow {
+export function useStartRide(confirmStart?: ConfirmStart): StartRideFlow {
   const navigation = useNavigation();
   const recorder = useRecorder();
   const requestAccess = useRequestAccess();
@@ -22,6 +25,8 @@ export function useStartRide(): StartRideFlow {
 
   function startRide(vehicle: RideVehicle): void {
     runCommand(async () => {
+      const isNewRide = recorder.store.getState().ride === null;
+      if (isNewRide && confirmStart && !(await confirmStart())) return;
       if (await requestAccess()) await recorder.startRide(vehicle);
       navigation.navigate("LiveRide", { vehicleId: vehicle.id });
     });

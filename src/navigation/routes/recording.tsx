@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useOwnedVehicles, useVehiclesQuery } from "@/features/garage/queries";
 import { VehicleImage } from "@/features/garage/VehicleImage";
 import { LiveRideScreen } from "@/features/recording/live/LiveRideScreen";
+import { useStartConfirmation } from "@/features/rides/useStartConfirmation";
 
 function LiveRideRoute({
   route,
@@ -12,11 +13,13 @@ function LiveRideRoute({
   const navigation = useNavigation();
   const vehiclesQuery = useVehiclesQuery();
   const vehicles = useOwnedVehicles();
+  const confirmStart = useStartConfirmation();
 
   return (
     <LiveRideScreen
       vehicleId={route.params?.vehicleId}
       vehicles={vehicles}
+      confirmStart={confirmStart}
       vehiclesQuery={vehiclesQuery}
       renderVehicleImage={(vehicle) => (
         <VehicleImage vehicle={vehicle} variant="cover" style={styles.image} />

@@ -16,7 +16,7 @@ import { spacing } from "@/theme/tokens";
 
 import type { RideVehicle } from "../Recorder";
 import { useAccessProblem } from "../useLocationAccess";
-import { useStartRide } from "../useStartRide";
+import { useStartRide, type ConfirmStart } from "../useStartRide";
 import { useCloseScreen } from "./useCloseScreen";
 
 const ACCESS_ICONS = {
@@ -32,6 +32,7 @@ export interface ReadyViewProps<Vehicle extends RideVehicle> {
   vehiclesQuery: QueryState & { data: unknown };
   renderVehicleImage(vehicle: Vehicle): ReactNode;
   onAddVehicle(): void;
+  confirmStart?: ConfirmStart;
 }
 
 export function ReadyView<Vehicle extends RideVehicle>({
@@ -40,6 +41,7 @@ export function ReadyView<Vehicle extends RideVehicle>({
   vehiclesQuery,
   renderVehicleImage,
   onAddVehicle,
+  confirmStart,
 }: ReadyViewProps<Vehicle>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,7 +49,7 @@ export function ReadyView<Vehicle extends RideVehicle>({
   const { location, reportError } = useServices();
   const isGuest = useAccountId() === null;
   const problem = useAccessProblem();
-  const { startRide, isStarting } = useStartRide();
+  const { startRide, isStarting } = useStartRide(confirmStart);
   const [selectedId, setSelectedId] = useState(vehicleId);
   const vehicle = vehicles.find(({ id }) => id === selectedId) ?? vehicles[0];
 
