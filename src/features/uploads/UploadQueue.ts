@@ -6,8 +6,6 @@ import type { UploadItem } from "./uploadItems";
 
 export interface UploadQueueState {
   ownerId: string | null;
-  /** False until the account's items have been read from the database. */
-  isLoaded: boolean;
   /** The signed-in account's items, oldest first. */
   items: readonly UploadItem[];
   /** The items that the server has yet to accept, refused ones included and best-effort ones not. */
@@ -28,7 +26,7 @@ export interface UploadQueue {
   /** A database transaction that enqueues or removes items. The store has them when it resolves. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Picks up the items that another transaction changed, and cancels a removed item's request. */
-  reloadItems(): Promise<void>;
+  reloadItems(subjectId?: string): Promise<void>;
   /** Sends a refused item again. */
   retryItem(item: UploadItem): Promise<void>;
   /** Removes an item with its local data, and the items that depend on it. */

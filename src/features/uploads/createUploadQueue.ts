@@ -18,7 +18,7 @@ export interface UploadQueueOptions {
 }
 
 function createEmptyState(ownerId: string | null): UploadQueueState {
-  return { ownerId, isLoaded: ownerId === null, items: [], pendingCount: 0, activeUpload: null };
+  return { ownerId, items: [], pendingCount: 0, activeUpload: null };
 }
 
 function isRequestError(error: unknown): boolean {
@@ -64,7 +64,7 @@ export function createUploadQueue({
     // Deferred, so that `attempt` is set before a handler or a store listener can reenter.
     const result = Promise.resolve()
       .then(() => sendItem(item, controller.signal))
-      .then(reloadItems)
+      .then(() => reloadItems(item.subjectId))
       .catch((error: unknown) => {
         if (controller.signal.aborted) return;
         if (!isRequestError(error)) reportError(error);
@@ -113,14 +113,18 @@ export function createUploadQueue({
     }
   }
 
-  async function reloadItems(): Promise<void> {
+  async function reloadItems(subjectId?: string): Promise<void> {
     const { ownerId } = store.getState();
     if (ownerId === null) return;
-    const items = await listUploadItems(database, ownerId);
+    const loadedItems = await listUploadItems(database, ownerId, subjectId);
     if (store.getState().ownerId !== ownerId) return;
 
+    const otherItems = subjectId
+      ? store.getState().items.filter((item) => item.subjectId !== subjectId)
+      : [];
+    const items = [...otherItems, ...loadedItems].sort((first, second) => first.id - second.id);
     const pendingCount = items.filter((item) => !findHandler(item)?.isBestEffort).length;
-    store.setState({ isLoaded: true, items, pendingCount });
+    store.setState({ items, pendingCount });
     if (!items.some(({ id }) => id === attempt?.itemId)) attempt?.controller.abort();
     startNextAttempt();
   }

@@ -43,12 +43,13 @@ export async function enqueueUpload<Payload>(
 export async function listUploadItems(
   database: SqlExecutor,
   ownerId: string,
-  subjectId: string | null = null,
+  subjectId?: string,
 ): Promise<UploadItem[]> {
+  const subjectCondition = subjectId ? "AND subject_id = ?" : "";
   const rows = await database.selectAll<UploadItemRow>(
     `SELECT id, owner_id AS ownerId, subject_id AS subjectId, kind, payload, refusal
-     FROM upload_items WHERE owner_id = ? AND subject_id = COALESCE(?, subject_id) ORDER BY id`,
-    [ownerId, subjectId],
+     FROM upload_items WHERE owner_id = ? ${subjectCondition} ORDER BY id`,
+    subjectId ? [ownerId, subjectId] : [ownerId],
   );
   return rows.map((row) => ({
     ...row,

@@ -30,8 +30,8 @@ export function createRideEventHooks(
         payload: ride,
       });
     },
-    notifyCommitted() {
-      queue.reloadItems().catch(reportError);
+    notifyCommitted({ ride }) {
+      queue.reloadItems(ride.id).catch(reportError);
     },
   };
 }
