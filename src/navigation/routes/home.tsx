@@ -7,14 +7,20 @@ import { HomeScreen } from "@/features/home/HomeScreen";
 import { StartRideButton } from "@/features/recording/StartRideButton";
 import { RecentRides } from "@/features/rides/RecentRides";
 import { RemoteRideNotice } from "@/features/rides/RemoteRideNotice";
+import { useStartConfirmation } from "@/features/rides/useStartConfirmation";
 
 export function HomeRoute(): ReactElement {
   const isSignedIn = useAccountId() !== null;
+  const confirmStart = useStartConfirmation();
 
   return (
     <HomeScreen actions={<ModelSearchButton />}>
       <RemoteRideNotice />
-      <RideStartCard renderStartButton={(vehicle) => <StartRideButton vehicle={vehicle} />} />
+      <RideStartCard
+        renderStartButton={(vehicle) => (
+          <StartRideButton vehicle={vehicle} confirmStart={confirmStart} />
+        )}
+      />
       {isSignedIn && <RecentRides />}
     </HomeScreen>
   );

@@ -1,3 +1,5 @@
+import { TextDecoder } from "node:util";
+
 import type { Runtime } from "@/createRuntime";
 import { findActiveRide } from "@/features/recording/localRides";
 import { calculateFigures } from "@/features/recording/rules/statistics";
@@ -135,6 +137,8 @@ describe(`${RIDE_COUNT} rides under kills, lost messages, 5xx, expired tokens an
       .map(([rideId, expected]) => ({ expected, stored: getServerRide(rideId)! }));
 
   beforeAll(async () => {
+    // sql.js decodes every column with it, and Expo's polyfill takes a third of the run.
+    Object.assign(globalThis, { TextDecoder });
     jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] });
     result = await runSimulation();
     jest.useRealTimers();
