@@ -27,6 +27,7 @@ test("recording", async ({ phone, rider, t, saveScreenshot }) => {
   await setLocation(phone, { signal: "good" });
   await travelDistance(phone, 900);
   await phone.pressButton(t("recording.pause"));
+  await expect(phone.getButton(t("recording.resume"))).toBeVisible();
   await saveScreenshot("ride-paused");
   await skipDistance(phone, 150);
   await phone.pressButton(t("recording.resume"));

@@ -41,6 +41,6 @@ export interface Recorder {
   dismissGap(): Promise<void>;
   /** Advances the moving time between fixes, and retries a failed write. Never rejects. */
   advanceTime(): Promise<void>;
-  /** Restarts a recording ride's updates, or pauses it when location access is gone. */
+  /** Restarts a recording ride's updates, or pauses it when they cannot run. */
   restoreUpdates(): Promise<void>;
 }

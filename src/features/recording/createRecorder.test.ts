@@ -170,6 +170,16 @@ describe("after a relaunch", () => {
     });
   });
 
+  it("pauses the ride when stopped updates cannot start again", async () => {
+    const { location, launchApp, readRide } = await startRecording();
+    location.updateStatus = "stopped";
+    jest.spyOn(location, "startUpdates").mockRejectedValue(new Error("not allowed"));
+
+    await launchApp();
+
+    expect(await readRide()).toMatchObject({ state: "paused" });
+  });
+
   it("pauses the ride when the permission is gone", async () => {
     const { location, launchApp, readRide } = await startRecording();
     location.access = "denied";

@@ -194,7 +194,13 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const recording = getRecordingRide();
     if (!recording) return;
     if ((await location.getAccess()) !== "granted") return pauseRide(recording);
-    await location.startUpdates(getNotification(recording.ride.vehicleName));
+    try {
+      await location.startUpdates(getNotification(recording.ride.vehicleName));
+    } catch (error) {
+      if ((await location.getUpdateStatus()) !== "stopped") throw error;
+      reportError(error);
+      await pauseRide(recording);
+    }
   }
 
   async function recordPendingFixes(): Promise<void> {

@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -24,7 +24,7 @@ function LiveRideRoute({
       renderVehicleImage={(vehicle) => (
         <VehicleImage vehicle={vehicle} variant="cover" style={styles.image} />
       )}
-      onAddVehicle={() => navigation.dispatch(StackActions.push("AddVehicle", { kind: "owned" }))}
+      onAddVehicle={() => navigation.navigate("AddVehicle", { kind: "owned" })}
     />
   );
 }

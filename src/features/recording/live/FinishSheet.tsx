@@ -12,7 +12,7 @@ import { useRideCommand } from "../useRideCommand";
 import { useCloseScreen } from "./useCloseScreen";
 
 /** The ride keeps recording until the rider confirms. */
-export function FinishSheet({ onClose }: { onClose(): void }): ReactElement {
+export function FinishSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();

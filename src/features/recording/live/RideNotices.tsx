@@ -44,7 +44,7 @@ export function RideNotices(): ReactElement {
           title={t("recording.gap.title", { duration: format.duration(gapMs / 1000) })}
           message={t("recording.gap.message")}
           action={{
-            label: t("common.dismiss"),
+            label: t("recording.gap.dismiss"),
             onPress: () => void recorder.dismissGap().catch(reportError),
           }}
         />

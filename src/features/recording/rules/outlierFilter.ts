@@ -10,6 +10,8 @@ import {
 
 export const MAX_ACCURACY_M = 30;
 const MAX_ACCELERATION_MPS2 = 10;
+/** A vehicle that was faster than this cannot be at exactly the same position on the next fix. */
+const MAX_STOPPING_SPEED_MPS = 5;
 const SIGNAL_LOSS_SECONDS = 10;
 /** Consistent fixes that confirm a position at the start of a segment or after a signal loss. */
 const CONFIRMATION_COUNT = 3;
@@ -65,7 +67,7 @@ function getLastPair(fixes: readonly LocationFix[]): FixPair | null {
   return first && second ? [first, second] : null;
 }
 
-function isRecent(trusted: FixPair | null, fix: LocationFix): trusted is FixPair {
+function isRecent(trusted: FixPair | null, fix: LocationFix): boolean {
   return trusted !== null && calculateElapsedSeconds(trusted[1], fix) <= SIGNAL_LOSS_SECONDS;
 }
 
@@ -98,22 +100,29 @@ function passFixes({ trusted }: OutlierFilter, passed: LocationFix[]): OutlierRe
   };
 }
 
-/** Passes `fix` at once when it continues the track. Times must increase between calls. */
+/** Without a signal, some phones repeat their last position under new timestamps. */
+function isFrozen(trusted: FixPair, fix: LocationFix): boolean {
+  const [, last] = trusted;
+  const isRepeat = fix.lat === last.lat && fix.lng === last.lng;
+  return isRepeat && calculateSpeedMps(...trusted) > MAX_STOPPING_SPEED_MPS;
+}
+
+function contradictsTrack(trusted: FixPair | null, fix: LocationFix): boolean {
+  return trusted !== null && !isPlausible(trusted, trusted[1], fix);
+}
+
+/** Passes `fix` at once when it continues an undisputed track. Times must increase between calls. */
 export function filterOutliers(filter: OutlierFilter, fix: LocationFix): OutlierResult {
   const { trusted } = filter;
-  if (
-    isRecent(trusted, fix) &&
-    isPlausible(trusted, trusted[1], fix) &&
-    !continuesCandidates(filter, fix)
-  ) {
+  if (trusted && isFrozen(trusted, fix)) return { filter, passed: [], isJump: false };
+  if (filter.candidates.length === 0 && isRecent(trusted, fix) && !contradictsTrack(trusted, fix)) {
     return passFixes(filter, [fix]);
   }
 
   const candidates = appendCandidate(filter, fix);
   const [first = fix] = candidates;
-  const isDisputed =
-    trusted !== null && (!isReachable(trusted[1], first) || isRecent(trusted, first));
-  return candidates.length >= (isDisputed ? OVERRULE_COUNT : CONFIRMATION_COUNT)
+  const requiredCount = contradictsTrack(trusted, first) ? OVERRULE_COUNT : CONFIRMATION_COUNT;
+  return candidates.length >= requiredCount
     ? passFixes(filter, candidates)
     : { filter: { trusted, candidates }, passed: [], isJump: false };
 }
@@ -126,6 +135,9 @@ export function flushCandidates({ trusted, candidates }: OutlierFilter): Locatio
     const pair = getLastPair(candidates);
     return pair && calculateElapsedSeconds(...pair) > SIGNAL_LOSS_SECONDS ? [pair[1]] : candidates;
   }
-  if (!isReachable(trusted[1], first)) return [];
-  return candidates.length >= CONFIRMATION_COUNT || !isRecent(trusted, first) ? candidates : [];
+  const isAccepted =
+    candidates.length >= CONFIRMATION_COUNT
+      ? isReachable(trusted[1], first)
+      : !contradictsTrack(trusted, first);
+  return isAccepted ? candidates : [];
 }
