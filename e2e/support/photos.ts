@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 
 import type { Locator } from "@playwright/test";
 
+import { readData } from "@/api/client";
 import type { ServerPhoto } from "@/features/photos/types";
 import { sendPhoto } from "@/features/photos/upload/sendPhoto";
 
@@ -26,4 +27,18 @@ export async function setCameraDenied(phone: Phone, isCameraDenied: boolean): Pr
 /** The images that show the server's copy of a photo. */
 export function getPhotoImages(phone: Phone, photoId: string, size = "thumbnail"): Locator {
   return phone.page.locator(`img[src*="/photos/${photoId}/${size}"]:visible`);
+}
+
+/** Uploads demo photos into a vehicle's album. */
+export async function fillAlbum(
+  rider: Rider,
+  vehicleId: string,
+  names: string[],
+): Promise<ServerPhoto[]> {
+  let photos: ServerPhoto[] = [];
+  for (const name of names) {
+    const path = { id: vehicleId, photoId: (await uploadDemoPhoto(rider, name)).id };
+    photos = await readData(rider.api.PUT("/vehicles/{id}/photos/{photoId}", { params: { path } }));
+  }
+  return photos;
 }

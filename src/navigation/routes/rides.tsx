@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { RideDetailScreen } from "@/features/rides/detail/RideDetailScreen";
+import { RidePhotos } from "@/features/rides/detail/RidePhotos";
 import { EditRideScreen } from "@/features/rides/EditRideScreen";
 import { MyRidesScreen } from "@/features/rides/MyRidesScreen";
 import { RideMapScreen } from "@/features/rides/RideMapScreen";
@@ -9,7 +10,8 @@ import { RideMapScreen } from "@/features/rides/RideMapScreen";
 type RideRouteProps = StaticScreenProps<{ rideId: string }>;
 
 function RideDetailRoute({ route }: RideRouteProps): ReactElement {
-  return <RideDetailScreen rideId={route.params.rideId} />;
+  const { rideId } = route.params;
+  return <RideDetailScreen rideId={rideId} photos={<RidePhotos rideId={rideId} />} />;
 }
 
 function EditRideRoute({ route }: RideRouteProps): ReactElement {
