@@ -31,6 +31,8 @@ from hairpin.photos.router import router as photos_router
 from hairpin.rate_limiter import RateLimiter, delete_expired_counters
 from hairpin.rides.photos import router as ride_photos_router
 from hairpin.rides.router import router as rides_router
+from hairpin.sharing.publishing import republish_stale_posts
+from hairpin.sharing.router import router as sharing_router
 from hairpin.use_cases import delete_ride, delete_vehicle
 
 ROUTERS = [
@@ -45,6 +47,7 @@ ROUTERS = [
     photos_router,
     rides_router,
     ride_photos_router,
+    sharing_router,
     delete_ride.router,
     delete_vehicle.router,
 ]
@@ -95,6 +98,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         delete_expired_codes,
         delete_expired_counters,
         delete_expired_sessions,
+        republish_stale_posts,
         lambda session: clean_up_photos(session, app.state.settings.media_directory),
     ]
     cleanup_task = asyncio.create_task(run_cleanup_loop(app.state.database, cleanup_jobs))

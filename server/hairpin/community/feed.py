@@ -15,6 +15,7 @@ from hairpin.moderation.models import Block
 from hairpin.pagination import Page, PageQuery, PageResult, fetch_row_page
 from hairpin.photos.links import load_photos_by_parent
 from hairpin.photos.schemas import PhotoResponse
+from hairpin.sharing.post_rides import build_post_ride, join_post_ride
 
 PostSelect = Select[*tuple[Any, ...]]
 PostRow = Row[*tuple[Any, ...]]
@@ -38,16 +39,16 @@ POST_COLUMNS = [
     Post.edited_at,
 ]
 
-# Both statements are built once, because building one costs as much as running it.
-SELECT_FOR_GUEST: PostSelect = select(
-    *POST_COLUMNS,
+# The statements are built once, because building one costs as much as running it.
+SELECT_POSTS = join_post_ride(select(*POST_COLUMNS))
+
+SELECT_FOR_GUEST: PostSelect = SELECT_POSTS.add_columns(
     literal(None).label("my_reactions"),
     false().label("is_saved"),
     literal(0).label("blocked_comment_count"),
 ).where(Post.build_visible_condition(None))
 
-SELECT_FOR_RIDER: PostSelect = select(
-    *POST_COLUMNS,
+SELECT_FOR_RIDER: PostSelect = SELECT_POSTS.add_columns(
     select(func.group_concat(Reaction.type))
     .where(Reaction.post_id == Post.id, Reaction.user_id == VIEWER_ID)
     .label("my_reactions"),
@@ -89,7 +90,7 @@ def list_posts(
 def list_saved_posts(session: Session, *, user_id: UUID, query: PageQuery) -> Page[PostResponse]:
     statement = (
         select_visible_posts(user_id)
-        .join_from(SavedPost, Post, Post.id == SavedPost.post_id)
+        .join(SavedPost, Post.id == SavedPost.post_id)
         .where(SavedPost.user_id == user_id)
     )
     order_by = [SavedPost.saved_at, SavedPost.post_id]
@@ -113,6 +114,7 @@ def build_post_responses(session: Session, rows: Sequence[PostRow]) -> list[Post
             title=row.title,
             body=row.body,
             photos=[PhotoResponse.model_validate(photo) for photo in photos[row.id]],
+            ride=build_post_ride(row),
             reaction_counts=ReactionCounts(
                 like=row.like_count, ride_on=row.ride_on_count, helpful=row.helpful_count
             ),

@@ -14,11 +14,25 @@ from hairpin.errors import NotFoundError
 from hairpin.limits.community import MAX_POST_PHOTOS
 from hairpin.moderation.reports import require_unmoderated
 from hairpin.photos.links import list_photos, replace_photos
+from hairpin.sharing.service import attach_ride, detach_ride
 
 
 def create_post(session: Session, *, author_id: UUID, request: CreatePostRequest) -> Post:
     """A repeated request.id updates that post: the author may have edited before retrying."""
     lock_user(session, user_id=author_id)
+    post = _store_post(session, author_id=author_id, request=request)
+    if request.ride_id is not None:
+        attach_ride(
+            session,
+            owner_id=author_id,
+            post_id=post.id,
+            ride_id=request.ride_id,
+            show_route=request.show_route,
+        )
+    return post
+
+
+def _store_post(session: Session, *, author_id: UUID, request: CreatePostRequest) -> Post:
     post = session.get(Post, request.id)
     if post is not None:
         if post.author_id != author_id or post.deleted_at is not None:
@@ -54,7 +68,9 @@ def update_post(
 
 
 def delete_post(session: Session, *, author_id: UUID, post_id: UUID) -> None:
+    lock_user(session, user_id=author_id)
     post = lock_own_post(session, author_id=author_id, post_id=post_id)
+    detach_ride(session, post_id=post.id)
     post.deleted_at = get_current_time()
     post.title = ""
     post.body = ""

@@ -17,6 +17,7 @@ from hairpin.moderation.schemas import ModerationFields
 from hairpin.pagination import PageQuery
 from hairpin.photos.schemas import PhotoResponse
 from hairpin.schemas import ApiModel, MultilineText, SingleLineText
+from hairpin.sharing.schemas import PostRideResponse
 
 
 class UpdatePostRequest(ApiModel):
@@ -28,6 +29,8 @@ class UpdatePostRequest(ApiModel):
 
 class CreatePostRequest(UpdatePostRequest):
     id: UUID
+    ride_id: UUID | None = None
+    show_route: bool = False
 
 
 class PostListQuery(PageQuery):
@@ -55,6 +58,7 @@ class PostResponse(ModerationFields):
     title: str
     body: str
     photos: list[PhotoResponse]
+    ride: PostRideResponse | None
     reaction_counts: ReactionCounts
     my_reactions: list[ReactionType]
     is_saved: bool

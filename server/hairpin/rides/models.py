@@ -69,6 +69,9 @@ class Ride(Base):
     # NULL until the recording phone sends its final figures.
     point_count: Mapped[int | None]
     is_upload_complete: Mapped[bool] = mapped_column(default=False)
+    # A crop: the seq range that sharing uses, with an exclusive stop. NULL leaves that end whole.
+    visible_from_seq: Mapped[int | None]
+    visible_stop_seq: Mapped[int | None]
     thumbnail_route: Mapped[list[str]] = mapped_column(JSON, default=list)
 
     title: Mapped[str | None] = mapped_column(String(MAX_RIDE_TITLE_LENGTH))

@@ -59,6 +59,13 @@ def read_track(
     return track[(track["seq"] >= from_seq) & (track["seq"] < stop_seq)]
 
 
+def read_visible_track(session: Session, *, ride: Ride) -> Track:
+    """Return the points that remain after the ride's crop."""
+    from_seq = ride.visible_from_seq or 0
+    stop_seq = MAX_RIDE_POINTS if ride.visible_stop_seq is None else ride.visible_stop_seq
+    return read_track(session, ride=ride, from_seq=from_seq, limit=stop_seq - from_seq)
+
+
 def find_next_seq(session: Session, *, ride: Ride, from_seq: int) -> int | None:
     """Return the lowest stored seq that is >= from_seq, skipping ranges that have not arrived."""
     # The first chunk may hold earlier points only; then the second has the answer.

@@ -22,6 +22,7 @@ from hairpin.rides.service import find_active_ride, find_and_lock_ride, lock_rid
 from hairpin.rides.track import Track, find_missing_ranges, find_segment_breaks
 from hairpin.rides.track_storage import read_track, write_points
 from hairpin.rides.vehicle_figures import synchronize_vehicle
+from hairpin.sharing.publishing import protect_track
 
 
 def save_ride(session: Session, *, owner_id: UUID, ride_id: UUID, request: SaveRideRequest) -> Ride:
@@ -85,7 +86,8 @@ def end_ride(session: Session, *, owner_id: UUID, ride_id: UUID) -> Ride:
 
 
 def store_overview(session: Session, ride: Ride, track: Track) -> None:
-    """Replace everything that is derived from the ride's points."""
+    """Replace everything that is derived from the ride's points. The caller locks the owner."""
+    protect_track(session, owner_id=ride.owner_id, track=track)
     ride.thumbnail_route = build_route(track, max_vertex_count=MAX_THUMBNAIL_VERTICES)
     overview = RideOverview(
         ride_id=ride.id,

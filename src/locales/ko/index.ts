@@ -10,6 +10,7 @@ import moderation from "./moderation.json";
 import photos from "./photos.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
+import sharing from "./sharing.json";
 import uploads from "./uploads.json";
 
 export const ko = mergeFiles(errors, {
@@ -23,5 +24,6 @@ export const ko = mergeFiles(errors, {
   photos,
   recording,
   rides,
+  sharing,
   uploads,
 });
