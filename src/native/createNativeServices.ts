@@ -8,11 +8,13 @@ import type { Services } from "@/services/Services";
 import { openUrl } from "./browser";
 import { startCrashReporting } from "./crashReporting";
 import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
+import { androidDateTimePicker, iosDateTimePicker } from "./dateTimePicker";
 import { GoogleMapView } from "./GoogleMapView";
 import { createLocationService } from "./location";
 import { createNetwork } from "./network";
 import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
+import { openSocket } from "./socket";
 
 /** The `extra` section of app.config.ts. */
 interface BuildSettings {
@@ -38,6 +40,8 @@ export function createNativeServices(): Services {
     location: createLocationService(),
     network: createNetwork(),
     photos: photoService,
+    openSocket,
+    dateTimePicker: Platform.OS === "android" ? androidDateTimePicker : iosDateTimePicker,
     secureStorage,
     openSettings,
     openUrl,

@@ -1,3 +1,4 @@
+import type { DateTimePickerOptions } from "@/services/dateTimePicker";
 import type { Network } from "@/services/network";
 import type { PhotoService } from "@/services/photos";
 import type { SecureStorage } from "@/services/secureStorage";
@@ -7,6 +8,7 @@ import { createFakeLocation, type FakeLocation } from "./createFakeLocation";
 import { createFakePhotoService } from "./createFakePhotoService";
 import { createMemoryDatabase } from "./createMemoryDatabase";
 import { FAKE_API_URL, type FakeApi } from "./FakeApi";
+import { FakeSocketServer } from "./FakeSocketServer";
 
 export interface FakeNetwork extends Network {
   setConnected(isConnected: boolean): void;
@@ -43,11 +45,18 @@ export function createMemorySecureStorage(): SecureStorage {
 export interface TestServices extends Services {
   location: FakeLocation;
   network: FakeNetwork;
+  /** `open` resolves to null until a test mocks the picked value. */
+  dateTimePicker: {
+    kind: "dialog";
+    open: jest.Mock<Promise<Date | null>, [DateTimePickerOptions]>;
+  };
+  socketServer: FakeSocketServer;
   photos: jest.Mocked<PhotoService>;
 }
 
 /** One fake phone. Rendering twice with the same services simulates a relaunch. */
 export async function createTestServices(api: FakeApi): Promise<TestServices> {
+  const socketServer = new FakeSocketServer();
   return {
     apiUrl: FAKE_API_URL,
     database: await createMemoryDatabase(),
@@ -55,6 +64,9 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
     location: createFakeLocation(),
     network: createFakeNetwork(api),
     photos: createFakePhotoService(),
+    socketServer,
+    openSocket: socketServer.openSocket,
+    dateTimePicker: { kind: "dialog", open: jest.fn().mockResolvedValue(null) },
     secureStorage: createMemorySecureStorage(),
     openSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),

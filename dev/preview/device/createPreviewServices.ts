@@ -5,12 +5,14 @@ import type { Services } from "@/services/Services";
 
 import { API_URL } from "../apiUrl";
 import { openUrl } from "./browser";
+import { dateTimePicker } from "./dateTimePicker";
 import { FakeMapView } from "./FakeMapView";
 import { createPreviewLocation } from "./location/createPreviewLocation";
 import { network } from "./network";
 import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
 import { openSettings } from "./settings";
+import { openSocket } from "./socket";
 
 export async function createPreviewServices(): Promise<Services> {
   return {
@@ -20,6 +22,8 @@ export async function createPreviewServices(): Promise<Services> {
     location: createPreviewLocation(),
     network,
     photos: photoService,
+    openSocket,
+    dateTimePicker,
     secureStorage,
     openSettings,
     openUrl,
