@@ -6,6 +6,7 @@ import { startQueryPersistence } from "@/api/queryPersistence";
 import { openCompareStore, type CompareStore } from "@/features/catalog/compare/compareStore";
 import { vehicleKeys } from "@/features/garage/queries";
 import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
+import { vehiclePhotoList } from "@/features/garage/album/vehiclePhotoList";
 import { createPhotoHandlers } from "@/features/photos/upload/createPhotoHandlers";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
@@ -50,7 +51,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     reportError,
     handlers: [
       ...createRideHandlers({ database, createAccountApi, cache: rideCache }),
-      ...createPhotoHandlers([ridePhotoList], {
+      ...createPhotoHandlers([ridePhotoList, vehiclePhotoList], {
         database,
         createAccountApi,
         queryClient,

@@ -9,6 +9,7 @@ test("a new rider's empty garage shows one Owned card after a manual entry", asy
   await expect(phone.getText("Your garage is empty")).toBeVisible();
 
   await phone.pressButton("Add a bike");
+  await phone.pressButton(/^Enter by hand/);
   await phone.getInput("Brand").fill("Daelim");
   await phone.getInput("Model").fill("Daystar 250");
   await phone.pressButton("Add to garage");

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { readData, type Schemas } from "@/api/client";
 
+import { uploadDemoPhoto } from "./photos";
 import type { Rider } from "./riders";
 
 export function createVehicle(
@@ -20,4 +21,20 @@ export function createVehicle(
     ...overrides,
   };
   return readData(rider.api.POST("/vehicles", { body }));
+}
+
+/** Adds demo photos to a vehicle's album, and returns their ids in order. */
+export async function addVehiclePhotos(
+  rider: Rider,
+  vehicleId: string,
+  names: string[],
+): Promise<string[]> {
+  const photoIds: string[] = [];
+  for (const name of names) {
+    const photo = await uploadDemoPhoto(rider, name);
+    const path = { id: vehicleId, photoId: photo.id };
+    await readData(rider.api.PUT("/vehicles/{id}/photos/{photoId}", { params: { path } }));
+    photoIds.push(photo.id);
+  }
+  return photoIds;
 }

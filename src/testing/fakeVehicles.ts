@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { Schemas } from "@/api/client";
 
 import { createApiError, type FakeApi, type FakeRequest } from "./FakeApi";
+import { createServerPhoto } from "./fakePhotos";
 
 type Vehicle = Schemas["VehicleResponse"];
 type VehicleChanges = Omit<Schemas["UpdateVehicleRequest"], "kind">;
@@ -83,6 +84,15 @@ export function installFakeVehicles(
   );
   api.handle("delete", "/vehicles/{id}", (request) => {
     vehicles.delete(getVehicle(request).id);
+  });
+  api.handle("get", "/vehicles/{id}/photos", () => []);
+  api.handle("put", "/vehicles/{id}/signature-photo", (request) => {
+    const { photoId } = request.body;
+    return saveVehicle({
+      ...getVehicle(request),
+      signaturePhotoId: photoId,
+      signaturePhoto: createServerPhoto(photoId),
+    });
   });
   return vehicles;
 }

@@ -14,6 +14,7 @@ import { Touchable } from "@/components/Touchable";
 import { VehicleIllustration } from "@/components/VehicleIllustration";
 import { sizes, spacing } from "@/theme/tokens";
 
+import { AddVehicleSheet } from "./AddVehicleSheet";
 import { formatMileage } from "./formatVehicle";
 import { useOwnedVehicles, useVehiclesQuery, type Vehicle } from "./queries";
 import { useSelectedVehicle } from "./useSelectedVehicle";
@@ -38,6 +39,7 @@ export function RideStartCard({
   const ownedVehicleCount = useOwnedVehicles().length;
   const { vehicle, selectVehicle } = useSelectedVehicle();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
 
   if (isGuest) {
     return (
@@ -50,15 +52,18 @@ export function RideStartCard({
   }
   if (query.data && ownedVehicleCount === 0) {
     return (
-      <PromptCard
-        title={t("garage.start.emptyTitle")}
-        message={t("garage.start.emptyMessage")}
-        action={{
-          label: t("garage.add.owned"),
-          icon: "plus",
-          onPress: () => navigation.navigate("AddVehicle", { kind: "owned" }),
-        }}
-      />
+      <>
+        <PromptCard
+          title={t("garage.start.emptyTitle")}
+          message={t("garage.start.emptyMessage")}
+          action={{
+            label: t("garage.add.owned"),
+            icon: "plus",
+            onPress: () => setIsAdding(true),
+          }}
+        />
+        <AddVehicleSheet kind="owned" isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      </>
     );
   }
   if (!vehicle) {

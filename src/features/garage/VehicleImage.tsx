@@ -1,29 +1,47 @@
 import type { ReactElement } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { VehicleIllustration } from "@/components/VehicleIllustration";
+import { PhotoImage } from "@/features/photos/PhotoImage";
 
 import type { Vehicle } from "./queries";
 
 interface VehicleImageProps {
   vehicle: Vehicle;
-  /** `thumbnail` suits a list row, and `cover` the full width of a card or a screen. */
-  variant?: "thumbnail" | "cover";
+  /** `thumbnail` suits a list row, and `cover` a card. Only a screen's `header` loads the full photo. */
+  variant?: "thumbnail" | "cover" | "header";
   /** Must give it a size. */
   style: StyleProp<ViewStyle>;
 }
 
+/** The signature photo, or else the illustration of the vehicle's category. */
 export function VehicleImage({
   vehicle,
   variant = "thumbnail",
   style,
 }: VehicleImageProps): ReactElement {
+  const { signaturePhoto: photo, category, name } = vehicle;
+
+  if (!photo) {
+    return (
+      <VehicleIllustration
+        category={category ?? "naked"}
+        seed={name}
+        backdrop={variant !== "thumbnail"}
+        style={style}
+      />
+    );
+  }
   return (
-    <VehicleIllustration
-      category={vehicle.category ?? "naked"}
-      seed={vehicle.name}
-      backdrop={variant === "cover"}
-      style={style}
-    />
+    <View style={[styles.frame, style]}>
+      <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      {variant === "header" && (
+        <PhotoImage photo={photo} size="full" transparent style={StyleSheet.absoluteFill} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+});

@@ -25,7 +25,7 @@ function updateCachedVehicles(
   void queryClient.invalidateQueries({ queryKey: vehicleKeys.list });
 }
 
-export function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
+function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
   updateCachedVehicles(queryClient, (vehicles) =>
     vehicles.some((vehicle) => vehicle.id === saved.id)
       ? vehicles.map((vehicle) => (vehicle.id === saved.id ? saved : vehicle))
@@ -49,6 +49,20 @@ export function useUpdateVehicleMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => readData(api.PATCH("/vehicles/{id}", { params: { path: { id } }, body })),
+    onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
+  });
+}
+
+export function useSetSignaturePhotoMutation(
+  id: string,
+): UseMutationResult<Vehicle, Error, string> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (photoId) =>
+      readData(
+        api.PUT("/vehicles/{id}/signature-photo", { params: { path: { id } }, body: { photoId } }),
+      ),
     onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
   });
 }

@@ -6,9 +6,11 @@ import { ModelDetailScreen } from "@/features/catalog/ModelDetailScreen";
 import { ModelPickerScreen } from "@/features/catalog/ModelPickerScreen";
 import { ModelSearchScreen } from "@/features/catalog/ModelSearchScreen";
 import type { CatalogModel } from "@/features/catalog/queries";
+import { InterestedToggle } from "@/features/garage/interested/InterestedToggle";
 
-/** The slot for the garage's "add to Interested" button. */
-const renderModelAction: ((model: CatalogModel) => ReactNode) | undefined = undefined;
+function renderModelAction(model: CatalogModel): ReactNode {
+  return <InterestedToggle model={model} />;
+}
 
 function ModelSearchRoute(): ReactElement {
   return <ModelSearchScreen renderModelAction={renderModelAction} />;

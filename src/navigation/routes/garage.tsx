@@ -1,17 +1,26 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AddVehicleScreen } from "@/features/garage/AddVehicleScreen";
-import { EditVehicleScreen } from "@/features/garage/EditVehicleScreen";
-import { GarageScreen } from "@/features/garage/GarageScreen";
+import type { CatalogModel } from "@/features/catalog/queries";
+import { VehicleDetailScreen } from "@/features/garage/detail/VehicleDetailScreen";
+import { AddVehicleScreen } from "@/features/garage/form/AddVehicleScreen";
+import { EditVehicleScreen } from "@/features/garage/form/EditVehicleScreen";
 import type { VehicleKind } from "@/features/garage/queries";
 import { VehicleLoader } from "@/features/garage/VehicleLoader";
+import { GarageScreen } from "@/features/garage/GarageScreen";
+import { RecentRides } from "@/features/rides/RecentRides";
 
 export function GarageRoute(): ReactElement {
   return <GarageScreen />;
 }
 
-function AddVehicleRoute({ route }: StaticScreenProps<{ kind: VehicleKind }>): ReactElement {
+function AddVehicleRoute({
+  route,
+}: StaticScreenProps<{
+  kind: VehicleKind;
+  model?: CatalogModel;
+  modelName?: string;
+}>): ReactElement {
   return <AddVehicleScreen {...route.params} />;
 }
 
@@ -26,7 +35,18 @@ function EditVehicleRoute({
   );
 }
 
+function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>): ReactElement {
+  return (
+    <VehicleLoader vehicleId={route.params.vehicleId}>
+      {(vehicle) => (
+        <VehicleDetailScreen vehicle={vehicle} rides={<RecentRides vehicleId={vehicle.id} />} />
+      )}
+    </VehicleLoader>
+  );
+}
+
 export const garageScreens = {
   AddVehicle: AddVehicleRoute,
   EditVehicle: EditVehicleRoute,
+  VehicleDetail: VehicleDetailRoute,
 };

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
 
-import { useUpdateVehicleMutation } from "./mutations";
-import type { Vehicle } from "./queries";
+import { useUpdateVehicleMutation } from "../mutations";
+import type { Vehicle } from "../queries";
 import { VehicleForm } from "./VehicleForm";
 import { createFormValues, type VehicleFields } from "./vehicleSchema";
 
@@ -43,6 +43,7 @@ export function EditVehicleScreen({
       title={t(movesToOwned ? "garage.moveToOwned" : "garage.edit")}
       submitLabel={t(movesToOwned ? "garage.moveToOwned" : "common.save")}
       kind={movesToOwned ? "owned" : vehicle.kind}
+      catalogModel={vehicle.catalogModel}
       defaultValues={createFormValues(vehicle)}
       onSave={saveVehicle}
       onSaved={handleSaved}

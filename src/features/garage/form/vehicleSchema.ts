@@ -5,7 +5,7 @@ import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";
 import { createNumberSchema, createOptionalNumberSchema } from "@/utils/createNumberSchema";
 import { createTextSchema } from "@/utils/createTextSchema";
 
-import type { Vehicle } from "./queries";
+import type { Vehicle } from "../queries";
 
 const MILEAGE_RULE = {
   min: 0,
@@ -29,7 +29,9 @@ export const vehicleSchema = z.object({
 });
 
 export type VehicleFormValues = z.input<typeof vehicleSchema>;
-export type VehicleFields = z.output<typeof vehicleSchema>;
+export type VehicleFormOutput = z.output<typeof vehicleSchema>;
+/** A vehicle with a catalogue model has only the fields that differ from bike to bike. */
+export type VehicleFields = VehicleFormOutput | Pick<VehicleFormOutput, "year" | "mileageKm">;
 
 export function createFormValues(vehicle: Partial<Vehicle> = {}): VehicleFormValues {
   return {

@@ -4,24 +4,31 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";
 import { Button } from "@/components/Button";
-import { FormChips } from "@/components/FormChips";
-import { FormInput } from "@/components/FormInput";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import type { CatalogModel } from "@/features/catalog/queries";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
-import type { Vehicle, VehicleKind } from "./queries";
-import { vehicleSchema, type VehicleFields, type VehicleFormValues } from "./vehicleSchema";
+import type { Vehicle, VehicleKind } from "../queries";
+import { LinkedModelCard } from "./LinkedModelCard";
+import { ManualModelFields } from "./ManualModelFields";
+import {
+  vehicleSchema,
+  type VehicleFields,
+  type VehicleFormOutput,
+  type VehicleFormValues,
+} from "./vehicleSchema";
 
 interface VehicleFormProps {
   title: string;
   submitLabel: string;
   /** Only an owned vehicle has a mileage. */
   kind: VehicleKind;
+  /** Null for a manual entry. */
+  catalogModel: CatalogModel | null;
   defaultValues: VehicleFormValues;
   onSave: (fields: VehicleFields) => Promise<Vehicle>;
   /** Leaves the screen. */
@@ -32,20 +39,22 @@ export function VehicleForm({
   title,
   submitLabel,
   kind,
+  catalogModel,
   defaultValues,
   onSave,
   onSaved,
 }: VehicleFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const form = useForm<VehicleFormValues, unknown, VehicleFields>({
+  const form = useForm<VehicleFormValues, unknown, VehicleFormOutput>({
     resolver: zodResolver(vehicleSchema),
     defaultValues,
   });
   const { control } = form;
   const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
-    const vehicle = await onSave(fields);
+    const { year, mileageKm } = fields;
+    const vehicle = await onSave(catalogModel ? { year, mileageKm } : fields);
     allowLeave();
     onSaved(vehicle);
   });
@@ -67,40 +76,7 @@ export function VehicleForm({
         </>
       }
     >
-      <FormInput
-        control={control}
-        name="manualBrand"
-        label={t("garage.form.brand")}
-        placeholder={t("garage.form.brandPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("manualModel")}
-      />
-      <FormInput
-        control={control}
-        name="manualModel"
-        label={t("garage.form.model")}
-        placeholder={t("garage.form.modelPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <FormChips
-        control={control}
-        name="category"
-        label={t("garage.form.category")}
-        options={MOTORCYCLE_CATEGORIES.map((value) => ({
-          value,
-          label: t(`common.motorcycleCategories.${value}`),
-        }))}
-      />
-      <FormNumberInput
-        control={control}
-        name="displacementCc"
-        label={t("garage.form.displacement")}
-        unit={t("common.units.cc")}
-      />
+      {catalogModel ? <LinkedModelCard model={catalogModel} /> : <ManualModelFields form={form} />}
       <FormNumberInput control={control} name="year" label={t("garage.form.year")} />
       {kind === "owned" && (
         <FormNumberInput

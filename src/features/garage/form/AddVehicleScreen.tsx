@@ -4,17 +4,22 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
+import type { CatalogModel } from "@/features/catalog/queries";
 
-import { useCreateVehicleMutation } from "./mutations";
-import type { Vehicle, VehicleKind } from "./queries";
+import { useCreateVehicleMutation } from "../mutations";
+import type { Vehicle, VehicleKind } from "../queries";
 import { VehicleForm } from "./VehicleForm";
 import { createFormValues } from "./vehicleSchema";
 
 interface AddVehicleScreenProps {
   kind: VehicleKind;
+  /** The model that the rider picked in the catalogue. Without it, the form is a manual entry. */
+  model?: CatalogModel;
+  /** Prefills a manual entry with what the rider searched for. */
+  modelName?: string;
 }
 
-export function AddVehicleScreen({ kind }: AddVehicleScreenProps): ReactElement {
+export function AddVehicleScreen({ kind, model, modelName }: AddVehicleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const createVehicle = useCreateVehicleMutation();
@@ -31,8 +36,9 @@ export function AddVehicleScreen({ kind }: AddVehicleScreenProps): ReactElement 
       title={t(`garage.add.${kind}`)}
       submitLabel={t("garage.form.add")}
       kind={kind}
-      defaultValues={createFormValues()}
-      onSave={(fields) => createVehicle.mutateAsync({ id, kind, ...fields })}
+      catalogModel={model ?? null}
+      defaultValues={createFormValues({ ...model, model: model?.name ?? modelName })}
+      onSave={(fields) => createVehicle.mutateAsync({ id, kind, modelId: model?.id, ...fields })}
       onSaved={handleSaved}
     />
   );

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useIsOnline } from "@/api/connectivity";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Figure } from "@/components/Figure";
+import { Text } from "@/components/Text";
+import { spacing } from "@/theme/tokens";
+import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
+
+import type { Vehicle } from "../queries";
+import { MileageSheet } from "./MileageSheet";
+
+/** The odometer and the totals of the vehicle's recorded rides. */
+export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isEditing, setIsEditing] = useState(false);
+  const km = t("common.units.km");
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View>
+          <Text variant="overline">{t("garage.mileage.label")}</Text>
+          <Figure size="large" value={formatNumber(vehicle.mileageKm)} unit={km} />
+        </View>
+        <Button
+          variant="neutral"
+          size="small"
+          icon="pencil-outline"
+          label={t("common.edit")}
+          accessibilityLabel={t("garage.mileage.edit")}
+          disabled={!isOnline}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
+      {vehicle.rideCount > 0 && (
+        <View style={styles.row}>
+          <Figure
+            size="small"
+            label={t("garage.totals.rideCount")}
+            value={formatNumber(vehicle.rideCount)}
+            style={styles.total}
+          />
+          <Figure
+            size="small"
+            label={t("garage.totals.distance")}
+            value={formatDistanceKm(vehicle.recordedDistanceM)}
+            unit={km}
+            style={styles.total}
+          />
+          <Figure
+            size="small"
+            label={t("garage.totals.longest")}
+            value={formatDistanceKm(vehicle.longestRideM)}
+            unit={km}
+            style={styles.total}
+          />
+        </View>
+      )}
+      {isEditing && <MileageSheet vehicle={vehicle} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  total: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";
+import { FormChips } from "@/components/FormChips";
+import { FormInput } from "@/components/FormInput";
+import { FormNumberInput } from "@/components/FormNumberInput";
+
+import type { VehicleFormOutput, VehicleFormValues } from "./vehicleSchema";
+
+interface ManualModelFieldsProps {
+  form: UseFormReturn<VehicleFormValues, unknown, VehicleFormOutput>;
+}
+
+/** Describes a model that the catalogue lacks. */
+export function ManualModelFields({ form }: ManualModelFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+
+  return (
+    <>
+      <FormInput
+        control={control}
+        name="manualBrand"
+        label={t("garage.form.brand")}
+        placeholder={t("garage.form.brandPlaceholder")}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("manualModel")}
+      />
+      <FormInput
+        control={control}
+        name="manualModel"
+        label={t("garage.form.model")}
+        placeholder={t("garage.form.modelPlaceholder")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormChips
+        control={control}
+        name="category"
+        label={t("garage.form.category")}
+        options={MOTORCYCLE_CATEGORIES.map((value) => ({
+          value,
+          label: t(`common.motorcycleCategories.${value}`),
+        }))}
+      />
+      <FormNumberInput
+        control={control}
+        name="displacementCc"
+        label={t("garage.form.displacement")}
+        unit={t("common.units.cc")}
+      />
+    </>
+  );
+}
