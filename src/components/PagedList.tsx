@@ -1,5 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
@@ -19,6 +27,10 @@ export interface PagedQuery<Item> extends QueryState {
   fetchNextPage: () => Promise<unknown>;
 }
 
+export interface PagedListHandle {
+  scrollToEnd: () => void;
+}
+
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   "extraData" | "getItemType" | "testID"
@@ -32,12 +44,15 @@ interface PagedListProps<Item> extends Pick<
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
+  /** Follows the items while no further page is loading or has failed. */
+  footer?: ReactNode;
   skeleton?: ReactNode;
   errorTitle?: string;
   /** Replaces `query.refetch` on pull to refresh. */
   onRefresh?: () => unknown;
   /** The list returns to its top when this changes, as for a new search. */
   scrollResetKey?: string;
+  ref?: Ref<PagedListHandle>;
 }
 
 /** Has its own page padding and gaps. Put it in a `<Screen scrollable={false}>`. */
@@ -47,10 +62,12 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  footer,
   skeleton,
   errorTitle,
   onRefresh,
   scrollResetKey,
+  ref,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +76,7 @@ export function PagedList<Item>({
   const data = useMemo(() => items ?? pages?.flatMap((page) => page.items) ?? [], [items, pages]);
 
   const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => listRef.current?.scrollToEnd() }), []);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -70,7 +88,7 @@ export function PagedList<Item>({
     }
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderFooter(): ReactNode {
     if (query.isFetchingNextPage) {
       return <Spinner />;
     }
@@ -83,7 +101,7 @@ export function PagedList<Item>({
         />
       );
     }
-    return null;
+    return footer;
   }
 
   return (

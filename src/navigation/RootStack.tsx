@@ -9,6 +9,7 @@ import { MainTabs } from "./MainTabs";
 import { authScreens, signedOutScreens } from "./routes/auth";
 import { catalogScreens } from "./routes/catalog";
 import { garageScreens } from "./routes/garage";
+import { moderationScreens } from "./routes/moderation";
 import { recordingScreens } from "./routes/recording";
 import { ridesScreens } from "./routes/rides";
 
@@ -28,6 +29,7 @@ export const RootStack = createNativeStackNavigator({
     ...authScreens,
     ...catalogScreens,
     ...garageScreens,
+    ...moderationScreens,
     ...recordingScreens,
     ...ridesScreens,
   },

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useIsOnline } from "@/api/connectivity";
+import type { MenuItem } from "@/components/OverflowMenu";
+import { useRequireAccount } from "@/hooks/useRequireAccount";
+
+import type { Author } from "./queries";
+import { ReportSheet, type ReportTarget } from "./ReportSheet";
+import { useBlockRider } from "./useBlockRider";
+
+interface ModerationMenu {
+  /** Report and Block, for content that is not the rider's own. */
+  buildMenuItems: (target: ReportTarget, author: Author | null) => MenuItem[];
+  /** Render it beside the menu. */
+  reportSheet: ReactElement | null;
+}
+
+/** For a menu that opens another way than ContentMenu's button, such as by a long press. */
+export function useModerationMenu(onBlocked?: (rider: Author) => void): ModerationMenu {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const requireAccount = useRequireAccount();
+  const blockRider = useBlockRider(onBlocked);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+
+  function buildMenuItems(target: ReportTarget, author: Author | null): MenuItem[] {
+    const reportItem: MenuItem = {
+      label: t("moderation.report.action"),
+      icon: "flag-outline",
+      disabled: !isOnline,
+      onPress: () => requireAccount(() => setReportTarget(target)),
+    };
+    if (!author) return [reportItem];
+    const blockItem: MenuItem = {
+      label: t("moderation.block.action"),
+      icon: "account-cancel-outline",
+      destructive: true,
+      disabled: !isOnline,
+      onPress: () => blockRider(author),
+    };
+    return [reportItem, blockItem];
+  }
+
+  return {
+    buildMenuItems,
+    reportSheet: reportTarget && (
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
+    ),
+  };
+}

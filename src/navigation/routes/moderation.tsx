@@ -1,0 +1,5 @@
+import { BlockedRidersScreen } from "@/features/moderation/BlockedRidersScreen";
+
+export const moderationScreens = {
+  BlockedRiders: BlockedRidersScreen,
+};
