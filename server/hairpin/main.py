@@ -16,6 +16,9 @@ from hairpin.catalog.router import router as catalog_router
 from hairpin.cleanup import CleanupJob, run_cleanup_loop
 from hairpin.community.router import router as community_router
 from hairpin.config import Settings
+from hairpin.crews.router import router as crews_router
+from hairpin.crews.schedule_router import router as schedules_router
+from hairpin.crews.socket_server import SocketServer
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
 from hairpin.garage.router import router as garage_router
@@ -41,6 +44,8 @@ ROUTERS = [
     catalog_router,
     catalog_admin.router,
     community_router,
+    crews_router,
+    schedules_router,
     garage_router,
     moderation_router,
     moderation_admin_router,
@@ -70,6 +75,8 @@ def create_app(
     app.state.photo_processor = PhotoProcessor(settings.media_directory)
     app.state.sms_gateway = sms_gateway
     app.state.mailer = mailer
+    app.state.socket_server = SocketServer(settings, app.state.database, app.state.rate_limiter)
+    app.router.routes.append(app.state.socket_server.route)
     return app
 
 
@@ -102,7 +109,8 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         lambda session: clean_up_photos(session, app.state.settings.media_directory),
     ]
     cleanup_task = asyncio.create_task(run_cleanup_loop(app.state.database, cleanup_jobs))
-    yield
+    async with app.state.socket_server.run():
+        yield
     cleanup_task.cancel()
     app.state.database.engine.dispose()
     app.state.rate_limiter.engine.dispose()

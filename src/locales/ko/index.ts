@@ -3,6 +3,7 @@ import auth from "./auth.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
 import community from "./community.json";
+import crews from "./crews.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
@@ -18,6 +19,7 @@ export const ko = mergeFiles(errors, {
   catalog,
   common,
   community,
+  crews,
   garage,
   home,
   moderation,
