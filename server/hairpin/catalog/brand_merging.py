@@ -37,6 +37,8 @@ class BrandMerger:
         name = row.values["brand"]
         key = self._keys_by_spelling.setdefault(build_name_key(name), build_name_key(name))
         brand = self.brands.setdefault(key, Brand(key=key, name=name))
+        if build_name_key(name) == key and self._first_rows.setdefault((key, "brand"), row) is row:
+            brand.name = name
         if name_ko := self._read_consistent_value(row, key, "brand_ko"):
             brand.name_ko = name_ko
         if aliases := self._read_consistent_value(row, key, "brand_aliases"):

@@ -3,7 +3,6 @@
 import re
 import unicodedata
 from decimal import Decimal
-from functools import lru_cache
 
 from pydantic import HttpUrl
 
@@ -66,12 +65,13 @@ def parse_category(text: str) -> MotorcycleCategory:
 
 def parse_decimal(text: str, *, unit: str, minimum: int, maximum: int) -> float:
     number = _parse_number(_fold_number(text).removesuffix(unit))
-    return float(_check_range(number, minimum, maximum))
+    _check_range(number, minimum, maximum)
+    return float(number)
 
 
 def parse_integer(text: str, *, unit: str, minimum: int, maximum: int) -> int:
     number = _parse_number(_fold_number(text).removesuffix(unit))
-    return _convert_to_integer(_check_range(number, minimum, maximum))
+    return _convert_to_integer(number, minimum, maximum)
 
 
 def parse_year(text: str) -> int:
@@ -87,10 +87,9 @@ def parse_price(text: str) -> int:
     amount = CURRENCY_SYMBOLS.sub("", _fold_number(text))
     multiplier = KRW_PER_MAN if amount.endswith("만") else 1
     price = _parse_number(amount.removesuffix("만")) * multiplier
-    return _convert_to_integer(_check_range(price, MIN_PRICE_KRW, limits.MAX_MODEL_PRICE_KRW))
+    return _convert_to_integer(price, MIN_PRICE_KRW, limits.MAX_MODEL_PRICE_KRW)
 
 
-@lru_cache(maxsize=1024)
 def parse_url(text: str) -> str:
     try:
         url = HttpUrl(text)
@@ -116,13 +115,13 @@ def _parse_number(text: str) -> Decimal:
     raise ValueError("must be a positive number in the column's unit, without an exponent")
 
 
-def _check_range(number: Decimal, minimum: int, maximum: int) -> Decimal:
+def _check_range(number: Decimal, minimum: int, maximum: int) -> None:
     if not minimum <= number <= maximum:
         raise ValueError(f"must be between {minimum} and {maximum}")
-    return number
 
 
-def _convert_to_integer(number: Decimal) -> int:
+def _convert_to_integer(number: Decimal, minimum: int, maximum: int) -> int:
     if number != number.to_integral_value():
-        raise ValueError("must be a whole number")
+        raise ValueError("must be a whole number, with thousands written as 1254 or 1,254")
+    _check_range(number, minimum, maximum)
     return int(number)

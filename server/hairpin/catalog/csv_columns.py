@@ -9,7 +9,7 @@ from hairpin.catalog.normalization import build_name_key
 from hairpin.limits import catalog as limits
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Column:
     name: str
     parse: Callable[[str], object]

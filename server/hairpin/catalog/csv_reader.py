@@ -5,6 +5,7 @@ import io
 import reprlib
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
 from typing import Any
 
@@ -16,6 +17,8 @@ from hairpin.schemas import normalize_single_line_text
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW = 50
+# Most cells repeat: brands, categories, years and common figures.
+CELL_CACHE_SIZE = 16_384
 MISSING_VALUE_MARKERS = {"", "-", "\u2013", "\u2014", "n/a", "na", "#n/a", "null", "미정", "없음"}
 
 
@@ -145,6 +148,7 @@ def _parse_record(
     return values, issues
 
 
+@lru_cache(maxsize=CELL_CACHE_SIZE)
 def _parse_cell(column: Column, cell: str) -> object:
     if cell.lower() not in MISSING_VALUE_MARKERS:
         return column.parse(cell)
@@ -153,6 +157,7 @@ def _parse_cell(column: Column, cell: str) -> object:
     return None
 
 
+@lru_cache(maxsize=CELL_CACHE_SIZE)
 def _normalize_cell(cell: str) -> str:
     return str(normalize_single_line_text(cell))
 

@@ -1,7 +1,9 @@
 """Filters, sorts and pages the search index."""
 
+import operator
 import re
 from dataclasses import dataclass
+from itertools import repeat
 from uuid import UUID
 
 import numpy as np
@@ -89,8 +91,8 @@ def _match_term(index: SearchIndex, positions: IntArray, term: str) -> NDArray[n
 
 
 def _match_text(index: SearchIndex, positions: IntArray, text: str) -> NDArray[np.bool_]:
-    texts = index.search_texts
-    return np.array([text in texts[position] for position in positions.tolist()], dtype=np.bool_)
+    matches = map(operator.contains, index.search_texts[positions].tolist(), repeat(text))
+    return np.fromiter(matches, dtype=np.bool_, count=len(positions))
 
 
 def _get_sort_values(

@@ -38,7 +38,7 @@ class SearchIndex:
 
     model_ids: list[UUID]
     positions_by_id: dict[UUID, int]
-    search_texts: list[str]
+    search_texts: NDArray[np.object_]
     brand_keys_by_spelling: dict[str, str]
     brand_codes_by_key: dict[str, int]
     brand_codes: IntArray
@@ -96,7 +96,9 @@ def build_search_index(session: Session) -> SearchIndex:
     return SearchIndex(
         model_ids=[row.id for row in rows],
         positions_by_id={row.id: position for position, row in enumerate(rows)},
-        search_texts=[build_model_text(row.brand_key, row.name_key, row.aliases) for row in rows],
+        search_texts=np.array(
+            [build_model_text(row.brand_key, row.name_key, row.aliases) for row in rows], np.object_
+        ),
         brand_keys_by_spelling=map_spellings_to_keys(brands.values()),
         brand_codes_by_key=brand_codes,
         brand_codes=np.array([brand_codes[row.brand_key] for row in rows], np.int64),

@@ -65,7 +65,7 @@ def test_reads_numbers(column, cell, expected_value):
     [
         ("name", "", "is required"),
         ("name", "T?n?r? 700", "lost in encoding"),
-        ("displacement_cc", "1.254", "between"),
+        ("displacement_cc", "1.254", "whole number"),
         ("ref_price_krw", "850", "between"),
         ("ref_price_krw", "1.23E+07", "exponent"),
         ("power_hp", "54 kW", "unit"),

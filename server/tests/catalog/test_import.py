@@ -88,3 +88,19 @@ def test_one_invalid_row_changes_nothing(admin_client):
 )
 def test_conflicting_rows_are_refused(admin_client, rows, expected_column):
     assert list_issue_locations(import_rows(admin_client, *rows)) == [(3, expected_column)]
+
+
+def test_reimport_corrects_the_spelling_of_a_brand(admin_client, session):
+    create_model(session, brand="harley davidson")
+
+    import_rows(admin_client, {"brand": "Harley-Davidson"})
+
+    assert [model["brand"] for model in list_models(admin_client)] == ["Harley-Davidson"]
+
+
+def test_search_reflects_an_import_through_another_worker(client, admin_client, start_worker):
+    assert list_models(client) == []
+
+    start_worker().post(IMPORT_PATH, content=build_csv({}), headers=admin_client.headers)
+
+    assert [model["name"] for model in list_models(client)] == ["MT-07"]
