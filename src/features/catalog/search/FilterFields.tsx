@@ -85,7 +85,12 @@ export function RangeField({
   name,
 }: FieldProps & { name: RangeFilterName }): ReactElement {
   const { t } = useTranslation();
-  const yearLimits = { min: LIMITS.MIN_MODEL_YEAR, max: getMaxModelYear() };
+  const anyValue = t("catalog.filters.any");
+  const placeholders = {
+    priceKrw: { min: anyValue, max: t("catalog.filters.priceExample") },
+    displacementCc: { min: anyValue, max: anyValue },
+    year: { min: String(LIMITS.MIN_MODEL_YEAR), max: String(getMaxModelYear()) },
+  };
 
   return (
     <View style={styles.range}>
@@ -96,7 +101,7 @@ export function RangeField({
             name={`${name}.${bound}`}
             kind={name === "priceKrw" ? "price" : "integer"}
             label={t(`catalog.filters.bounds.${name}.${bound}`)}
-            placeholder={name === "year" ? String(yearLimits[bound]) : t("catalog.filters.any")}
+            placeholder={placeholders[name][bound]}
             unit={name === "displacementCc" ? t("common.units.cc") : undefined}
           />
         </View>

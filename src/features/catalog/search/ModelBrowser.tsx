@@ -90,7 +90,16 @@ export function ModelBrowser({
       <PagedList
         query={{ ...query, data }}
         scrollResetKey={JSON.stringify(search)}
-        header={count > 0 && <ResultSummary count={count} sort={sort} onChangeSort={setSort} />}
+        header={
+          count > 0 && (
+            <ResultSummary
+              count={count}
+              hasSearchText={Boolean(search.q)}
+              sort={sort}
+              onChangeSort={setSort}
+            />
+          )
+        }
         keyExtractor={(model) => model.id}
         getItemType={(model) => model.category}
         renderItem={(model) => (

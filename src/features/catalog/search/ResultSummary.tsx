@@ -22,14 +22,24 @@ const SORTS: readonly ModelSort[] = [
 
 interface ResultSummaryProps {
   count: number;
+  hasSearchText: boolean;
   sort: ModelSort;
   onChangeSort: (sort: ModelSort) => void;
 }
 
-export function ResultSummary({ count, sort, onChangeSort }: ResultSummaryProps): ReactElement {
+export function ResultSummary({
+  count,
+  hasSearchText,
+  sort,
+  onChangeSort,
+}: ResultSummaryProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sortLabel = t(`catalog.sorts.${sort}`);
+
+  // Without text every model is equally relevant, which leaves the order by brand.
+  function getSortLabel(value: ModelSort): string {
+    return t(`catalog.sorts.${value === "relevance" && !hasSearchText ? "brand" : value}`);
+  }
 
   return (
     <View style={styles.row}>
@@ -40,20 +50,20 @@ export function ResultSummary({ count, sort, onChangeSort }: ResultSummaryProps)
         <Text variant="small">{t("catalog.search.priceNotice")}</Text>
       </View>
       <Touchable
-        aria-label={`${t("catalog.search.sort")}: ${sortLabel}`}
+        aria-label={`${t("catalog.search.sort")}: ${getSortLabel(sort)}`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.sortButton}
       >
         <Icon name="swap-vertical" size={18} color="accent" />
         <Text variant="label" color="accent" style={styles.sortLabel}>
-          {sortLabel}
+          {getSortLabel(sort)}
         </Text>
       </Touchable>
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t("catalog.search.sort")}
-        options={SORTS.map((value) => ({ value, label: t(`catalog.sorts.${value}`) }))}
+        options={SORTS.map((value) => ({ value, label: getSortLabel(value) }))}
         value={sort}
         onChange={onChangeSort}
       />

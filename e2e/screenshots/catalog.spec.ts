@@ -1,0 +1,118 @@
+import { getModelRows, searchModel } from "../support/catalog";
+import { expect, test } from "../support/screenshots";
+
+const SEARCH_URL = /\/models\?/;
+
+test.beforeEach(async ({ phone, rider }) => {
+  await phone.launch(rider);
+});
+
+test("catalogue search and filters", async ({ phone, t, saveScreenshot }) => {
+  await phone.pressButton(t("catalog.search.open"));
+  await expect(getModelRows(phone).first()).toBeVisible();
+  await saveScreenshot("catalog-search");
+
+  await phone.pressButton(t("catalog.filters.names.all"));
+  await phone.pressButton(/^(Kawasaki|가와사키)$/);
+  await saveScreenshot("catalog-filters");
+  await phone.getInput(t("catalog.filters.bounds.priceKrw.max")).fill("1500만");
+  await phone.getInput(t("catalog.filters.bounds.displacementCc.min")).fill("500");
+  await phone.getInput(t("catalog.filters.bounds.displacementCc.max")).fill("100");
+  await phone.getInput(t("catalog.filters.bounds.year.min")).fill("1950");
+  await phone.pressButton(t("catalog.filters.apply"));
+  await saveScreenshot("catalog-filters-errors");
+
+  await phone.getInput(t("catalog.filters.bounds.displacementCc.max")).fill("1000");
+  await phone.getInput(t("catalog.filters.bounds.year.min")).clear();
+  await phone.pressButton(/^(Show \d+ models|모델 \d+개 보기)$/);
+  await saveScreenshot("catalog-search-filtered");
+
+  await phone.pressButton(`${t("catalog.search.sort")}: ${t("catalog.sorts.brand")}`);
+  await saveScreenshot("catalog-sort");
+  await phone.page.getByRole("radio", { name: t("catalog.sorts.price_asc") }).click();
+
+  await phone.page.getByRole("searchbox").fill("ducati");
+  await expect(phone.getText(t("catalog.search.empty.filters.title"))).toBeVisible();
+  await saveScreenshot("catalog-search-empty");
+
+  await phone.pressButton(t("catalog.filters.clear"));
+  await phone.pressButton(t("catalog.filters.names.brands"));
+  await saveScreenshot("catalog-filter-brand");
+});
+
+test("catalogue loading, failed and offline", async ({ page, phone, t, saveScreenshot }) => {
+  let failRequests = (): void => undefined;
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(SEARCH_URL, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, json: { code: "internal_error", message: "", fields: {} } });
+  });
+  await phone.pressButton(t("catalog.search.open"));
+  await saveScreenshot("catalog-search-loading");
+
+  failRequests();
+  await expect(phone.getText(t("catalog.search.loadFailed"))).toBeVisible();
+  await saveScreenshot("catalog-search-failed");
+
+  await phone.setOffline(true);
+  await page.getByRole("searchbox").fill("pcx");
+  await expect(phone.getText(t("common.offlineTitle"))).toBeVisible();
+  await saveScreenshot("catalog-search-offline");
+});
+
+test("model detail", async ({ page, phone, t, saveScreenshot }) => {
+  await phone.pressButton(t("catalog.search.open"));
+  await searchModel(phone, "야마하 mt 07", "MT-07");
+  await phone.getText("MT-07").click();
+  await saveScreenshot("catalog-detail");
+
+  await phone.pressButton(t("common.back"));
+  await searchModel(phone, "Scrambler 1100 Sport Pro");
+  await phone.getText("Scrambler 1100 Sport Pro").click();
+  await phone.pressButton(t("catalog.compare.add"));
+  await phone.getText(t("catalog.detail.retailerUrl")).scrollIntoViewIfNeeded();
+  await saveScreenshot("catalog-detail-links");
+
+  await phone.pressButton(t("common.back"));
+  await searchModel(phone, "PCX 125");
+  await page.route(/\/models\/[\da-f-]{36}$/, (route) =>
+    route.fulfill({ status: 404, json: { code: "not_found", message: "", fields: {} } }),
+  );
+  await phone.getText("PCX 125").click();
+  await expect(phone.getText(t("catalog.detail.notFoundTitle"))).toBeVisible();
+  await saveScreenshot("catalog-detail-not-found");
+});
+
+test("compare", async ({ phone, t, saveScreenshot }) => {
+  async function pickModel(name: string): Promise<void> {
+    await phone.pressButton(t("catalog.compare.pick"));
+    await searchModel(phone, name);
+    await phone.getText(name).click();
+  }
+
+  await phone.pressButton(t("catalog.search.open"));
+  await searchModel(phone, "650", "CB650R");
+  await phone.pressButton(t("catalog.compare.addModel", { name: "CB650R" }));
+  await saveScreenshot("catalog-search-selected");
+  await phone.pressButton(t("catalog.compare.open", { modelCount: 1, max: 4 }));
+  await saveScreenshot("compare-one");
+
+  await pickModel("MT-07");
+  await pickModel("Forza (NSS300)");
+  await saveScreenshot("compare-three");
+
+  await pickModel("Scrambler 1100 Sport Pro");
+  await saveScreenshot("compare-four");
+  await phone.getButton(t("catalog.compare.clear")).scrollIntoViewIfNeeded();
+  await phone.pressButton(t("catalog.compare.pick"));
+  await saveScreenshot("compare-full");
+
+  await phone.pressButton(t("catalog.compare.clear"));
+  await expect(phone.getText(t("catalog.compare.clearTitle"))).toBeVisible();
+  await phone.pressButton(t("catalog.compare.clear"));
+  await saveScreenshot("compare-empty");
+
+  await phone.pressButton(t("catalog.picker.title"));
+  await expect(getModelRows(phone).last()).toBeVisible();
+  await saveScreenshot("catalog-picker");
+});
