@@ -90,6 +90,15 @@ test("compare", async ({ phone, t, saveScreenshot }) => {
     await phone.getText(name).click();
   }
 
+  // Larger text is applied once per element, so each state needs a newly mounted screen.
+  async function reopenCompare(modelCount: number): Promise<void> {
+    await expect(
+      phone.getText(t("catalog.compare.subtitle", { modelCount, max: 4 })),
+    ).toBeVisible();
+    await phone.pressButton(t("common.back"));
+    await phone.pressButton(t("catalog.compare.open", { modelCount, max: 4 }));
+  }
+
   await phone.pressButton(t("catalog.search.open"));
   await searchModel(phone, "650", "CB650R");
   await phone.pressButton(t("catalog.compare.addModel", { name: "CB650R" }));
@@ -99,14 +108,17 @@ test("compare", async ({ phone, t, saveScreenshot }) => {
 
   await pickModel("MT-07");
   await pickModel("Forza (NSS300)");
+  await reopenCompare(3);
   await saveScreenshot("compare-three");
 
   await pickModel("Scrambler 1100 Sport Pro");
+  await reopenCompare(4);
   await saveScreenshot("compare-four");
   await phone.getButton(t("catalog.compare.clear")).scrollIntoViewIfNeeded();
   await phone.pressButton(t("catalog.compare.pick"));
   await saveScreenshot("compare-full");
 
+  await expect(phone.getText(t("catalog.compare.full", { max: 4 }))).not.toBeInViewport();
   await phone.pressButton(t("catalog.compare.clear"));
   await expect(phone.getText(t("catalog.compare.clearTitle"))).toBeVisible();
   await phone.pressButton(t("catalog.compare.clear"));

@@ -34,7 +34,7 @@ COLUMNS = (
     Column("brand_aliases", cells.parse_aliases),
     Column("name", _parse_model_name, ("model", "모델", "모델명"), is_required=True),
     Column("aliases", cells.parse_aliases, ("aliases_ko", "별칭")),
-    Column("category", cells.parse_category, ("카테고리", "분류"), is_required=True),
+    Column("category", cells.parse_category, ("장르", "카테고리", "분류"), is_required=True),
     Column("displacement_cc", _parse_displacement, ("cc", "배기량"), is_required=True),
     Column("year", cells.parse_year, ("연식", "연도"), is_required=True),
     Column("power_hp", _parse_power, ("출력",)),

@@ -7,9 +7,11 @@ import { EmptyView } from "@/components/EmptyView";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import { showToast } from "@/components/showToast";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { spacing } from "@/theme/tokens";
 
-import { useModelsQuery } from "../queries";
+import { useModelsQuery, type CatalogModel } from "../queries";
 import { useModelPicker } from "../useModelPicker";
 import { useComparedModels, useCompareStore, useShowCompareLimit } from "./CompareContext";
 import { ComparedModelCard } from "./ComparedModelCard";
@@ -33,9 +35,16 @@ export function CompareScreen(): ReactElement {
     if (currentModels && !isStale) refreshModels(currentModels);
   }, [currentModels, isStale, refreshModels]);
 
+  function addPickedModel(model: CatalogModel): void {
+    if (models.some(({ id }) => id === model.id)) {
+      showToast(t("catalog.compare.duplicate", { name: model.name }), "info");
+    }
+    addModel(model);
+  }
+
   function pickModel(): void {
     if (models.length >= MAX_COMPARED_MODELS) return showCompareLimit();
-    openModelPicker({ onPick: addModel });
+    openModelPicker({ onPick: addPickedModel });
   }
 
   async function confirmAndClear(): Promise<void> {
@@ -96,5 +105,5 @@ export function CompareScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: "row", gap: 6 },
+  cards: { flexDirection: "row", gap: 6, paddingBottom: spacing.xs },
 });

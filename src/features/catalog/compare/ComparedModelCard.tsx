@@ -38,14 +38,14 @@ export function ComparedModelCard({ model, isNarrow }: ComparedModelCardProps): 
         onPress={() => openModel(model)}
         style={styles.card}
       >
-        <ModelImage model={model} style={styles.image} />
+        <ModelImage model={model} style={[styles.image, isNarrow && styles.narrowImage]} />
         <View>
           <Text
             {...textProps}
             variant={isNarrow ? "small" : "label"}
             color="text"
             numberOfLines={3}
-            style={styles.name}
+            style={[styles.name, isNarrow && styles.narrowName]}
           >
             {model.name}
           </Text>
@@ -73,8 +73,10 @@ export function ComparedModelCard({ model, isNarrow }: ComparedModelCardProps): 
 const styles = StyleSheet.create({
   column: { flex: 1, minWidth: 0 },
   card: { flexGrow: 1, paddingVertical: spacing.xs, gap: spacing.xs },
-  image: { height: 56, marginHorizontal: spacing.xs, borderRadius: radii.control },
-  name: { fontWeight: "500" },
+  image: { height: 68, marginHorizontal: spacing.xs, borderRadius: radii.control },
+  narrowImage: { height: 48 },
+  name: { fontWeight: "500", paddingHorizontal: spacing.xs },
+  narrowName: { letterSpacing: -0.4, paddingHorizontal: 0 },
   removeButton: {
     position: "absolute",
     top: -spacing.xs,

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -43,14 +43,20 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, getValues, handleSubmit, reset } = useForm<
+  const { control, formState, getValues, handleSubmit, reset, trigger } = useForm<
     FilterFormValues,
     unknown,
     ModelFilters
   >({ resolver: zodResolver(filterFormSchema), defaultValues: convertFiltersToForm(filters) });
-  const draft = filterFormSchema.safeParse(useDebouncedValue(useWatch({ control }))).data;
+  const values = useWatch({ control });
+  const draft = filterFormSchema.safeParse(useDebouncedValue(values)).data;
   const { data: count } = useModelCountQuery(draft ? buildModelSearch(searchText, draft) : null);
   const names = scope === "all" ? FILTER_NAMES : [scope];
+
+  // The form revalidates only the edited field, but a new minimum can resolve the maximum's error.
+  useEffect(() => {
+    if (formState.isSubmitted) void trigger();
+  }, [values, formState.isSubmitted, trigger]);
 
   function resetFields(): void {
     const emptyValues = convertFiltersToForm(NO_FILTERS);

@@ -28,11 +28,9 @@ export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactEleme
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_SCREEN_WIDTH;
-  const details = [
-    formatBrand(model.brand, model.brandKo, i18n.language),
-    `${formatNumber(model.displacementCc)}\u00a0cc`,
-    model.year,
-  ];
+  const brand = formatBrand(model.brand, model.brandKo, i18n.language);
+  // Non-breaking spaces let a long line wrap only after the brand.
+  const figures = `${formatNumber(model.displacementCc)}\u00a0cc\u00a0·\u00a0${model.year}`;
 
   return (
     <Card padded={false} style={styles.card} testID="model-row">
@@ -40,7 +38,7 @@ export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactEleme
         <ModelImage model={model} style={[styles.image, isNarrow && styles.narrowImage]} />
         <View style={styles.text}>
           <Text variant="bodyStrong">{model.name}</Text>
-          <Text variant="caption">{details.join("\u00a0· ")}</Text>
+          <Text variant="caption">{[brand, figures].join(isNarrow ? "\n" : " · ")}</Text>
           {model.refPriceKrw === null ? (
             <Text variant="caption">{t("catalog.noPrice")}</Text>
           ) : (
