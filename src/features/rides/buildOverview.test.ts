@@ -31,3 +31,9 @@ it("bounds the overview of a 10-hour ride", () => {
 it("is empty for a ride without points", () => {
   expect(buildOverview([], 0)).toEqual({ route: [], speedProfileKmh: [], pauseCount: 0 });
 });
+
+it("keeps the last point of a long ride", () => {
+  const points = createPoints(10_000);
+  const end = decodeRoute(buildOverview(points, 100).route).flat().at(-1);
+  expect(end?.latitude).toBeCloseTo(points.at(-1)!.lat, 4);
+});

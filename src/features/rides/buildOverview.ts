@@ -6,9 +6,23 @@ import { encodeRoute } from "@/utils/route";
 import { buildSpeedProfile } from "./buildSpeedProfile";
 import type { RideOverview } from "./types";
 
+/** Simplifying all the points of a 10-hour ride would block the screen for seconds. */
+const MAX_SIMPLIFIED_POINT_COUNT = 4000;
+
+/** Every nth point, and both ends of each segment. */
+function samplePoints(points: readonly RidePoint[]): RidePoint[] {
+  const stride = Math.ceil(points.length / MAX_SIMPLIFIED_POINT_COUNT);
+  return points.filter(
+    ({ segment }, index) =>
+      index % stride === 0 ||
+      points[index - 1]?.segment !== segment ||
+      points[index + 1]?.segment !== segment,
+  );
+}
+
 /** What the server derives from a ride's points, for a ride that it does not have yet. */
 export function buildOverview(points: readonly RidePoint[], maxSpeedKmh: number): RideOverview {
-  const { segments } = extendRoute(EMPTY_ROUTE, points);
+  const { segments } = extendRoute(EMPTY_ROUTE, samplePoints(points));
   return {
     route: encodeRoute(segments),
     speedProfileKmh: buildSpeedProfile(points, LIMITS.MAX_SPEED_PROFILE_SAMPLES, maxSpeedKmh),

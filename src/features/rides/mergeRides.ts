@@ -72,9 +72,12 @@ export function mergeRides(
   const ridesById = new Map(
     [...serverRides, ...listLocalRides(items)].map((ride) => [ride.id, ride]),
   );
+  const queuedIds = new Set(items.map(({ subjectId }) => subjectId));
+  const getItems = (ride: ServerRide): readonly UploadItem[] =>
+    queuedIds.has(ride.id) ? items : [];
   return [...ridesById.values()]
-    .filter((ride) => !isDeletionPending(ride.id, items))
-    .map((ride) => applyQueuedChanges(ride, items))
+    .filter((ride) => !isDeletionPending(ride.id, getItems(ride)))
+    .map((ride) => applyQueuedChanges(ride, getItems(ride)))
     .filter((ride) => vehicleId === undefined || ride.vehicleId === vehicleId)
     .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
 }
