@@ -90,10 +90,15 @@ test("a ride that waits and is refused", async ({ phone, rider, t, saveScreensho
   await phone.pressButton(t("rides.recent.seeAll"));
   await saveScreenshot("rides-list-offline");
 
-  await failRequests(phone.page, /\/points$/, 413, "request_too_large");
+  await failRequests(phone.page, /\/points$/, 410, "ride_deleted");
   await phone.setOffline(false);
   await phone.getText(t("uploads.refused")).click();
+  await phone.getButton(t("rides.refusal.saveAsNew")).scrollIntoViewIfNeeded();
   await saveScreenshot("ride-refused");
+
+  await phone.page.unrouteAll();
+  await phone.pressButton(t("rides.refusal.saveAsNew"));
+  await expect(phone.getText(t("uploads.uploaded"))).toBeVisible();
 });
 
 test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) => {

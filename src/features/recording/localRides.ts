@@ -117,6 +117,20 @@ export async function deleteLocalRide(
   ]);
 }
 
+/** Moves a finished ride and its points to `newRideId`. Call it inside a transaction. */
+export async function changeLocalRideId(
+  transaction: SqlExecutor,
+  ride: LocalRide,
+  newRideId: string,
+): Promise<void> {
+  await insertLocalRide(transaction, { ...ride, id: newRideId });
+  await transaction.execute("UPDATE local_ride_points SET ride_id = ? WHERE ride_id = ?", [
+    newRideId,
+    ride.id,
+  ]);
+  await deleteLocalRide(transaction, ride.ownerId, ride.id);
+}
+
 export async function insertRidePoints(
   database: SqlExecutor,
   rideId: string,

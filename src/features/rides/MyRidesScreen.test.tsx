@@ -44,7 +44,7 @@ it("lists a local ride once before and after its upload", async () => {
   expect(titles).toHaveLength(3);
 
   await setConnected(true);
-  await waitFor(() => expect(screen.queryByText(/upload/i)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/upload/i)).not.toBeOnTheScreen());
   expect(server.rides.size).toBe(3);
   expect(listTitles()).toEqual(titles);
 });

@@ -13,7 +13,9 @@ it("ends a ride that another phone left active", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "End that ride" }));
   await screen.findByText(/Only one ride can be active/);
   fireEvent.press(screen.getAllByRole("button", { name: "End that ride" }).at(-1)!);
-  await waitFor(() => expect(screen.queryByText("A ride is active on another phone")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("A ride is active on another phone")).not.toBeOnTheScreen(),
+  );
   expect(server.rides.get("remote")?.ride.state).toBe("finished");
 });
 

@@ -25,10 +25,16 @@ export function useRide(rideId: string): RideResult {
 
   const query = useQuery({
     queryKey: rideKeys.getDetail(rideId),
-    queryFn: ({ signal }) =>
-      readData(api.GET("/rides/{id}", { params: { path: { id: rideId } }, signal })).catch(
-        (error: unknown) => (isNotFoundError(error) ? null : Promise.reject(error)),
-      ),
+    async queryFn({ signal }) {
+      try {
+        return await readData(api.GET("/rides/{id}", { params: { path: { id: rideId } }, signal }));
+      } catch (error) {
+        if (!isNotFoundError(error)) throw error;
+        // The list that led here still shows the ride.
+        void queryClient.invalidateQueries({ queryKey: rideKeys.lists });
+        return null;
+      }
+    },
     enabled: useAccountId() !== null && !localRide,
   });
 

@@ -1,3 +1,5 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import type { ParseKeys } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +9,7 @@ import type { UploadItem } from "@/features/uploads/uploadItems";
 import { useUploadItems, useUploadQueue } from "@/features/uploads/UploadQueueContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 
-import { RIDE_ITEM_KINDS } from "../upload/rideItems";
+import { isRideDeletedError, RIDE_ITEM_KINDS } from "../upload/rideItems";
 import { useRideCommands } from "../useRideCommands";
 import { DecisionCard } from "./DecisionCard";
 
@@ -18,14 +20,10 @@ const TITLE_KEYS: Record<string, ParseKeys | undefined> = {
   [RIDE_ITEM_KINDS.deletion]: "rides.refusal.deletion",
 };
 
-interface Props {
-  rideId: string;
-  onDiscardRide: () => void;
-}
-
 /** One card for each of the ride's uploads that the server refused. */
-export function RefusalCards({ rideId, onDiscardRide }: Props): ReactElement {
+export function RefusalCards({ rideId }: { rideId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const queue = useUploadQueue();
   const getErrorMessage = useErrorMessage();
   const requestConfirmation = useConfirmation();
@@ -43,27 +41,38 @@ export function RefusalCards({ rideId, onDiscardRide }: Props): ReactElement {
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (isRecording) onDiscardRide();
+    if (isRecording) navigation.goBack();
     // Deleting the ride also removes the part of it that the server accepted.
     await runCommand(({ deleteRide }) => (isRecording ? deleteRide() : queue.discardItem(item)));
+  }
+
+  async function saveUnderNewId(): Promise<void> {
+    const newRideId = randomUUID();
+    if (await runCommand(({ saveAsNewRide }) => saveAsNewRide(newRideId))) {
+      navigation.dispatch(CommonActions.setParams({ rideId: newRideId }));
+    }
   }
 
   function renderCard(item: UploadItem): ReactElement | null {
     const titleKey = TITLE_KEYS[item.kind];
     if (!titleKey) return null;
-    const reassurance = item.kind === RIDE_ITEM_KINDS.recording ? t("rides.refusal.rideKept") : "";
+    const isRecording = item.kind === RIDE_ITEM_KINDS.recording;
+    const isDeletedElsewhere = isRecording && isRideDeletedError(item.refusal);
+    const cause = isDeletedElsewhere
+      ? t("rides.refusal.deletedElsewhere")
+      : getErrorMessage(item.refusal);
+    const accept = isDeletedElsewhere
+      ? { label: t("rides.refusal.saveAsNew"), onPress: () => void saveUnderNewId() }
+      : { label: t("common.retry"), onPress: () => void runCommand(() => queue.retryItem(item)) };
     return (
       <DecisionCard
         key={item.id}
         tone="danger"
         icon="cloud-alert-outline"
         title={t(titleKey)}
-        message={`${getErrorMessage(item.refusal)} ${reassurance}`.trim()}
+        message={isRecording ? `${cause} ${t("rides.refusal.rideKept")}` : cause}
         decline={{ label: t("common.discard"), onPress: () => void confirmDiscard(item) }}
-        accept={{
-          label: t("common.retry"),
-          onPress: () => void runCommand(() => queue.retryItem(item)),
-        }}
+        accept={accept}
       />
     );
   }

@@ -76,7 +76,7 @@ it("stops asking about the odometer after a decline", async () => {
   await renderServerRide();
   await screen.findByText(MILEAGE_QUESTION);
   pressButton("No thanks");
-  await waitFor(() => expect(screen.queryByText(MILEAGE_QUESTION)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(MILEAGE_QUESTION)).not.toBeOnTheScreen());
 });
 
 it("shows a change of vehicle at once while offline", async () => {

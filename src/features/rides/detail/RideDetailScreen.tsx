@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Notice } from "@/components/Notice";
 import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
 import { QueryFallback } from "@/components/QueryFallback";
 import { Screen } from "@/components/Screen";
@@ -93,6 +94,17 @@ function RideContent({
     if (await runCommand(({ deleteRide }) => deleteRide())) showToast(t("rides.delete.done"));
   }
 
+  function renderSpeedCard(): ReactElement {
+    if (overview) return <SpeedCard overview={overview} maxSpeedKmh={ride.maxSpeedKmh} />;
+    const skeleton = <Skeleton height={116} />;
+    if (ride.isLocal) return skeleton;
+    if (query.isPaused)
+      return <Notice plain icon="cloud-off-outline" message={t("rides.detail.partial")} />;
+    return (
+      <QueryFallback query={query} skeleton={skeleton} errorTitle={t("rides.detail.loadFailed")} />
+    );
+  }
+
   const mileageItems: MenuItem[] = mileageOffer?.isDeclined
     ? [{ label: t("rides.mileage.confirm"), icon: "counter", onPress: mileageOffer.accept }]
     : [];
@@ -131,18 +143,10 @@ function RideContent({
       <RideMapPreview ride={ride} />
       <View style={styles.content}>
         <RideFigures ride={ride} />
-        <RefusalCards rideId={ride.id} onDiscardRide={() => navigation.goBack()} />
+        <RefusalCards rideId={ride.id} />
         <MileageCard ride={ride} offer={mileageOffer} />
         {reminder}
-        {overview ? (
-          <SpeedCard overview={overview} maxSpeedKmh={ride.maxSpeedKmh} />
-        ) : (
-          <QueryFallback
-            query={query}
-            skeleton={<Skeleton height={116} />}
-            errorTitle={t("rides.detail.loadFailed")}
-          />
-        )}
+        {renderSpeedCard()}
         {photos}
         {ride.story !== undefined && <RideStory story={ride.story} onEdit={openEditor} />}
       </View>

@@ -1,5 +1,4 @@
 import { readData, type ApiClient } from "@/api/client";
-import { ApiError } from "@/api/errors";
 import { deleteLocalRide, type LocalRide } from "@/features/recording/localRides";
 import type { UploadHandler } from "@/features/uploads/UploadHandler";
 import {
@@ -12,17 +11,18 @@ import type { Database, SqlExecutor } from "@/services/database";
 
 import type { RideCache } from "../rideCache";
 import type { ServerRideDetail } from "../types";
-import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./rideItems";
+import {
+  isRideDeletedError,
+  RIDE_ITEM_KINDS,
+  type FinishedLocalRide,
+  type RideEdit,
+} from "./rideItems";
 import { createSaveRequest, sendRecording } from "./sendRecording";
 
 interface Dependencies {
   database: Database;
   cache: RideCache;
   createAccountApi(accountId: string): ApiClient;
-}
-
-function isRideDeletedError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === "ride_deleted";
 }
 
 /** Without this, retrying an earlier refused edit of the same field would undo `edit`. */

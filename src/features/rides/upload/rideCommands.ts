@@ -1,7 +1,8 @@
-import { enqueueUpload } from "@/features/uploads/uploadItems";
+import { changeLocalRideId } from "@/features/recording/localRides";
+import { deleteUploadItem, enqueueUpload, listUploadItems } from "@/features/uploads/uploadItems";
 import type { UploadQueue } from "@/features/uploads/UploadQueue";
 
-import { RIDE_ITEM_KINDS, type RideEdit } from "./rideItems";
+import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./rideItems";
 
 /** Each command resolves once it is stored on the phone and shows on every screen. */
 export interface RideCommands {
@@ -9,6 +10,8 @@ export interface RideCommands {
   confirmMileage(): Promise<void>;
   /** Also discards whatever was still queued for the ride. */
   deleteRide(): Promise<void>;
+  /** Queues a local ride and its changes under `newRideId`, after another phone deleted its id. */
+  saveAsNewRide(newRideId: string): Promise<void>;
 }
 
 export function createRideCommands(
@@ -29,6 +32,19 @@ export function createRideCommands(
       queue.runTransaction((transaction) =>
         enqueueUpload(transaction, { ...subject, kind: RIDE_ITEM_KINDS.mileage, payload: null }),
       ),
+    saveAsNewRide: (newRideId) =>
+      queue.runTransaction(async (transaction) => {
+        for (const item of await listUploadItems(transaction, ownerId, rideId)) {
+          const movedItem = { ...item, subjectId: newRideId };
+          if (item.kind === RIDE_ITEM_KINDS.recording) {
+            const ride = item.payload as FinishedLocalRide;
+            await changeLocalRideId(transaction, ride, newRideId);
+            movedItem.payload = { ...ride, id: newRideId };
+          }
+          await deleteUploadItem(transaction, item.id);
+          await enqueueUpload(transaction, movedItem);
+        }
+      }),
     deleteRide: () =>
       queue.runTransaction(async (transaction) => {
         await queue.discardSubject(transaction, ownerId, rideId);

@@ -1,3 +1,4 @@
+import { ApiError } from "@/api/errors";
 import type { LocalRide } from "@/features/recording/localRides";
 
 /** The kinds of upload item whose subject is a ride's id. */
@@ -19,3 +20,7 @@ export interface FinishedLocalRide extends LocalRide {
 /** One field per item, so that a refused field stops no other. */
 export type RideEdit =
   { title: string | null } | { story: string | null } | { vehicleId: string; vehicleName: string };
+
+export function isRideDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "ride_deleted";
+}

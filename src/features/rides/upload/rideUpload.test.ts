@@ -80,6 +80,21 @@ describe("a finished ride", () => {
     });
   });
 
+  it("that another phone deleted can be saved as a new ride with its changes", async () => {
+    const { runtime, server, waitForUploads, getCommands } = await setUp();
+    server.deleteRide(TEST_USER.id, "deleted");
+    const { pointCount } = await finishLocalRide(runtime, { id: "deleted" });
+    await getCommands("deleted").editRide([{ title: "Namsan" }]);
+    await waitForUploads();
+    await getCommands("deleted").saveAsNewRide("new");
+    await waitForUploads();
+    expect(server.rides.get("new")?.ride).toMatchObject({
+      title: "Namsan",
+      pointCount,
+      isUploadComplete: true,
+    });
+  });
+
   it("waits through another account's session for its own", async () => {
     const { runtime, services, server, waitForUploads } = await setUp();
     const { session } = runtime.connection;
