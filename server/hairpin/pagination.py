@@ -71,7 +71,7 @@ def fetch_row_page(
     adapter = _get_cursor_adapter(value_types)
     if query.cursor is not None:
         values = _decode_cursor(query.cursor, adapter)
-        statement = statement.where(_build_keyset_condition(order_by, values, descending))
+        statement = statement.where(build_keyset_condition(order_by, values, descending))
     rows = session.execute(
         statement.add_columns(*(column.label(None) for column in order_by))
         .order_by(*(column.desc() if descending else column.asc() for column in order_by))
@@ -101,7 +101,7 @@ def _decode_cursor(cursor: str, adapter: TypeAdapter[tuple[Any, ...]]) -> tuple[
         ) from error
 
 
-def _build_keyset_condition(
+def build_keyset_condition(
     columns: Sequence[SortColumn], values: Sequence[Any], descending: bool
 ) -> ColumnElement[bool]:
     # Expanded, because MySQL does not use an index range for a row comparison `(a, b) < (x, y)`.
@@ -109,5 +109,5 @@ def _build_keyset_condition(
     is_after: ColumnElement[bool] = column < value if descending else column > value
     if len(columns) == 1:
         return is_after
-    tie_breaker = _build_keyset_condition(columns[1:], values[1:], descending)
+    tie_breaker = build_keyset_condition(columns[1:], values[1:], descending)
     return or_(is_after, and_(column == value, tie_breaker))

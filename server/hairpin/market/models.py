@@ -18,7 +18,7 @@ from hairpin.regions import Region
 
 # The sets of columns that Market can filter by equality.
 EQUALITY_FILTERS = [(), ("brand_key",), ("region",), ("brand_key", "region")]
-# Both orders hold the price and the creation time, so either index answers a filter without the row.
+# Both orders hold the price and the creation time, so either index filters without the row.
 INDEX_ORDERS = {"time": ("created_at", "id", "price_krw"), "price": ("price_krw", "created_at")}
 
 

@@ -1,12 +1,14 @@
+import secrets
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, event, select
+from sqlalchemy import ColumnElement, delete, event, select, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from hairpin.photos.errors import PhotoIdConflictError
-from hairpin.photos.models import Photo
+from hairpin.photos.models import URL_KEY_BYTES, Photo
 from hairpin.photos.processing import ProcessedPhoto
 from hairpin.photos.storage import delete_files
 
@@ -35,6 +37,13 @@ def insert_photo(
     if photo.owner_id != owner_id:
         raise PhotoIdConflictError
     return photo
+
+
+def revoke_photo_urls(session: Session, *, photo_ids: Iterable[UUID]) -> None:
+    """Invalidate every issued URL. Viewers of a photo's other parents get new ones on refetch."""
+    for photo_id in sorted(photo_ids):
+        url_key = secrets.token_bytes(URL_KEY_BYTES)
+        session.execute(update(Photo).where(Photo.id == photo_id).values(url_key=url_key))
 
 
 def delete_owner_photos(session: Session, media_directory: Path, *, owner_id: UUID) -> None:
