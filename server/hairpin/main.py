@@ -24,6 +24,8 @@ from hairpin.error_handlers import register_error_handlers
 from hairpin.garage.router import router as garage_router
 from hairpin.limits.catalog import MAX_CATALOG_IMPORT_BYTES
 from hairpin.limits.photos import MAX_PHOTO_BYTES
+from hairpin.market.brands import update_brand_keys
+from hairpin.market.router import router as market_router
 from hairpin.messaging import Mailer, SmsGateway
 from hairpin.moderation.admin_router import router as moderation_admin_router
 from hairpin.moderation.router import router as moderation_router
@@ -47,6 +49,7 @@ ROUTERS = [
     crews_router,
     schedules_router,
     garage_router,
+    market_router,
     moderation_router,
     moderation_admin_router,
     photos_router,
@@ -105,6 +108,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         delete_expired_codes,
         delete_expired_counters,
         delete_expired_sessions,
+        update_brand_keys,
         republish_stale_posts,
         lambda session: clean_up_photos(session, app.state.settings.media_directory),
     ]

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "market"
-down_revision = "sharing"
+down_revision = "crews"
 
 EQUALITY_FILTERS = [(), ("brand_key",), ("region",), ("brand_key", "region")]
 INDEX_ORDERS = {"time": ("created_at", "id", "price_krw"), "price": ("price_krw", "created_at")}
