@@ -1,9 +1,22 @@
+import type { Page } from "@playwright/test";
+
+import { readData } from "@/api/client";
+
 import { fillAlbum, setCameraDenied, setNextPhotos } from "../support/photos";
 import { uploadRide } from "../support/rides";
 import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
 
 const TITLE = "Yangpyeong loop";
+const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
+
+async function saveScrolledScreenshot(page: Page, save: (name: string) => Promise<void>, name: string) {
+  // The first screenshot enlarges the text, which moves the end of the page.
+  await save(name);
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
+  await save(name);
+}
 
 test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
   const { page } = phone;
@@ -13,11 +26,7 @@ test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
     phone.getButton(
       t("photos.numbered", { number }) + (status ? `, ${t(`photos.status.${status}`)}` : ""),
     );
-  async function saveSection(name: string) {
-    await page.mouse.move(160, 300);
-    await page.mouse.wheel(0, 2000);
-    await saveScreenshot(name);
-  }
+  const saveSection = (name: string) => saveScrolledScreenshot(page, saveScreenshot, name);
   async function openSource(source: "camera" | "gallery" | "album") {
     await phone.pressButton(t("photos.add"));
     await phone.pressButton(t(`photos.sources.${source}`));
@@ -67,8 +76,7 @@ test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
     (url) => url.pathname === "/photos",
     async (route) => {
       await refusal;
-      const headers = { "Access-Control-Allow-Origin": "*" };
-      await route.fulfill({ status: 422, json: { code: "photo_corrupt" }, headers });
+      await route.fulfill({ status: 422, json: { code: "photo_corrupt" }, headers: CORS_HEADERS });
     },
     { times: 1 },
   );
@@ -89,4 +97,29 @@ test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("photos-viewer");
   await phone.pressButton(t("common.remove"));
   await saveScreenshot("photos-remove");
+});
+
+test("ride photos that cannot be shown", async ({ phone, rider, t, saveScreenshot }) => {
+  const { page } = phone;
+  const vehicle = await createVehicle(rider);
+  const id = await uploadRide(rider, { vehicle, startedAt: new Date(), title: TITLE });
+  const photos = await fillAlbum(rider, vehicle.id, ["landscape-dusk", "naked-blue-sunset"]);
+  for (const { id: photoId } of photos) {
+    const params = { path: { id, photoId } };
+    await readData(rider.api.PUT("/rides/{id}/photos/{photoId}", { params }));
+  }
+  const listUrl = `**/rides/${id}/photos`;
+  await page.route(listUrl, (route) => route.fulfill({ status: 500, headers: CORS_HEADERS }));
+  await page.route(`**/photos/${photos[0]!.id}/*`, (route) => route.abort());
+
+  await phone.launch(rider);
+  await phone.pressButton(new RegExp(TITLE));
+  await expect(phone.getText(t("photos.listFailed"))).toBeVisible();
+  await saveScrolledScreenshot(page, saveScreenshot, "photos-list-failed");
+
+  await page.unroute(listUrl);
+  await phone.pressButton(t("common.retry"));
+  await saveScrolledScreenshot(page, saveScreenshot, "photos-image-failed");
+  await phone.pressButton(t("photos.numbered", { number: 1 }));
+  await saveScreenshot("photos-image-failed-viewer");
 });

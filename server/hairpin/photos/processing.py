@@ -1,7 +1,9 @@
 """Converts an upload to upright sRGB JPEGs that hold pixels only."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
@@ -45,13 +47,12 @@ def process_photo(file: BinaryIO) -> ProcessedPhoto:
 
     # The JPEG encoder copies entries such as the comment from `info`.
     image.info.clear()
-    width, height = image.size
-    full_jpeg = _encode_jpeg(image, FULL_JPEG_QUALITY)
-    image.thumbnail((MAX_PHOTO_THUMBNAIL_SIDE_PX, MAX_PHOTO_THUMBNAIL_SIDE_PX))
-    thumbnail_jpeg = _encode_jpeg(image, THUMBNAIL_JPEG_QUALITY)
-    return ProcessedPhoto(
-        width, height, {PhotoSize.FULL: full_jpeg, PhotoSize.THUMBNAIL: thumbnail_jpeg}
-    )
+    thumbnail = _reduce_image(image, MAX_PHOTO_THUMBNAIL_SIDE_PX)
+    jpegs = {
+        PhotoSize.FULL: _encode_jpeg(image, FULL_JPEG_QUALITY),
+        PhotoSize.THUMBNAIL: _encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY),
+    }
+    return ProcessedPhoto(image.width, image.height, jpegs)
 
 
 def _decode_image(file: BinaryIO) -> Image.Image:
@@ -59,15 +60,32 @@ def _decode_image(file: BinaryIO) -> Image.Image:
     source = Image.open(file, formats=ACCEPTED_FORMATS)
     if source.width * source.height > MAX_PHOTO_PIXELS:
         raise PhotoTooLargeError
+    # A JPEG decodes at the smallest scale that still covers this size.
+    source.draft(None, (MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX))
     source.load()
-    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(
-        source.getexif().get(ExifTags.Base.Orientation, 1)
-    )
+    transposition = _read_transposition(source)
 
-    image = _flatten_image(source)
-    image.thumbnail((MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX))
+    image = _reduce_image(_flatten_image(source), MAX_PHOTO_SIDE_PX)
     image = _convert_to_srgb(image, source.info.get("icc_profile"))
     return image if transposition is None else image.transpose(transposition)
+
+
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        # A damaged EXIF block leaves the pixels usable.
+        return None
+    return TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+
+
+def _reduce_image(image: Image.Image, max_side_px: int) -> Image.Image:
+    scale = max_side_px / max(image.size)
+    if scale >= 1:
+        return image
+    # Image.thumbnail rounds the short side of a very narrow image to 0.
+    width, height = (max(round(side * scale), 1) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _flatten_image(image: Image.Image) -> Image.Image:
@@ -99,6 +117,9 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
-    return output.getvalue()
+    # Pillow releases the GIL only while it encodes to a file descriptor. Encoding to a BytesIO
+    # would stall every other request of this worker.
+    with TemporaryFile() as file:
+        image.save(file, "JPEG", quality=quality, optimize=True)
+        file.seek(0)
+        return file.read()

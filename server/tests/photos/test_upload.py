@@ -58,6 +58,17 @@ def test_large_photo_is_reduced_to_both_sizes(rider, client):
     assert download_image(client, photo["thumbnailUrl"]).size == (720, 360)
 
 
+def test_very_narrow_photo_keeps_one_row(rider):
+    photo = upload_photo(rider, encode_image(Image.new("L", (60_000, 1)), "PNG"))
+
+    assert (photo["width"], photo["height"]) == (2048, 1)
+
+
+@pytest.mark.parametrize("exif", [b"Exif\0\0not a TIFF header", b"Exif\0\0II*\0"])
+def test_damaged_exif_is_ignored(rider, exif):
+    assert post_photo(rider, encode_image(None, "WEBP", exif=exif)).status_code == 200
+
+
 def test_colour_profile_is_converted_to_srgb(rider, client):
     srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     # Exchanging the tag names makes a profile whose first channel is blue.

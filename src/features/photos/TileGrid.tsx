@@ -21,5 +21,5 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", padding: spacing.xs },
-  content: { width: "100%", aspectRatio: 1.15 },
+  content: { width: "100%", aspectRatio: 4 / 3 },
 });

@@ -50,9 +50,14 @@ export async function deleteLocalPhoto(database: SqlExecutor, photoId: string): 
 
 /** Deletes the photos that an abandoned draft or a killed app left. */
 export async function deleteUnusedPhotos(database: SqlExecutor, nowMs: number): Promise<void> {
-  await database.execute(`DELETE FROM local_photos WHERE created_at_ms < ? AND ${IS_NOT_QUEUED}`, [
-    nowMs - UNUSED_PHOTO_LIFETIME_MS,
-  ]);
+  const cutoffMs = nowMs - UNUSED_PHOTO_LIFETIME_MS;
+  // A form's upload has the photo as its subject. Without the form, nothing can resolve its refusal.
+  await database.execute(
+    `DELETE FROM upload_items WHERE refusal IS NOT NULL
+     AND subject_id IN (SELECT id FROM local_photos WHERE created_at_ms < ?)`,
+    [cutoffMs],
+  );
+  await database.execute(`DELETE FROM local_photos WHERE created_at_ms < ? AND ${IS_NOT_QUEUED}`, [cutoffMs]);
 }
 
 /** For account deletion. */
