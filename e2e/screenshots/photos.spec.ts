@@ -10,7 +10,11 @@ import { createVehicle } from "../support/vehicles";
 const TITLE = "Yangpyeong loop";
 const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
-async function saveScrolledScreenshot(page: Page, save: (name: string) => Promise<void>, name: string) {
+async function saveScrolledScreenshot(
+  page: Page,
+  save: (name: string) => Promise<void>,
+  name: string,
+) {
   // The first screenshot enlarges the text, which moves the end of the page.
   await save(name);
   await page.mouse.move(160, 300);

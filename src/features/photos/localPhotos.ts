@@ -57,7 +57,9 @@ export async function deleteUnusedPhotos(database: SqlExecutor, nowMs: number): 
      AND subject_id IN (SELECT id FROM local_photos WHERE created_at_ms < ?)`,
     [cutoffMs],
   );
-  await database.execute(`DELETE FROM local_photos WHERE created_at_ms < ? AND ${IS_NOT_QUEUED}`, [cutoffMs]);
+  await database.execute(`DELETE FROM local_photos WHERE created_at_ms < ? AND ${IS_NOT_QUEUED}`, [
+    cutoffMs,
+  ]);
 }
 
 /** For account deletion. */

@@ -1,4 +1,4 @@
-"""Stores the drawn JPEGs of dev/server/seed/photos/ as a demo rider's uploads."""
+"""Stores the drawn JPEGs of this directory as a demo rider's uploads."""
 
 from functools import cache
 from pathlib import Path
@@ -12,7 +12,7 @@ from hairpin.photos.processing import ProcessedPhoto, process_photo
 from hairpin.photos.service import insert_photo
 from hairpin.photos.storage import write_files
 
-PHOTO_DIRECTORY = Path(__file__).parent / "photos"
+PHOTO_DIRECTORY = Path(__file__).parent
 
 
 def list_demo_photo_names(prefix: str = "") -> list[str]:
