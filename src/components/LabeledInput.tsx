@@ -20,6 +20,8 @@ export interface LabeledInputProps extends Omit<
   unit?: string;
   /** Shows a character count near the limit. It never truncates: the form's schema enforces it. */
   characterLimit?: number;
+  /** A lower multiline box, for a sheet. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function LabeledInput({
   error,
   unit,
   characterLimit = Infinity,
+  compact = false,
   secureTextEntry = false,
   style,
   ...inputProps
@@ -77,7 +80,7 @@ export function LabeledInput({
         secureTextEntry={secureTextEntry && !isRevealed}
         invalid={Boolean(error)}
         trailing={trailing}
-        style={inputProps.multiline && styles.multiline}
+        style={inputProps.multiline && [styles.multiline, compact && styles.compact]}
       />
     </Field>
   );
@@ -87,4 +90,5 @@ const styles = StyleSheet.create({
   unit: { marginLeft: spacing.sm },
   revealButton: { marginRight: -10 },
   multiline: { minHeight: 120, maxHeight: 240, lineHeight: 22 },
+  compact: { minHeight: 68, maxHeight: 134 },
 });

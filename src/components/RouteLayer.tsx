@@ -2,18 +2,36 @@ import type { ReactElement } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import type { MapViewProps } from "@/services/map";
-import { MARKER_BORDER, MARKER_HALO_COLOR, ROUTE_MARKERS } from "@/theme/routeStyle";
+import { DOTTED_STROKE, MARKER_BORDER, MARKER_HALO_COLOR, ROUTE_MARKERS } from "@/theme/routeStyle";
 import { createRoutePath, type Projection } from "@/utils/mapProjection";
 
-interface RouteLayerProps extends Pick<MapViewProps, "segments" | "strokes" | "markers"> {
+interface RouteLayerProps extends Pick<
+  MapViewProps,
+  "segments" | "dottedSegments" | "strokes" | "markers"
+> {
   project: Projection;
 }
 
 /** A route's lines and markers, as children for an Svg. */
-export function RouteLayer({ segments, strokes, markers, project }: RouteLayerProps): ReactElement {
+export function RouteLayer({
+  segments,
+  dottedSegments = [],
+  strokes,
+  markers,
+  project,
+}: RouteLayerProps): ReactElement {
   const paths = segments.map((segment) => createRoutePath([segment], project));
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {dottedSegments.length > 0 && (
+        <Path
+          testID="route-dotted"
+          d={createRoutePath(dottedSegments, project)}
+          stroke={DOTTED_STROKE.color}
+          strokeWidth={DOTTED_STROKE.width}
+          strokeDasharray={[0.1, DOTTED_STROKE.gap]}
+        />
+      )}
       {strokes.map(({ color, width }) =>
         paths.map((path, index) => (
           <Path key={`${width}-${index}`} d={path} stroke={color} strokeWidth={width} />

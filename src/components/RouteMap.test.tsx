@@ -55,3 +55,9 @@ it("stops following after a pan, until the rider recenters", () => {
 
   expect(getMapProps().isPanned).toBe(false);
 });
+
+it("draws a dotted route beneath the solid one", () => {
+  renderMap(<RouteMap testID="map" route={[[START]]} dottedRoute={[[START, END]]} />);
+
+  expect(screen.getByTestId("route-dotted")).toBeOnTheScreen();
+});

@@ -29,6 +29,8 @@ import { Text } from "./Text";
 interface RouteMapProps {
   /** For the `overlay` mode, pass `routes.flat()`. */
   route: Route;
+  /** Drawn beneath `route`, so that it shows only where `route` has no line. */
+  dottedRoute?: Route;
   /**
    * `fit` shows the whole route with start and end dots. `follow` tracks the rider. `overlay` draws
    * many rides as thin lines with no dots.
@@ -61,6 +63,7 @@ function fitCameraToView(route: Route, size: Size, insets: MapInsets): MapCamera
 /** Draws on map tiles where the phone has them, and otherwise on a grid with a scale bar. */
 export function RouteMap({
   route,
+  dottedRoute = [],
   mode = "fit",
   position,
   showEndpoints = mode !== "overlay",
@@ -93,6 +96,7 @@ export function RouteMap({
   }
   const layer = {
     segments,
+    dottedSegments: dottedRoute,
     markers,
     strokes: mode === "overlay" ? OVERLAID_ROUTE_STROKES : ROUTE_STROKES,
   };
@@ -101,7 +105,7 @@ export function RouteMap({
     const camera =
       hasTiles && isFollowing
         ? { center: lastPoint, zoom: FOLLOW_ZOOM }
-        : fitCameraToView([...segments, [lastPoint]], viewSize, insets);
+        : fitCameraToView([...segments, ...dottedRoute, [lastPoint]], viewSize, insets);
     if (!camera) {
       return null;
     }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import NativeMapView, {
   Marker,
   Polyline,
@@ -8,8 +8,9 @@ import NativeMapView, {
 } from "react-native-maps";
 
 import type { MapMarker, MapViewProps } from "@/services/map";
-import { MARKER_BORDER, MARKER_HALO_COLOR, ROUTE_MARKERS } from "@/theme/routeStyle";
+import { DOTTED_STROKE, MARKER_BORDER, MARKER_HALO_COLOR, ROUTE_MARKERS } from "@/theme/routeStyle";
 import { colors } from "@/theme/tokens";
+import { calculateMetersPerPoint, type MapCamera } from "@/utils/mapProjection";
 
 const CAMERA_ANIMATION_MS = 600;
 
@@ -25,8 +26,15 @@ const DARK_MAP_STYLE: MapStyleElement[] = [
   { featureType: "water", elementType: "geometry", stylers: [{ color: "#1b2740" }] },
 ];
 
+/** react-native-maps measures a pattern in metres on iOS, and in pixels on Android. */
+function getDotPattern(camera: MapCamera): number[] {
+  const unitsPerPoint = Platform.OS === "ios" ? calculateMetersPerPoint(camera) : PixelRatio.get();
+  return [DOTTED_STROKE.width * unitsPerPoint, DOTTED_STROKE.gap * unitsPerPoint];
+}
+
 export function GoogleMapView({
   segments,
+  dottedSegments = [],
   strokes,
   markers,
   camera,
@@ -69,6 +77,17 @@ export function GoogleMapView({
       onMapReady={() => setIsReady(true)}
       onRegionChangeStart={(_region, details) => details.isGesture && onPan()}
     >
+      {dottedSegments.map((segment, index) => (
+        <Polyline
+          key={`dotted-${index}`}
+          coordinates={[...segment]}
+          strokeColor={DOTTED_STROKE.color}
+          strokeWidth={DOTTED_STROKE.width}
+          lineDashPattern={getDotPattern(camera)}
+          zIndex={-1}
+          lineCap="round"
+        />
+      ))}
       {strokes.flatMap(({ color, width }, zIndex) =>
         segments.map((segment, index) => (
           <Polyline

@@ -12,6 +12,8 @@ export interface MapViewProps {
   segments: Route;
   /** Each segment is drawn once per stroke, in order. */
   strokes: readonly { color: string; width: number }[];
+  /** Drawn beneath `segments`. */
+  dottedSegments?: Route;
   markers: readonly MapMarker[];
   camera: MapCamera;
   /** While true, the view stays where the rider dragged it and ignores `camera`. */

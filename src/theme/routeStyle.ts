@@ -10,6 +10,8 @@ export const ROUTE_STROKES = [
 /** Translucent, so that roads ridden often look brighter. */
 export const OVERLAID_ROUTE_STROKES = [{ color: "rgba(160, 148, 232, 0.7)", width: 2.5 }] as const;
 
+export const DOTTED_STROKE = { color: colors.textSecondary, width: 2.5, gap: 5 } as const;
+
 export const ROUTE_MARKERS = {
   start: { color: colors.success, radius: 6, haloRadius: 0 },
   end: { color: colors.onAccentSurface, radius: 6, haloRadius: 0 },
