@@ -8,6 +8,7 @@ import { TabBar } from "@/components/TabBar";
 import { ActiveRideBar } from "@/features/recording/ActiveRideBar";
 import { i18n } from "@/locales/i18n";
 
+import { CommunityRoute } from "./routes/community";
 import { GarageRoute } from "./routes/garage";
 import { HomeRoute } from "./routes/home";
 
@@ -31,6 +32,10 @@ export const MainTabs = createBottomTabNavigator({
     Garage: {
       screen: GarageRoute,
       options: () => createTabOptions(i18n.t("garage.title"), "garage-variant"),
+    },
+    Community: {
+      screen: CommunityRoute,
+      options: () => createTabOptions(i18n.t("community.title"), "forum-outline"),
     },
   },
 });

@@ -8,6 +8,7 @@ import { takePendingAction } from "@/hooks/useRequireAccount";
 import { MainTabs } from "./MainTabs";
 import { authScreens, signedOutScreens } from "./routes/auth";
 import { catalogScreens } from "./routes/catalog";
+import { communityScreens } from "./routes/community";
 import { garageScreens } from "./routes/garage";
 import { moderationScreens } from "./routes/moderation";
 import { recordingScreens } from "./routes/recording";
@@ -28,6 +29,7 @@ export const RootStack = createNativeStackNavigator({
     Tabs: MainTabs,
     ...authScreens,
     ...catalogScreens,
+    ...communityScreens,
     ...garageScreens,
     ...moderationScreens,
     ...recordingScreens,

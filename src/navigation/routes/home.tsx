@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { useAccountId } from "@/api/ApiContext";
 import { ModelSearchButton } from "@/features/catalog/ModelSearchButton";
+import { SavedPostsSection } from "@/features/community/SavedPostsSection";
 import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { StartRideButton } from "@/features/recording/StartRideButton";
@@ -22,6 +23,7 @@ export function HomeRoute(): ReactElement {
         )}
       />
       {isSignedIn && <RecentRides />}
+      {isSignedIn && <SavedPostsSection />}
     </HomeScreen>
   );
 }

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAccountId } from "@/api/ApiContext";
+import { useIsOnline } from "@/api/connectivity";
+import { EmptyView } from "@/components/EmptyView";
+import { IconButton } from "@/components/IconButton";
+import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
+import { Screen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { useRequireAccount } from "@/hooks/useRequireAccount";
+
+import { CATEGORY_ICONS } from "./categoryIcons";
+import { PostList } from "./PostList";
+import { useFeedQuery } from "./queries";
+import { POST_CATEGORIES, type PostCategory } from "./types";
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const isOnline = useIsOnline();
+  const isSignedIn = useAccountId() !== null;
+  const [category, setCategory] = useState<PostCategory>("ride");
+  const query = useFeedQuery(category);
+
+  const compose = (): void =>
+    requireAccount(() => navigation.navigate("ComposePost", { category }));
+  const menuItems: MenuItem[] = [
+    {
+      label: t("community.saved.title"),
+      icon: "bookmark-outline",
+      onPress: () => navigation.navigate("SavedPosts"),
+    },
+    {
+      label: t("community.rider.myTitle"),
+      icon: "text-box-outline",
+      onPress: () => navigation.navigate("MyPosts"),
+    },
+    {
+      label: t("moderation.blocked.title"),
+      icon: "account-cancel-outline",
+      onPress: () => navigation.navigate("BlockedRiders"),
+    },
+  ];
+
+  return (
+    <Screen
+      largeTitle
+      title={t("community.title")}
+      scrollable={false}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t("community.search.title")}
+            onPress={() => navigation.navigate("PostSearch")}
+          />
+          <IconButton
+            icon="square-edit-outline"
+            label={t("community.compose.action")}
+            disabled={!isOnline}
+            onPress={compose}
+          />
+          {isSignedIn && <OverflowMenu items={menuItems} />}
+        </>
+      }
+      header={
+        <SegmentedControl
+          accessibilityLabel={t("community.compose.category")}
+          options={POST_CATEGORIES.map((value) => ({
+            value,
+            label: t(`community.categories.${value}`),
+          }))}
+          value={category}
+          onChange={setCategory}
+        />
+      }
+    >
+      <PostList
+        query={query}
+        scrollResetKey={category}
+        empty={
+          <EmptyView
+            icon={CATEGORY_ICONS[category]}
+            title={t("community.empty")}
+            message={t(`community.prompts.${category}`)}
+            action={{
+              label: t("community.compose.action"),
+              variant: "filled",
+              disabled: !isOnline,
+              onPress: compose,
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

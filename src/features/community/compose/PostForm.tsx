@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { Schemas } from "@/api/client";
+import { useIsOnline } from "@/api/connectivity";
+import { LIMITS } from "@/api/generated/limits";
+import { Button } from "@/components/Button";
+import { FormChips } from "@/components/FormChips";
+import { FormInput } from "@/components/FormInput";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { FormPhotoField } from "@/features/photos/form/FormPhotoField";
+import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+import { POST_CATEGORIES, type Post } from "../types";
+import type { PostFormValues } from "./postSchema";
+
+interface PostFormProps {
+  form: UseFormReturn<PostFormValues>;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  /** The post being edited. Without it the form holds a draft. */
+  postId?: string;
+  actions?: ReactNode;
+  onSave: (request: Schemas["UpdatePostRequest"]) => Promise<Post>;
+  /** Leaves the screen. */
+  onSaved: (post: Post) => void;
+}
+
+export function PostForm({
+  form,
+  submitLabel,
+  postId,
+  onSave,
+  onSaved,
+  ...screenProps
+}: PostFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { control } = form;
+  const [selectedCategory, photos] = useWatch({ control, name: ["category", "photos"] });
+  const { submitPhotos } = useFormPhotos(photos);
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async ({ category, title, body }) =>
+      onSaved(await submitPhotos((photoIds) => onSave({ category, title, body, photoIds }))),
+  );
+
+  return (
+    <Screen
+      {...screenProps}
+      backIcon="close"
+      footer={
+        <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            variant="filled"
+            label={submitLabel}
+            loading={isSubmitting}
+            disabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormChips
+        control={control}
+        name="category"
+        label={t("community.compose.category")}
+        options={POST_CATEGORIES.map((value) => ({
+          value,
+          label: t(`community.categories.${value}`),
+        }))}
+      />
+      <FormInput
+        control={control}
+        name="title"
+        label={t("community.compose.title")}
+        characterLimit={LIMITS.MAX_POST_TITLE_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("body")}
+      />
+      <FormInput
+        control={control}
+        name="body"
+        label={t("community.compose.body")}
+        placeholder={t(`community.prompts.${selectedCategory}`)}
+        characterLimit={LIMITS.MAX_POST_BODY_LENGTH}
+        multiline
+      />
+      <FormPhotoField
+        control={control}
+        name="photos"
+        label={t("community.compose.photos")}
+        maxCount={LIMITS.MAX_POST_PHOTOS}
+        formKey={`post.${postId ?? "new"}`}
+        isKeptInDraft={postId === undefined}
+      />
+    </Screen>
+  );
+}
