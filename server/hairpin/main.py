@@ -38,7 +38,7 @@ from hairpin.rides.photos import router as ride_photos_router
 from hairpin.rides.router import router as rides_router
 from hairpin.sharing.publishing import republish_stale_posts
 from hairpin.sharing.router import router as sharing_router
-from hairpin.use_cases import delete_ride, delete_vehicle
+from hairpin.use_cases import delete_ride, delete_vehicle, list_albums
 
 ROUTERS = [
     health.router,
@@ -58,6 +58,7 @@ ROUTERS = [
     sharing_router,
     delete_ride.router,
     delete_vehicle.router,
+    list_albums.router,
 ]
 
 # The paths whose bodies may exceed MAX_REQUEST_BODY_BYTES.

@@ -20,10 +20,8 @@ from hairpin.photos.processor import PhotoProcessorDep
 from hairpin.photos.schemas import PhotoResponse, UploadedPhotoResponse
 from hairpin.photos.urls import PhotoSize, calculate_remaining_seconds, is_signature_valid
 from hairpin.rate_limiter import RateLimiterDep
-from hairpin.use_cases import list_albums
 
 router = APIRouter(tags=["photos"])
-router.include_router(list_albums.router)
 
 
 @router.post("/photos")
