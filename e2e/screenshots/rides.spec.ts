@@ -134,6 +134,15 @@ test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) =
   await saveScreenshot("rides-list-empty");
 });
 
+test("a ride that is still loading", async ({ phone, rider, saveScreenshot }) => {
+  const vehicle = await createVehicle(rider);
+  const id = await uploadRide(rider, { vehicle, startedAt: new Date(), title: TITLE });
+  await phone.page.route(`**/rides/${id}`, () => undefined);
+  await phone.launch(rider);
+  await phone.pressButton(new RegExp(TITLE));
+  await saveScreenshot("ride-detail-loading");
+});
+
 test("a ride list that fails", async ({ phone, rider, t, saveScreenshot }) => {
   await failRequests(phone.page, /\/rides(\?|$)/, 500, "internal_error");
   await phone.launch(rider);

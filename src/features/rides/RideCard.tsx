@@ -48,16 +48,18 @@ export function RideCard({ ride, showsVehicle = false }: Props): ReactElement {
             {ride.vehicleName}
           </Text>
         )}
+        {ride.uploadState !== "uploaded" && (
+          <View style={styles.tag}>
+            <UploadStateTag ride={ride} />
+          </View>
+        )}
       </View>
-      <View style={styles.figures}>
-        <Figure
-          size="small"
-          align="right"
-          value={formatDistanceKm(ride.distanceM)}
-          unit={t("common.units.km")}
-        />
-        {ride.uploadState !== "uploaded" && <UploadStateTag ride={ride} />}
-      </View>
+      <Figure
+        size="small"
+        align="right"
+        value={formatDistanceKm(ride.distanceM)}
+        unit={t("common.units.km")}
+      />
     </Card>
   );
 }
@@ -71,5 +73,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   text: { flex: 1 },
-  figures: { alignItems: "flex-end", gap: 2, maxWidth: "40%" },
+  tag: { marginTop: spacing.xs },
 });
