@@ -23,6 +23,7 @@ test("a newcomer's offline ride survives a restart and reaches a second phone", 
     await phone.page.getByRole("checkbox").click();
     await phone.pressButton("Create account");
     await phone.pressButton("Add a bike");
+    await phone.pressButton(/^Enter by hand/);
     await phone.getInput("Brand").fill("Yamaha");
     await phone.getInput("Model").fill("MT-07");
     await phone.pressButton("Add to garage");
