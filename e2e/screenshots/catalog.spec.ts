@@ -25,6 +25,7 @@ test("catalogue search and filters", async ({ phone, t, saveScreenshot }) => {
   await phone.getInput(t("catalog.filters.bounds.displacementCc.max")).fill("1000");
   await phone.getInput(t("catalog.filters.bounds.year.min")).clear();
   await phone.pressButton(/^(Show \d+ models|모델 \d+개 보기)$/);
+  await expect(phone.page.getByRole("dialog")).toBeHidden();
   await saveScreenshot("catalog-search-filtered");
 
   await phone.pressButton(`${t("catalog.search.sort")}: ${t("catalog.sorts.brand")}`);

@@ -1,4 +1,6 @@
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
 from hairpin.catalog.csv_reader import read_catalog_file
 from hairpin.catalog.errors import InvalidCatalogFileError
@@ -113,3 +115,17 @@ def test_stops_at_the_issue_limit():
     rows = [{"year": 1}] * (2 * MAX_CATALOG_IMPORT_ISSUES)
 
     assert len(read_catalog_file(build_csv(*rows)).issues) == MAX_CATALOG_IMPORT_ISSUES
+
+
+@settings(derandomize=True, database=None, deadline=None, max_examples=200)
+@given(st.text(alphabet=',;"\r\n\x00 .-0159만원eé', max_size=40))
+def test_arbitrary_trailing_text_is_read_or_reported(text):
+    content = f"{HEADER},ref_price_krw\n{ROW},{text}".encode()
+
+    try:
+        file = read_catalog_file(content)
+        outcomes = [*file.rows, *file.issues]
+    except InvalidCatalogFileError as error:
+        outcomes = error.issues
+
+    assert outcomes
