@@ -25,3 +25,8 @@ export class AccountChangedError extends Error {
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }
+
+/** For a deletion: a retry after a lost response finds the object already deleted. */
+export function ignoreNotFound(error: unknown): void {
+  if (!isNotFoundError(error)) throw error;
+}

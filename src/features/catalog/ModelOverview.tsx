@@ -10,12 +10,12 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
-import { formatNumber } from "@/utils/formatNumber";
 
 import { formatBrand } from "./formatBrand";
 import { ModelImage } from "./ModelImage";
 import type { CatalogModel } from "./queries";
-import { LICENCE_BOUNDARY_CC, SPECS } from "./specs";
+import { LICENCE_BOUNDARY_CC } from "./specs";
+import { SpecsCard } from "./SpecsCard";
 
 export function ModelOverview({ model }: { model: CatalogModel }): ReactElement {
   const { t, i18n } = useTranslation();
@@ -56,23 +56,7 @@ export function ModelOverview({ model }: { model: CatalogModel }): ReactElement 
       </Card>
 
       <SectionHeading title={t("catalog.detail.specs")} />
-      <Card style={styles.specs}>
-        {SPECS.map(({ field, unit }) => {
-          const value = model[field];
-          const valueProps =
-            value === null
-              ? ({ value: t("catalog.missing"), color: "textSecondary", size: "small" } as const)
-              : { value: formatNumber(value, 1), unit };
-          return (
-            <Figure
-              key={field}
-              label={t(`catalog.specs.${field}`)}
-              style={styles.spec}
-              {...valueProps}
-            />
-          );
-        })}
-      </Card>
+      <SpecsCard model={model} />
     </>
   );
 }
@@ -83,6 +67,4 @@ const styles = StyleSheet.create({
   identity: { padding: spacing.md, gap: spacing.sm },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   price: { gap: spacing.xs },
-  specs: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md, columnGap: 0 },
-  spec: { width: "50%" },
 });

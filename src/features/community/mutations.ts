@@ -7,24 +7,14 @@ import {
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
-import { isNotFoundError } from "@/api/errors";
+import { ignoreNotFound } from "@/api/errors";
+import { prependListItem, removeListItem } from "@/api/listCache";
 
-import {
-  applyWrite,
-  cacheCreatedPost,
-  cacheEditedPost,
-  prependListItem,
-  removeListItem,
-} from "./postCache";
+import { applyWrite, cacheCreatedPost, cacheEditedPost } from "./postCache";
 import { commentKeys, postKeys } from "./postKeys";
 import type { Comment, Post } from "./types";
 
 type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
-
-/** A retry after a lost response finds the content already deleted. */
-function ignoreNotFound(error: unknown): void {
-  if (!isNotFoundError(error)) throw error;
-}
 
 export function useCreatePostMutation(): Mutation<Post, Schemas["CreatePostRequest"]> {
   const api = useApi();

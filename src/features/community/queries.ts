@@ -9,8 +9,9 @@ import {
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import { isNotFoundError } from "@/api/errors";
+import { removeListItem } from "@/api/listCache";
 
-import { findListedPost, removeListItem, updateListedPost } from "./postCache";
+import { findListedPost, updateListedPost } from "./postCache";
 import { commentKeys, postKeys } from "./postKeys";
 import type { CommentPages, Post, PostCategory, PostPages } from "./types";
 

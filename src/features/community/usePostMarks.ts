@@ -3,10 +3,11 @@ import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-q
 import { useApi } from "@/api/ApiContext";
 import { readData, type ApiClient } from "@/api/client";
 import { useErrorMessage } from "@/api/useErrorMessage";
+import { prependListItem, removeListItem } from "@/api/listCache";
 import { showToast } from "@/components/showToast";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 
-import { applyWrite, prependListItem, removeListItem, updateCachedPost } from "./postCache";
+import { applyWrite, updateCachedPost } from "./postCache";
 import { postKeys } from "./postKeys";
 import type { Post, ReactionType } from "./types";
 

@@ -7,6 +7,7 @@ import crews from "./crews.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
+import market from "./market.json";
 import moderation from "./moderation.json";
 import photos from "./photos.json";
 import recording from "./recording.json";
@@ -22,6 +23,7 @@ export const en = mergeFiles(errors, {
   crews,
   garage,
   home,
+  market,
   moderation,
   photos,
   recording,

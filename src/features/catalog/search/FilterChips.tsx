@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
-import { useFormat } from "@/hooks/useFormat";
-import { formatNumber } from "@/utils/formatNumber";
 
 import { formatBrand } from "../formatBrand";
 import { useBrandsQuery } from "../queries";
@@ -17,8 +15,8 @@ import {
   type FilterName,
   type ModelFilters,
   type Range,
-  type RangeFilterName,
 } from "./filters";
+import { useFormatRange } from "./useFormatRange";
 
 const LICENCE_RANGE: Range = { max: LICENCE_BOUNDARY_CC };
 
@@ -31,19 +29,8 @@ interface FilterChipsProps {
 /** The active filters, each removable, followed by a chip that opens each inactive one. */
 export function FilterChips({ filters, onChange, onEdit }: FilterChipsProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const formatRange = useFormatRange();
   const brands = useBrandsQuery().data;
-
-  function formatRange(name: RangeFilterName, { min, max }: Range): string {
-    const formatValue = { priceKrw: format.price, displacementCc: formatNumber, year: String }[
-      name
-    ];
-    const shape = min === undefined ? "max" : max === undefined ? "min" : "both";
-    return t(`catalog.filters.ranges.${name}.${shape}`, {
-      min: formatValue(min ?? 0),
-      max: formatValue(max ?? 0),
-    });
-  }
 
   function formatBrandKey(key: string): string {
     const brand = brands?.find((item) => item.key === key);

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { QueryFallback } from "@/components/QueryFallback";
 import { Screen } from "@/components/Screen";
+import { useStoredDraftQuery } from "@/hooks/useDraftStorage";
 
 import type { PostCategory } from "../types";
 import { DraftEditor } from "./DraftEditor";
-import { useStoredDraftQuery } from "./useDraftStorage";
+import { POST_DRAFT_KEY, type PostFormValues } from "./postSchema";
 
 interface ComposePostScreenProps {
   accountId: string;
@@ -16,7 +17,7 @@ interface ComposePostScreenProps {
 
 export function ComposePostScreen({ accountId, category }: ComposePostScreenProps): ReactElement {
   const { t } = useTranslation();
-  const query = useStoredDraftQuery(accountId);
+  const query = useStoredDraftQuery<PostFormValues>(accountId, POST_DRAFT_KEY);
   if (query.data !== undefined) {
     return <DraftEditor accountId={accountId} category={category} storedDraft={query.data} />;
   }

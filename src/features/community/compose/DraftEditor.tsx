@@ -11,17 +11,17 @@ import { IconButton } from "@/components/IconButton";
 import { showToast } from "@/components/showToast";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { useWriteDraft, type Draft } from "@/hooks/useDraftStorage";
 
 import { useCreatePostMutation } from "../mutations";
 import type { Post, PostCategory } from "../types";
 import { PostForm } from "./PostForm";
-import { isBlank, postSchema, type PostFormValues } from "./postSchema";
-import { useWriteDraft, type PostDraft } from "./useDraftStorage";
+import { isBlank, POST_DRAFT_KEY, postSchema, type PostFormValues } from "./postSchema";
 
 interface DraftEditorProps {
   accountId: string;
   category: PostCategory;
-  storedDraft: PostDraft | null;
+  storedDraft: Draft<PostFormValues> | null;
 }
 
 /** Stores every change, so that leaving needs no question. */
@@ -29,7 +29,7 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const writeDraft = useWriteDraft(accountId);
+  const writeDraft = useWriteDraft<PostFormValues>(accountId, POST_DRAFT_KEY);
   const { releasePhotos } = useFormPhotos([]);
   const { mutateAsync: createPost } = useCreatePostMutation();
   const blankValues: PostFormValues = { category, title: "", body: "", photos: [] };
@@ -48,7 +48,7 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
           // What follows a cleared form is another post, which must not replace one already sent.
           if (isBlank(values)) draftId.current = randomUUID();
           setHasDraft(!isBlank(values));
-          writeDraft({ id: draftId.current, values });
+          writeDraft(isBlank(values) ? null : { id: draftId.current, values });
         },
       }),
     [form, writeDraft],

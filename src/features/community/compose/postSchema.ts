@@ -6,6 +6,8 @@ import { createTextSchema } from "@/utils/createTextSchema";
 
 import { POST_CATEGORIES } from "../types";
 
+export const POST_DRAFT_KEY = "postDraft";
+
 export const postSchema = z.object({
   category: z.enum(POST_CATEGORIES),
   title: createTextSchema({ min: 1, max: LIMITS.MAX_POST_TITLE_LENGTH }),
