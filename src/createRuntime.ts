@@ -4,6 +4,7 @@ import { openApiConnection, type ApiConnection } from "@/api/connection";
 import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
 import { openCompareStore, type CompareStore } from "@/features/catalog/compare/compareStore";
+import { postKeys } from "@/features/community/postKeys";
 import { vehicleKeys } from "@/features/garage/queries";
 import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
 import { vehiclePhotoList } from "@/features/garage/album/vehiclePhotoList";
@@ -44,7 +45,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const rideCache = createRideCache({
     queryClient,
     saveQueryCache: persistence.saveCache,
-    dependentKeys: [vehicleKeys.all],
+    dependentKeys: [vehicleKeys.all, postKeys.all],
   });
   const uploadQueue = await startUploadQueue(connection.session, {
     database,

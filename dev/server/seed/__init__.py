@@ -8,6 +8,7 @@ from dev.server.seed.catalog import seed_catalog
 from dev.server.seed.posts import seed_posts
 from dev.server.seed.ride_photos import seed_ride_photos
 from dev.server.seed.rides import seed_garages
+from dev.server.seed.shared_rides import seed_shared_rides
 from dev.server.seed.vehicles import seed_album
 from hairpin.accounts.models import User
 from hairpin.config import Settings
@@ -32,3 +33,4 @@ def seed_domains(session: Session, settings: Settings) -> None:
         seed_ride_photos(session, settings, garage.rides)
         for vehicle in garage.owned_vehicles:
             seed_album(session, settings, vehicle)
+    seed_shared_rides(session, garages.values())

@@ -15,6 +15,7 @@ import { getExcerpt } from "./getExcerpt";
 import { PostActions } from "./PostActions";
 import { PostMedia } from "./PostMedia";
 import { PostMenu } from "./PostMenu";
+import { PublicFigures } from "./ride/PublicFigures";
 import type { Post } from "./types";
 
 const CARD_PADDING = 14;
@@ -57,6 +58,7 @@ export const PostCard = memo(function PostCard({
               {getExcerpt(post.body)}
             </Text>
           ) : null}
+          <PublicFigures figures={post.ride} />
           <ModerationNotice content={post} />
         </View>
       </Touchable>

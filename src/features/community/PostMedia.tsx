@@ -6,25 +6,31 @@ import { Text } from "@/components/Text";
 import { PhotoImage } from "@/features/photos/PhotoImage";
 import { colors, radii, spacing } from "@/theme/tokens";
 
+import { PostRouteThumbnail } from "./ride/PostRouteThumbnail";
 import type { Post } from "./types";
 
-/** A card's picture strip: the cover photo, with the number of photos when there are more. */
+/** A card's picture strip: the cover photo, with the number of photos, and a shared route. */
 export function PostMedia({ post }: { post: Post }): ReactElement | null {
   const [cover] = post.photos;
-  if (!cover) return null;
+  const polylines = post.ride?.thumbnailRoute ?? [];
+  const hasRoute = polylines.length > 0;
+  if (!cover && !hasRoute) return null;
   return (
     <View style={styles.strip}>
-      <View style={styles.cover}>
-        <PhotoImage photo={cover} style={StyleSheet.absoluteFill} />
-        {post.photos.length > 1 && (
-          <View style={styles.count}>
-            <Icon name="image-multiple-outline" size={14} color="text" />
-            <Text variant="caption" color="text" tabular>
-              {post.photos.length}
-            </Text>
-          </View>
-        )}
-      </View>
+      {cover && (
+        <View style={styles.cover}>
+          <PhotoImage photo={cover} style={StyleSheet.absoluteFill} />
+          {post.photos.length > 1 && (
+            <View style={styles.count}>
+              <Icon name="image-multiple-outline" size={14} color="text" />
+              <Text variant="caption" color="text" tabular>
+                {post.photos.length}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
+      {hasRoute && <PostRouteThumbnail polylines={polylines} style={styles.route} />}
     </View>
   );
 }
@@ -32,6 +38,7 @@ export function PostMedia({ post }: { post: Post }): ReactElement | null {
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", aspectRatio: 16 / 9, marginBottom: spacing.md },
   cover: { flex: 3 },
+  route: { flex: 2 },
   count: {
     position: "absolute",
     right: spacing.sm,

@@ -10,6 +10,7 @@ import { ContentMenu } from "@/features/moderation/ContentMenu";
 
 import { useDeletePostMutation } from "./mutations";
 import { removeAuthorContent } from "./postCache";
+import { useWithdrawRouteItem } from "./ride/useWithdrawRouteItem";
 import type { Post } from "./types";
 import { useDeleteConfirmation } from "./useDeleteConfirmation";
 
@@ -27,6 +28,7 @@ export function PostMenu({ post, icon, onRemoved }: PostMenuProps): ReactElement
   const isOnline = useIsOnline();
   const confirmDelete = useDeleteConfirmation("post");
   const { mutateAsync: deletePost } = useDeletePostMutation();
+  const createWithdrawItem = useWithdrawRouteItem();
 
   const ownItems: MenuItem[] = [
     {
@@ -35,6 +37,7 @@ export function PostMenu({ post, icon, onRemoved }: PostMenuProps): ReactElement
       disabled: !isOnline || post.moderationState !== "visible",
       onPress: () => navigation.navigate("EditPost", { postId: post.id }),
     },
+    ...(post.ride?.showRoute ? [createWithdrawItem(post.id)] : []),
     {
       label: t("common.delete"),
       icon: "trash-can-outline",

@@ -6,12 +6,16 @@ import { RidePhotos } from "@/features/rides/detail/RidePhotos";
 import { EditRideScreen } from "@/features/rides/EditRideScreen";
 import { MyRidesScreen } from "@/features/rides/MyRidesScreen";
 import { RideMapScreen } from "@/features/rides/RideMapScreen";
+import { useShareSlots } from "@/features/sharing/useShareSlots";
 
 type RideRouteProps = StaticScreenProps<{ rideId: string }>;
 
 function RideDetailRoute({ route }: RideRouteProps): ReactElement {
   const { rideId } = route.params;
-  return <RideDetailScreen rideId={rideId} photos={<RidePhotos rideId={rideId} />} />;
+  const shareSlots = useShareSlots(rideId);
+  return (
+    <RideDetailScreen rideId={rideId} photos={<RidePhotos rideId={rideId} />} {...shareSlots} />
+  );
 }
 
 function EditRideRoute({ route }: RideRouteProps): ReactElement {

@@ -8,6 +8,7 @@ import { useFormat } from "@/hooks/useFormat";
 
 import { Byline } from "../Byline";
 import { PostActions } from "../PostActions";
+import { PostRideCard } from "../ride/PostRideCard";
 import type { Post } from "../types";
 import { PostPhotos } from "./PostPhotos";
 
@@ -31,6 +32,7 @@ export function PostContent({ post }: { post: Post }): ReactElement {
           {post.body}
         </Text>
       ) : null}
+      {post.ride && <PostRideCard postId={post.id} ride={post.ride} />}
       <PostActions post={post} />
     </>
   );

@@ -34,6 +34,10 @@ export interface RideDetailSlots {
   actions?: ReactNode;
   /** In the menu, before Delete. */
   menuItems?: readonly MenuItem[];
+  /** Beside the distance: who can see the ride. */
+  visibilityTag?: ReactNode;
+  /** Added to the question before a deletion. */
+  deletionNote?: string;
   /** Under the mileage confirmation. */
   reminder?: ReactNode;
   /** Between the speed chart and the story. */
@@ -63,6 +67,8 @@ function RideContent({
   query,
   actions,
   menuItems = [],
+  visibilityTag,
+  deletionNote,
   reminder,
   photos,
   footer,
@@ -80,11 +86,12 @@ function RideContent({
   const openEditor = (): void => navigation.navigate("EditRide", { rideId: ride.id });
 
   async function confirmDeletion(): Promise<void> {
+    const message = t(
+      ride.mileageStatus === "added" ? "rides.delete.mileageMessage" : "rides.delete.message",
+    );
     const isConfirmed = await requestConfirmation({
       title: t("rides.delete.title"),
-      message: t(
-        ride.mileageStatus === "added" ? "rides.delete.mileageMessage" : "rides.delete.message",
-      ),
+      message: deletionNote ? `${message} ${deletionNote}` : message,
       confirmLabel: t("common.delete"),
       destructive: true,
     });
@@ -142,7 +149,7 @@ function RideContent({
     >
       <RideMapPreview ride={ride} />
       <View style={styles.content}>
-        <RideFigures ride={ride} />
+        <RideFigures ride={ride} visibilityTag={visibilityTag} />
         <RefusalCards rideId={ride.id} />
         <MileageCard ride={ride} offer={mileageOffer} />
         {reminder}

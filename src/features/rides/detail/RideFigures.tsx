@@ -1,10 +1,9 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
-import { Tag } from "@/components/Tag";
 import { KMH_PER_MPS } from "@/features/recording/rules/geometry";
 import { spacing } from "@/theme/tokens";
 import { formatHoursMinutes, formatMinutesSeconds } from "@/utils/formatDuration";
@@ -15,7 +14,12 @@ import { UploadStateTag } from "../UploadStateTag";
 
 const SECONDS_PER_HOUR = 3600;
 
-export function RideFigures({ ride }: { ride: Ride }): ReactElement {
+interface RideFiguresProps {
+  ride: Ride;
+  visibilityTag: ReactNode;
+}
+
+export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { distanceM, movingSeconds, maxSpeedKmh } = ride;
   const averageSpeedKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
@@ -35,7 +39,7 @@ export function RideFigures({ ride }: { ride: Ride }): ReactElement {
           testID="ride-distance"
         />
         <View style={styles.tags}>
-          <Tag icon="lock-outline" label={t("rides.detail.private")} />
+          {visibilityTag}
           <UploadStateTag ride={ride} />
         </View>
       </View>
