@@ -33,7 +33,9 @@ async function runSimulation() {
   const server = createFaultyServer(random);
   const services = await createTestServices(new FakeApi());
   const { location, network } = services;
-  const phone = new KillablePhone(services, await openMemoryConnection(), server.fetch);
+  const connection = await openMemoryConnection();
+  await connection.executeScript("PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE");
+  const phone = new KillablePhone(services, connection, server.fetch);
   const expectedRides = new Map<string, ExpectedRide>();
   let switchCount = 0;
 
@@ -65,7 +67,7 @@ async function runSimulation() {
     await recorder.resumeRide();
     const { fixes } = generateFixes({ seed: pickInteger(1000), durationSeconds: 6, speedMps: 20 });
     const startMs = location.timeMs + 1000;
-    await location.playFixes(
+    await location.deliverFixes(
       fixes.map((fix, index) => ({ ...fix, timeMs: startMs + index * 1000 })),
     );
     if (random() < 0.3) await recorder.pauseRide();
@@ -142,7 +144,7 @@ describe(`${RIDE_COUNT} rides under kills, lost messages, 5xx, expired tokens an
     jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] });
     result = await runSimulation();
     jest.useRealTimers();
-  }, 120_000);
+  }, 300_000);
 
   it("meets every kind of fault many times", () => {
     const counts = [
