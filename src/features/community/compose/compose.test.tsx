@@ -1,0 +1,134 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { OTHER_ACCOUNT_ID, TEST_USER } from "@/testing/accounts";
+import { createApiError } from "@/testing/FakeApi";
+import { buildPost, installFakePosts, TEST_AUTHOR } from "@/testing/fakePosts";
+import { fillInput, pressButton } from "@/testing/interactions";
+import { createFakeApi, renderScreen, type TestApp } from "@/testing/render";
+
+import { ComposePostScreen } from "./ComposePostScreen";
+import { EditPostScreen } from "./EditPostScreen";
+
+async function openCompose() {
+  const api = createFakeApi();
+  const { posts } = installFakePosts(api);
+  const element = <ComposePostScreen accountId={TEST_USER.id} category="advice" />;
+  const app = await renderScreen(element, { api });
+  await screen.findByLabelText("Title");
+  return { ...app, posts };
+}
+
+async function relaunch({ api, services, runtime }: TestApp, accountId = TEST_USER.id) {
+  screen.unmount();
+  runtime.stop();
+  const element = <ComposePostScreen accountId={accountId} category="ride" />;
+  await renderScreen(element, { api, services });
+  await screen.findByLabelText("Title");
+}
+
+function listSentIds({ api }: TestApp) {
+  return api.listRequests("post", "/posts").map(({ body }) => (body as { id: string }).id);
+}
+
+it("publishes in the category that it opened with, and opens the post", async () => {
+  const { posts, onNavigate } = await openCompose();
+  fillInput("Title", " First bike? ");
+
+  pressButton("Post");
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+  expect([...posts.values()]).toMatchObject([{ category: "advice", title: "First bike?" }]);
+  expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({ name: "PostDetail" });
+});
+
+it("requires a title", async () => {
+  const app = await openCompose();
+
+  pressButton("Post");
+
+  expect(await screen.findByText("Please fill this in.")).toBeOnTheScreen();
+  expect(listSentIds(app)).toEqual([]);
+});
+
+it("restores the draft after a relaunch", async () => {
+  const app = await openCompose();
+  fillInput("Text", "예산은 500만 원");
+
+  await relaunch(app);
+
+  expect(screen.getByLabelText("Text")).toHaveDisplayValue("예산은 500만 원");
+  expect(screen.getByLabelText("Purchase advice")).toBeSelected();
+});
+
+it("keeps a draft from another account", async () => {
+  const app = await openCompose();
+  fillInput("Title", "First bike?");
+
+  await relaunch(app, OTHER_ACCOUNT_ID);
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+});
+
+it("retries a failed send with the same id after a relaunch", async () => {
+  const app = await openCompose();
+  app.api.handle("post", "/posts", () => Promise.reject(createApiError(500, "internal_error")));
+  fillInput("Title", "First bike?");
+  pressButton("Post");
+  await screen.findByText(/went wrong|problem/);
+
+  await relaunch(app);
+  pressButton("Post");
+
+  await screen.findByText(/went wrong|problem/);
+  const [firstId] = listSentIds(app);
+  expect(listSentIds(app)).toEqual([firstId, firstId]);
+});
+
+it("sends under a new id when the draft's id belongs to a deleted post", async () => {
+  const app = await openCompose();
+  app.api.handle("post", "/posts", ({ body }) => {
+    if (body.id === listSentIds(app)[0]) throw createApiError(409, "content_id_conflict");
+    return buildPost({ id: body.id });
+  });
+  fillInput("Title", "First bike?");
+
+  pressButton("Post");
+
+  expect(await screen.findByText("Your post is up")).toBeOnTheScreen();
+});
+
+it("leaves no draft after publishing", async () => {
+  const app = await openCompose();
+  fillInput("Title", "First bike?");
+  pressButton("Post");
+  await waitFor(() => expect(app.onNavigate).toHaveBeenCalled());
+
+  await relaunch(app);
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+});
+
+it("leaves no draft after discarding it", async () => {
+  const app = await openCompose();
+  fillInput("Title", "First bike?");
+  fireEvent.press(await screen.findByLabelText("Discard draft"));
+  fireEvent.press(await screen.findByLabelText("Discard"));
+  await waitFor(() => expect(screen.getByLabelText("Title").props.value).toBe(""));
+
+  await relaunch(app);
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+});
+
+it("saves an edit", async () => {
+  const api = createFakeApi();
+  const post = buildPost({ author: TEST_AUTHOR });
+  const { posts } = installFakePosts(api, [post]);
+  await renderScreen(<EditPostScreen post={post} />, { api });
+  fillInput("Title", "Sunset instead");
+
+  pressButton("Save");
+
+  await screen.findByText("Changes saved");
+  expect(posts.get(post.id)).toMatchObject({ title: "Sunset instead", body: post.body });
+});
