@@ -17,6 +17,8 @@ interface ChipProps {
   /** Shows a chevron, for a chip that opens a sheet. */
   dropdown?: boolean;
   icon?: IconName;
+  /** Less padding, for an icon with a count. */
+  compact?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
   testID?: string;
@@ -28,6 +30,7 @@ export function Chip({
   selected = removable,
   dropdown = false,
   icon,
+  compact = false,
   accessibilityLabel,
   ...touchableProps
 }: ChipProps): ReactElement {
@@ -40,7 +43,7 @@ export function Chip({
       style={styles.target}
       {...touchableProps}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, compact && styles.compact, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radii.control,
   },
+  compact: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   label: { flexShrink: 1 },
 });

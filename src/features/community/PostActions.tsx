@@ -44,6 +44,7 @@ export function PostActions({ post, onOpenComments }: PostActionsProps): ReactEl
               icon={isSelected ? selectedIcon : icon}
               label={onOpenComments ? count : fullLabel}
               accessibilityLabel={fullLabel}
+              compact={onOpenComments !== undefined}
               selected={isSelected}
               disabled={isDisabled}
               onPress={() => toggleMark(type)}

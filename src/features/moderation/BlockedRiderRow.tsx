@@ -37,9 +37,7 @@ export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }):
         <Text variant="bodyStrong" numberOfLines={2}>
           {nickname}
         </Text>
-        <Text variant="caption">
-          {t("moderation.blocked.since", { date: format.date(block.createdAt) })}
-        </Text>
+        <Text variant="caption">{format.date(block.createdAt)}</Text>
       </View>
       <Button
         size="small"

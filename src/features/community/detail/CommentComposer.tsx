@@ -1,18 +1,14 @@
 import { randomUUID } from "expo-crypto";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/client";
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
 import { useErrorMessage } from "@/api/useErrorMessage";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import { TextBox } from "@/components/TextBox";
+import { MessageComposer } from "@/components/MessageComposer";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
-import { sizes, spacing } from "@/theme/tokens";
 import { createTextSchema } from "@/utils/createTextSchema";
 
 import { useCreateCommentMutation } from "../mutations";
@@ -56,39 +52,14 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
     : error && getErrorMessage(error);
 
   return (
-    <>
-      {errorMessage ? (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      ) : null}
-      <View style={styles.row}>
-        <TextBox
-          multiline
-          aria-label={t("community.comments.placeholder")}
-          placeholder={t("community.comments.placeholder")}
-          value={text}
-          onChangeText={setText}
-          invalid={isTooLong}
-          containerStyle={styles.box}
-          style={styles.input}
-        />
-        <IconButton
-          icon="send"
-          variant="filled"
-          label={t("community.comments.send")}
-          disabled={!isOnline || isPending || body === "" || isTooLong}
-          onPress={() => requireAccount(send)}
-          style={styles.sendButton}
-        />
-      </View>
-    </>
+    <MessageComposer
+      value={text}
+      onChangeText={setText}
+      placeholder={t("community.comments.placeholder")}
+      sendLabel={t("community.comments.send")}
+      canSend={isOnline && !isPending && body !== "" && !isTooLong}
+      onSend={() => requireAccount(send)}
+      error={errorMessage}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  box: { flex: 1 },
-  input: { maxHeight: 120 },
-  sendButton: { width: sizes.control, height: sizes.control },
-});
