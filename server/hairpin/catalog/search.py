@@ -2,6 +2,7 @@
 
 import operator
 import re
+from collections.abc import Callable
 from dataclasses import dataclass
 from itertools import repeat
 from uuid import UUID
@@ -35,14 +36,15 @@ class SearchPage:
 
 
 def search_models(index: SearchIndex, query: ModelSearchQuery) -> SearchPage:
-    terms = split_search_terms(query.q)
+    terms = [part for term in split_search_terms(query.q) for part in _split_brand(index, term)]
     positions = np.flatnonzero(_build_filter_mask(index, query))
     # The longest term is usually the most selective.
     for term in sorted(set(terms), key=len, reverse=True):
         positions = positions[_match_term(index, positions, term)]
     total_count = len(positions)
 
-    sort_values = _get_sort_values(index, positions, query.sort, "".join(terms))
+    name_terms = [term for term in terms if term not in index.brand_codes_by_search_text]
+    sort_values = _get_sort_values(index, positions, query.sort, "".join(name_terms or terms))
     if query.cursor is not None:
         last_value, last_position = _decode_cursor(index, query.cursor)
         is_after = (sort_values > last_value) | (
@@ -56,6 +58,13 @@ def search_models(index: SearchIndex, query: ModelSearchQuery) -> SearchPage:
     has_next_page = len(positions) > query.limit
     next_cursor = f"{sort_values[order[-1]]}.{model_ids[-1].hex}" if has_next_page else None
     return SearchPage(model_ids, next_cursor, total_count)
+
+
+def _split_brand(index: SearchIndex, term: str) -> list[str]:
+    """Separate a leading brand, as in 혼다슈퍼커브 or `hondapcx`."""
+    brands = [text for text in index.brand_codes_by_search_text if term.startswith(text)]
+    brand = max(brands, key=len, default="")
+    return [part for part in (brand, term.removeprefix(brand)) if part]
 
 
 def _build_filter_mask(index: SearchIndex, query: ModelSearchQuery) -> NDArray[np.bool_]:
@@ -80,14 +89,22 @@ def _build_filter_mask(index: SearchIndex, query: ModelSearchQuery) -> NDArray[n
 
 
 def _match_term(index: SearchIndex, positions: IntArray, term: str) -> NDArray[np.bool_]:
-    """A term matches part of a spelling, the year (`2021`) or the displacement (`125cc`)."""
-    is_match = _match_text(index, positions, term)
+    """A term matches part of a name or brand, the year (`2021`) or the displacement (`125cc`)."""
+    is_match = _match_brand(index, positions, lambda text: term in text)
+    is_match[~is_match] = _match_text(index, positions[~is_match], term)
     if YEAR_TERM.fullmatch(term):
         is_match |= index.years[positions] == int(term)
     if displacement := DISPLACEMENT_TERM.fullmatch(term):
         is_match |= index.displacements_cc[positions] == int(displacement[1])
         is_match |= _match_text(index, positions, displacement[1])
     return is_match
+
+
+def _match_brand(
+    index: SearchIndex, positions: IntArray, is_matching: Callable[[str], bool]
+) -> NDArray[np.bool_]:
+    codes = [code for text, code in index.brand_codes_by_search_text.items() if is_matching(text)]
+    return np.isin(index.brand_codes[positions], codes)
 
 
 def _match_text(index: SearchIndex, positions: IntArray, text: str) -> NDArray[np.bool_]:
@@ -117,9 +134,10 @@ def _get_sort_values(
 
 
 def _rank_matches(index: SearchIndex, positions: IntArray, phrase: str) -> IntArray:
-    """Rank a spelling that equals `phrase` first, then one that starts with it, then the rest."""
+    """Rank a name that equals `phrase` first, then a name or brand that starts with it."""
     ranks = np.zeros(len(positions), dtype=np.int64)
     if phrase:
+        ranks[_match_brand(index, positions, lambda text: text.startswith(phrase))] = -1
         prefix = SPELLING_DELIMITER + phrase
         is_prefix = _match_text(index, positions, prefix)
         is_equal = _match_text(index, positions[is_prefix], prefix + SPELLING_DELIMITER)

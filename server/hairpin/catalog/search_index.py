@@ -7,7 +7,6 @@ keep these columns as arrays and check one token per request.
 
 import re
 import threading
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
@@ -41,6 +40,7 @@ class SearchIndex:
     search_texts: NDArray[np.object_]
     brand_keys_by_spelling: dict[str, str]
     brand_codes_by_key: dict[str, int]
+    brand_codes_by_search_text: dict[str, int]
     brand_codes: IntArray
     category_codes: IntArray
     displacements_cc: IntArray
@@ -82,25 +82,22 @@ def build_search_index(session: Session) -> SearchIndex:
     # Read after the models, so that a concurrent import cannot leave a model without its brand.
     brands = {brand.key: brand for brand in session.scalars(select(Brand))}
     brand_codes = {key: code for code, key in enumerate(brands)}
-    brand_texts = {
-        key: [build_search_text(spelling) for spelling in brand.spellings]
-        for key, brand in brands.items()
-    }
-
     # The years of one model share their text.
-    @cache
-    def build_model_text(brand_key: str, name_key: str, aliases: str | None) -> str:
-        names = [build_search_text(name) for name in (name_key, *split_aliases(aliases))]
-        return _join_spellings(brand_texts[brand_key], names)
+    build_model_text = cache(_build_model_text)
 
     return SearchIndex(
         model_ids=[row.id for row in rows],
         positions_by_id={row.id: position for position, row in enumerate(rows)},
         search_texts=np.array(
-            [build_model_text(row.brand_key, row.name_key, row.aliases) for row in rows], np.object_
+            [build_model_text(row.name_key, row.aliases) for row in rows], np.object_
         ),
         brand_keys_by_spelling=map_spellings_to_keys(brands.values()),
         brand_codes_by_key=brand_codes,
+        brand_codes_by_search_text={
+            build_search_text(spelling): brand_codes[key]
+            for key, brand in brands.items()
+            for spelling in brand.spellings
+        },
         brand_codes=np.array([brand_codes[row.brand_key] for row in rows], np.int64),
         category_codes=np.array([CATEGORY_CODES[row.category] for row in rows], np.int64),
         displacements_cc=np.array([row.displacement_cc for row in rows], np.int64),
@@ -109,9 +106,8 @@ def build_search_index(session: Session) -> SearchIndex:
     )
 
 
-def _join_spellings(brands: Sequence[str], names: Sequence[str]) -> str:
-    """List each name alone and after each spelling of its brand, as in 혼다슈퍼커브."""
-    spellings = [*names, *(brand + name for brand in brands for name in names)]
+def _build_model_text(name_key: str, aliases: str | None) -> str:
+    spellings = [build_search_text(name) for name in (name_key, *split_aliases(aliases))]
     return SPELLING_DELIMITER.join(["", *spellings, ""])
 
 

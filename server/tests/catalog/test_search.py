@@ -48,6 +48,7 @@ def test_search_finds_every_spelling(client, query):
     [
         ("tenere", "Ténéré 700"),
         ("혼다슈퍼커브", "Super Cub"),
+        ("hondagoldwing", "Gold Wing"),
         ("mt07 2016", "MT-07 Tracer"),
         ("125cc", "100% Evo_2"),
         ("%", "100% Evo_2"),
@@ -61,6 +62,11 @@ def test_search_finds_only_the_matching_model(client, query, expected_name):
 @pytest.mark.parametrize("query", ["ㄱ", "고", "골", "골ㄷ", "골등", "골드우", "골드위", "골드윙"])
 def test_search_matches_hangul_during_composition(client, query):
     assert "Gold Wing" in search_names(client, q=query)
+
+
+@pytest.mark.parametrize("query", ["얌", "야맣", "야마항", "야마하엠ㅌ"])
+def test_search_matches_a_brand_during_composition(client, query):
+    assert "MT-07" in search_names(client, q=query)
 
 
 def test_search_ranks_an_equal_name_above_a_longer_one(client, session):
