@@ -8,7 +8,15 @@ from sqlalchemy import Row, Select, bindparam, exists, false, func, literal, sel
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
-from hairpin.community.models import Comment, Post, PostPhoto, Reaction, ReactionType, SavedPost
+from hairpin.community.models import (
+    Comment,
+    Post,
+    PostCategory,
+    PostPhoto,
+    Reaction,
+    ReactionType,
+    SavedPost,
+)
 from hairpin.community.schemas import PostListQuery, PostResponse, ReactionCounts
 from hairpin.errors import NotFoundError
 from hairpin.moderation.models import Block
@@ -68,6 +76,20 @@ def select_visible_posts(viewer_id: UUID | None) -> PostSelect:
     return SELECT_FOR_GUEST if viewer_id is None else SELECT_FOR_RIDER.params(viewer_id=viewer_id)
 
 
+def filter_posts(
+    statement: PostSelect, *, category: PostCategory | None, author_id: UUID | None = None
+) -> PostSelect:
+    """Names the index, because MariaDB otherwise reads a category from its top to the cursor."""
+    index_name = "ix_posts_created_at"
+    if category is not None:
+        statement = statement.where(Post.category == category)
+        index_name = "ix_posts_category_created_at"
+    if author_id is not None:
+        statement = statement.where(Post.author_id == author_id)
+        index_name = "ix_posts_author_id_created_at"
+    return statement.with_hint(Post, f"FORCE INDEX ({index_name})")
+
+
 def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> PostResponse:
     rows = session.execute(select_visible_posts(viewer_id).where(Post.id == post_id)).all()
     if not rows:
@@ -78,11 +100,9 @@ def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> Post
 def list_posts(
     session: Session, *, viewer_id: UUID | None, query: PostListQuery
 ) -> Page[PostResponse]:
-    statement = select_visible_posts(viewer_id)
-    if query.category is not None:
-        statement = statement.where(Post.category == query.category)
-    if query.author_id is not None:
-        statement = statement.where(Post.author_id == query.author_id)
+    statement = filter_posts(
+        select_visible_posts(viewer_id), category=query.category, author_id=query.author_id
+    )
     page = fetch_row_page(session, statement, order_by=NEWEST_FIRST, query=query)
     return build_post_page(session, page)
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
-from hairpin.community.feed import NEWEST_FIRST, build_post_page, select_visible_posts
+from hairpin.community.feed import NEWEST_FIRST, build_post_page, filter_posts, select_visible_posts
 from hairpin.community.models import Post
 from hairpin.community.schemas import PostResponse, PostSearchQuery
 from hairpin.limits.community import MAX_POSTS_PER_SEARCH_REQUEST
@@ -19,21 +19,21 @@ from hairpin.pagination import Page, PageQuery, PageResult, fetch_row_page
 def search_posts(
     session: Session, *, viewer_id: UUID | None, query: PostSearchQuery
 ) -> Page[PostResponse]:
-    filters = [] if query.category is None else [Post.category == query.category]
+    post_keys = filter_posts(select(Post.created_at, Post.id), category=query.category)
     window_end = fetch_row_page(
         session,
-        select(Post.created_at, Post.id).where(*filters).offset(MAX_POSTS_PER_SEARCH_REQUEST - 1),
+        post_keys.offset(MAX_POSTS_PER_SEARCH_REQUEST - 1),
         order_by=NEWEST_FIRST,
         query=PageQuery(cursor=query.cursor, limit=1),
     )
+    statement = filter_posts(select_visible_posts(viewer_id), category=query.category)
     if window_end.next_cursor is not None:
         [last_post] = window_end.items
-        filters.append(Post.created_at >= last_post.created_at)
-        filters.append(or_(Post.created_at > last_post.created_at, Post.id >= last_post.id))
-
-    statement = select_visible_posts(viewer_id).where(
-        *filters, *map(_build_word_condition, query.text.split())
-    )
+        statement = statement.where(
+            Post.created_at >= last_post.created_at,
+            or_(Post.created_at > last_post.created_at, Post.id >= last_post.id),
+        )
+    statement = statement.where(*map(_build_word_condition, query.text.split()))
     page = fetch_row_page(session, statement, order_by=NEWEST_FIRST, query=query)
     next_cursor = page.next_cursor or window_end.next_cursor
     return build_post_page(session, PageResult(page.items, next_cursor))
