@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { ApiContext } from "@/api/ApiContext";
 import { CompareContext } from "@/features/catalog/compare/CompareContext";
+import { CrewChatContext } from "@/features/crews/CrewChatContext";
 import { RecorderContext } from "@/features/recording/RecorderContext";
 import { UploadQueueContext } from "@/features/uploads/UploadQueueContext";
 import { ServicesContext } from "@/services/ServicesContext";
@@ -21,7 +22,9 @@ export function RuntimeProvider({ runtime, children }: Props): ReactElement {
         <QueryClientProvider client={runtime.queryClient}>
           <UploadQueueContext value={runtime.uploadQueue}>
             <RecorderContext value={runtime.recorder}>
-              <CompareContext value={runtime.compareStore}>{children}</CompareContext>
+              <CompareContext value={runtime.compareStore}>
+                <CrewChatContext value={runtime.crewChat}>{children}</CrewChatContext>
+              </CompareContext>
             </RecorderContext>
           </UploadQueueContext>
         </QueryClientProvider>

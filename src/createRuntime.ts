@@ -3,8 +3,11 @@ import type { QueryClient } from "@tanstack/react-query";
 import { openApiConnection, type ApiConnection } from "@/api/connection";
 import { createQueryClient, startFocusTracking } from "@/api/queryClient";
 import { startQueryPersistence } from "@/api/queryPersistence";
+import { createSocketClient } from "@/api/socketClient";
 import { openCompareStore, type CompareStore } from "@/features/catalog/compare/compareStore";
 import { postKeys } from "@/features/community/postKeys";
+import { openMessageOutbox } from "@/features/crews/board/messageOutbox";
+import type { CrewChat } from "@/features/crews/CrewChatContext";
 import { vehicleKeys } from "@/features/garage/queries";
 import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
 import { vehiclePhotoList } from "@/features/garage/album/vehiclePhotoList";
@@ -28,6 +31,7 @@ export interface Runtime {
   uploadQueue: UploadQueue;
   recorder: Recorder;
   compareStore: CompareStore;
+  crewChat: CrewChat;
   stop(): void;
 }
 
@@ -62,6 +66,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   });
   const rideEventHooks = createRideEventHooks(uploadQueue, reportError);
   const disconnectRecorder = await connectRecorder(services, connection.session, rideEventHooks);
+  const socket = createSocketClient(connection.session, services);
+  const outbox = await openMessageOutbox(connection.session, socket, queryClient, services);
 
   return {
     services,
@@ -70,7 +76,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     uploadQueue,
     recorder: getRecorder(services),
     compareStore: await openCompareStore(connection.session, services),
+    crewChat: { socket, outbox },
     stop() {
+      socket.stop();
       disconnectRecorder();
       uploadQueue.stop();
       stopFocusTracking();

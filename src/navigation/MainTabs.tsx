@@ -9,6 +9,7 @@ import { ActiveRideBar } from "@/features/recording/ActiveRideBar";
 import { i18n } from "@/locales/i18n";
 
 import { CommunityRoute } from "./routes/community";
+import { CrewsRoute } from "./routes/crews";
 import { GarageRoute } from "./routes/garage";
 import { HomeRoute } from "./routes/home";
 
@@ -36,6 +37,10 @@ export const MainTabs = createBottomTabNavigator({
     Community: {
       screen: CommunityRoute,
       options: () => createTabOptions(i18n.t("community.title"), "forum-outline"),
+    },
+    Crews: {
+      screen: CrewsRoute,
+      options: () => createTabOptions(i18n.t("crews.title"), "account-group-outline"),
     },
   },
 });

@@ -9,6 +9,7 @@ import { MainTabs } from "./MainTabs";
 import { authScreens, signedOutScreens } from "./routes/auth";
 import { catalogScreens } from "./routes/catalog";
 import { communityScreens } from "./routes/community";
+import { crewsScreens } from "./routes/crews";
 import { garageScreens } from "./routes/garage";
 import { moderationScreens } from "./routes/moderation";
 import { recordingScreens } from "./routes/recording";
@@ -30,6 +31,7 @@ export const RootStack = createNativeStackNavigator({
     ...authScreens,
     ...catalogScreens,
     ...communityScreens,
+    ...crewsScreens,
     ...garageScreens,
     ...moderationScreens,
     ...recordingScreens,

@@ -6,7 +6,7 @@ interface LengthLimits {
 }
 
 /** Counts the code points of the NFC form, as the server does. `length` counts an emoji as two. */
-function countCharacters(text: string): number {
+export function countCharacters(text: string): number {
   return [...text.normalize("NFC")].length;
 }
 

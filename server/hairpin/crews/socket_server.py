@@ -50,7 +50,6 @@ class SocketServer:
         self._connections: dict[str, Connection] = {}
         self._handlers: dict[str, Callable[[str, object], Awaitable[Acknowledgement]]] = {
             "crew:join": self._join_board,
-            "crew:leave": self._leave_board,
             "message:send": self._send_message,
         }
         self._server = socketio.AsyncServer(
@@ -141,13 +140,6 @@ class SocketServer:
             await self._server.leave_room(sid, room)
             raise
         return {"crewId": str(crew_id), "lastSeq": last_seq}
-
-    async def _leave_board(self, sid: str, payload: object) -> Acknowledgement:
-        crew_id = JoinBoardRequest.model_validate(payload).crew_id
-        auth_session_id = self._connections[sid].claims.auth_session_id
-        room = build_room_name(crew_id=crew_id, auth_session_id=auth_session_id)
-        await self._server.leave_room(sid, room)
-        return {"crewId": str(crew_id)}
 
     async def _send_message(self, sid: str, payload: object) -> Acknowledgement:
         request = SendMessageRequest.model_validate(payload)

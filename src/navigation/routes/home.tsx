@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useAccountId } from "@/api/ApiContext";
 import { ModelSearchButton } from "@/features/catalog/ModelSearchButton";
 import { SavedPostsSection } from "@/features/community/SavedPostsSection";
+import { NextCrewRide } from "@/features/crews/schedules/NextCrewRide";
 import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { StartRideButton } from "@/features/recording/StartRideButton";
@@ -22,6 +23,7 @@ export function HomeRoute(): ReactElement {
           <StartRideButton vehicle={vehicle} confirmStart={confirmStart} />
         )}
       />
+      {isSignedIn && <NextCrewRide />}
       {isSignedIn && <RecentRides />}
       {isSignedIn && <SavedPostsSection />}
     </HomeScreen>

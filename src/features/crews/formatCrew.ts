@@ -1,0 +1,12 @@
+import type { TFunction } from "i18next";
+
+import type { Crew } from "./types";
+
+/** Returns "Seoul · Touring · 24 members". */
+export function formatCrewSummary({ region, style, memberCount }: Crew, t: TFunction): string {
+  return [
+    t(`common.regions.${region}`),
+    t(`crews.styles.${style}`),
+    t("crews.memberCount", { count: memberCount }),
+  ].join(" · ");
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/Text";
+import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
+import type { Author } from "@/features/moderation/queries";
+import { sizes, spacing } from "@/theme/tokens";
+
+interface RiderRowProps {
+  rider: Author;
+  title?: string;
+  subtitle: string;
+  /** A tag or a control, at the end of the row. */
+  children: ReactNode;
+}
+
+export function RiderRow({
+  rider,
+  title = rider.nickname,
+  subtitle,
+  children,
+}: RiderRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AuthorAvatar author={rider} size={40} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption">{subtitle}</Text>
+      </View>
+      <View style={styles.trailing}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flex: 1 },
+  trailing: { justifyContent: "center" },
+});
