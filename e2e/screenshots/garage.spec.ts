@@ -40,7 +40,8 @@ test("guest", async ({ phone, t, saveScreenshot }) => {
 });
 
 test("loading and failure", async ({ phone, rider, t, saveScreenshot }) => {
-  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  let releaseResponse = (): void => undefined;
+  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
   await phone.page.route("**/vehicles", async (route) => {
     await isReleased;
     await route.fulfill({
