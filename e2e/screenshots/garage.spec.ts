@@ -117,7 +117,7 @@ test("a demo rider's garage", async ({ phone, t, saveScreenshot }) => {
 
   await phone.openTab(new RegExp(`^${t("garage.kinds.interested")}`));
   await saveScreenshot("garage-interested");
-  await pressRow(phone, "Honda CB650R");
+  await pressRow(phone, "BMW F 900 GS");
   await saveScreenshot("garage-detail-interested");
   await phone.pressButton(t("garage.moveToOwned"));
   await saveScreenshot("garage-move-to-owned");

@@ -3,23 +3,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
-import { Figure } from "@/components/Figure";
-import { Notice } from "@/components/Notice";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
-import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 
 import { formatBrand } from "./formatBrand";
 import { ModelImage } from "./ModelImage";
+import { PriceCard } from "./PriceCard";
 import type { CatalogModel } from "./queries";
 import { LICENCE_BOUNDARY_CC } from "./specs";
 import { SpecsCard } from "./SpecsCard";
 
 export function ModelOverview({ model }: { model: CatalogModel }): ReactElement {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
   const licence = model.displacementCc <= LICENCE_BOUNDARY_CC ? "moped" : "motorcycle";
 
   return (
@@ -43,17 +40,7 @@ export function ModelOverview({ model }: { model: CatalogModel }): ReactElement 
         </View>
       </Card>
 
-      <Card style={styles.price}>
-        <Text variant="overline">{t("catalog.specs.refPriceKrw")}</Text>
-        {model.refPriceKrw === null ? (
-          <Text variant="heading" color="textSecondary">
-            {t("catalog.noPrice")}
-          </Text>
-        ) : (
-          <Figure size="large" value={format.price(model.refPriceKrw)} />
-        )}
-        <Notice plain message={t("catalog.priceNotice")} />
-      </Card>
+      <PriceCard model={model} />
 
       <SectionHeading title={t("catalog.detail.specs")} />
       <SpecsCard model={model} />
@@ -66,5 +53,4 @@ const styles = StyleSheet.create({
   image: { width: "100%", aspectRatio: 2, borderRadius: 0 },
   identity: { padding: spacing.md, gap: spacing.sm },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  price: { gap: spacing.xs },
 });

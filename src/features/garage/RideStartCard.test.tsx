@@ -1,34 +1,39 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { Text } from "@/components/Text";
 import { buildVehicle } from "@/testing/fakeVehicles";
 import { renderWithVehicles } from "@/testing/renderGarage";
 
+import { vehicleKeys } from "./queries";
 import { RideStartCard } from "./RideStartCard";
 
 const FIRST = buildVehicle();
 const SECOND = buildVehicle({ brand: "Honda", model: "PCX" });
 const CARD = <RideStartCard renderStartButton={({ name }) => <Text>Start {name}</Text>} />;
 
-/** Picks SECOND and closes the app. */
-async function pickSecondVehicle() {
-  const { api, services, runtime } = await renderWithVehicles(CARD, [FIRST, SECOND]);
+async function renderAndPickSecondVehicle() {
+  const app = await renderWithVehicles(CARD, [FIRST, SECOND]);
   fireEvent.press(await screen.findByRole("button", { name: "Change bike: Yamaha MT-07" }));
   fireEvent.press(await screen.findByText("Honda PCX"));
   await screen.findByText("Start Honda PCX");
-  screen.unmount();
-  runtime.stop();
-  return { api, services };
+  return app;
 }
 
 it("remembers the picked vehicle after a relaunch", async () => {
-  await renderWithVehicles(CARD, [FIRST, SECOND], await pickSecondVehicle());
+  const { api, services, runtime } = await renderAndPickSecondVehicle();
+  screen.unmount();
+  runtime.stop();
+
+  await renderWithVehicles(CARD, [FIRST, SECOND], { api, services });
 
   expect(await screen.findByText("Start Honda PCX")).toBeOnTheScreen();
 });
 
 it("falls back to the oldest vehicle when the picked one is deleted", async () => {
-  await renderWithVehicles(CARD, [FIRST], await pickSecondVehicle());
+  const { vehicles, runtime } = await renderAndPickSecondVehicle();
+
+  vehicles.delete(SECOND.id);
+  await act(() => runtime.queryClient.invalidateQueries({ queryKey: vehicleKeys.all }));
 
   expect(await screen.findByText("Start Yamaha MT-07")).toBeOnTheScreen();
 });

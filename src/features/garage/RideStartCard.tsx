@@ -131,7 +131,7 @@ function PromptCard({ title, message, action }: PromptCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 2.55 },
+  image: { aspectRatio: 2.25 },
   body: { padding: spacing.md, gap: spacing.md },
   picker: { minHeight: sizes.touchTarget, justifyContent: "center" },
   nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

@@ -23,6 +23,8 @@ function updateCachedVehicles(
 ): void {
   queryClient.setQueryData<Vehicle[]>(vehicleKeys.list, (vehicles) => vehicles && update(vehicles));
   void queryClient.invalidateQueries({ queryKey: vehicleKeys.list });
+  // Other features' data names vehicles too. It is refetched when a screen next mounts it.
+  void queryClient.invalidateQueries({ refetchType: "none" });
 }
 
 function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {

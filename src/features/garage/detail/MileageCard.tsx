@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
+import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
 import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
@@ -13,12 +14,22 @@ import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
 import type { Vehicle } from "../queries";
 import { MileageSheet } from "./MileageSheet";
 
+// Below this width, relative to the text size, a labelled button does not fit beside the mileage.
+const MIN_LABELED_BUTTON_SCREEN_WIDTH = 340;
+
 /** The odometer and the totals of the vehicle's recorded rides. */
 export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
   const [isEditing, setIsEditing] = useState(false);
   const km = t("common.units.km");
+  const editLabel = t("garage.mileage.edit");
+  const editProps = {
+    icon: "pencil-outline",
+    disabled: !isOnline,
+    onPress: () => setIsEditing(true),
+  } as const;
 
   return (
     <Card style={styles.card}>
@@ -27,15 +38,17 @@ export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <Text variant="overline">{t("garage.mileage.label")}</Text>
           <Figure size="large" value={formatNumber(vehicle.mileageKm)} unit={km} />
         </View>
-        <Button
-          variant="neutral"
-          size="small"
-          icon="pencil-outline"
-          label={t("common.edit")}
-          accessibilityLabel={t("garage.mileage.edit")}
-          disabled={!isOnline}
-          onPress={() => setIsEditing(true)}
-        />
+        {width / fontScale < MIN_LABELED_BUTTON_SCREEN_WIDTH ? (
+          <IconButton variant="outlined" label={editLabel} {...editProps} />
+        ) : (
+          <Button
+            variant="neutral"
+            size="small"
+            label={t("common.edit")}
+            accessibilityLabel={editLabel}
+            {...editProps}
+          />
+        )}
       </View>
       {vehicle.rideCount > 0 && (
         <View style={styles.row}>

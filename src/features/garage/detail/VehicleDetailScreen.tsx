@@ -6,8 +6,14 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
 import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
 import { Screen } from "@/components/Screen";
+import { ModelLinks } from "@/features/catalog/ModelLinks";
+import { PriceCard } from "@/features/catalog/PriceCard";
+import { SpecsCard } from "@/features/catalog/SpecsCard";
+import { useOpenModel } from "@/features/catalog/useOpenModel";
 import { spacing } from "@/theme/tokens";
 
 import { AlbumSection } from "../album/AlbumSection";
@@ -15,7 +21,6 @@ import { formatYearAndCategory } from "../formatVehicle";
 import type { Vehicle } from "../queries";
 import { useConfirmedDeletion } from "../useConfirmedDeletion";
 import { VehicleImage } from "../VehicleImage";
-import { CatalogModelCard } from "./CatalogModelCard";
 import { MileageCard } from "./MileageCard";
 
 /** The slots are for features that import the garage. Only an owned vehicle shows them. */
@@ -40,6 +45,8 @@ export function VehicleDetailScreen({
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const deleteVehicle = useConfirmedDeletion();
+  const openModel = useOpenModel();
+  const model = vehicle.catalogModel;
   const isOwned = vehicle.kind === "owned";
 
   async function handleDelete(): Promise<void> {
@@ -89,14 +96,30 @@ export function VehicleDetailScreen({
     >
       <VehicleImage vehicle={vehicle} variant="header" style={styles.image} />
       <View style={styles.content}>
-        {isOwned && <MileageCard vehicle={vehicle} />}
-        {isOwned && cards}
-        {!isOwned && vehicle.catalogModel && (
-          <CatalogModelCard model={vehicle.catalogModel} showsPrice />
+        {isOwned ? (
+          <>
+            <MileageCard vehicle={vehicle} />
+            {cards}
+            <AlbumSection vehicle={vehicle} />
+            {rides}
+            {model && (
+              <Card style={styles.modelLink}>
+                <ListRow
+                  icon="engine-outline"
+                  title={t("garage.model.specifications")}
+                  onPress={() => openModel(model)}
+                />
+              </Card>
+            )}
+          </>
+        ) : (
+          <>
+            {model && <PriceCard model={model} />}
+            {model && <SpecsCard model={model} />}
+            <AlbumSection vehicle={vehicle} />
+            {model && <ModelLinks model={model} />}
+          </>
         )}
-        <AlbumSection vehicle={vehicle} />
-        {isOwned && rides}
-        {isOwned && vehicle.catalogModel && <CatalogModelCard model={vehicle.catalogModel} />}
       </View>
     </Screen>
   );
@@ -104,5 +127,6 @@ export function VehicleDetailScreen({
 
 const styles = StyleSheet.create({
   image: { aspectRatio: 1.87 },
+  modelLink: { paddingVertical: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
 });

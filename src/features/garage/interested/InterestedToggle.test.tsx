@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { CatalogModel } from "@/features/catalog/queries";
+import { createModel } from "@/testing/catalog";
 import { createServerPhoto } from "@/testing/fakePhotos";
 import { buildVehicle } from "@/testing/fakeVehicles";
 import { pressButton } from "@/testing/interactions";
@@ -8,7 +8,7 @@ import { renderWithVehicles } from "@/testing/renderGarage";
 
 import { InterestedToggle } from "./InterestedToggle";
 
-const MODEL = { id: "mt-07", name: "MT-07" } as CatalogModel;
+const MODEL = createModel({ name: "MT-07" });
 const TOGGLE = <InterestedToggle model={MODEL} />;
 const ADD_BUTTON = { name: "Add MT-07 to Interested" };
 const REMOVE_BUTTON = { name: "Remove MT-07 from Interested" };

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Figure } from "@/components/Figure";
+import { Notice } from "@/components/Notice";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/hooks/useFormat";
+import { spacing } from "@/theme/tokens";
+
+import type { CatalogModel } from "./queries";
+
+export function PriceCard({ model }: { model: CatalogModel }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Card style={styles.price}>
+      <Text variant="overline">{t("catalog.specs.refPriceKrw")}</Text>
+      {model.refPriceKrw === null ? (
+        <Text variant="heading" color="textSecondary">
+          {t("catalog.noPrice")}
+        </Text>
+      ) : (
+        <Figure size="large" value={format.price(model.refPriceKrw)} />
+      )}
+      <Notice plain message={t("catalog.priceNotice")} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { gap: spacing.xs },
+});
