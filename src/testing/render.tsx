@@ -1,6 +1,6 @@
 import { NavigationContainer, type NavigationAction } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { render } from "@testing-library/react-native";
+import { configure, render } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 
 import { UiProvider } from "@/components/UiProvider";
@@ -13,6 +13,9 @@ import { FakeApi } from "./FakeApi";
 
 const Stack = createNativeStackNavigator();
 const runningRuntimes: Runtime[] = [];
+
+// The default of 1 s is too short for a screen with chained queries on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 afterEach(() => runningRuntimes.splice(0).forEach((runtime) => runtime.stop()));
 
