@@ -127,3 +127,18 @@ test("ride photos that cannot be shown", async ({ phone, rider, t, saveScreensho
   await phone.pressButton(t("photos.numbered", { number: 1 }));
   await saveScreenshot("photos-image-failed-viewer");
 });
+
+test("a form's photos", async ({ phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
+  await phone.openTab(t("community.title"));
+  await phone.pressButton(t("community.compose.action"));
+  await setNextPhotos(phone, ["naked-red-forest", "landscape-dusk", "sport-green-sunset"]);
+  await phone.pressButton(t("photos.add"));
+  await phone.pressButton(t("photos.sources.gallery"));
+  const lastTile = phone.getButton(t("photos.numbered", { number: 3 }));
+  await lastTile.click();
+  await saveScreenshot("photos-field-viewer");
+  await phone.pressButton(t("photos.field.makeCover"));
+  await phone.getButton(t("photos.add")).scrollIntoViewIfNeeded();
+  await saveScreenshot("photos-field");
+});
