@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { readData } from "@/api/client";
 
@@ -134,7 +134,13 @@ test("a form's photos", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("community.compose.action"));
   await setNextPhotos(phone, ["naked-red-forest", "landscape-dusk", "sport-green-sunset"]);
   await phone.pressButton(t("photos.add"));
+  const heldRoute = new Promise<Route>((resolve) => {
+    void phone.page.route("**/dev/photos/*", resolve, { times: 1 });
+  });
   await phone.pressButton(t("photos.sources.gallery"));
+  const route = await heldRoute;
+  await saveScreenshot("photos-field-preparing");
+  await route.continue();
   const lastTile = phone.getButton(t("photos.numbered", { number: 3 }));
   await lastTile.click();
   await saveScreenshot("photos-field-viewer");

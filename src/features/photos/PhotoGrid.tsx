@@ -50,7 +50,8 @@ export function PhotoGrid({
     );
   }
   return (
-    <TileGrid>
+    // On a small phone, the remove button would reach the centre of a lower tile.
+    <TileGrid aspectRatio={onRemove ? 1 : undefined}>
       {entries.map((entry, index) => (
         <PhotoTile
           key={entry.photo.id}

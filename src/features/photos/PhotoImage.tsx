@@ -4,7 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { Icon } from "@/components/Icon";
-import { colors } from "@/theme/tokens";
+import { Text } from "@/components/Text";
+import { colors, spacing } from "@/theme/tokens";
 
 import type { Photo, PhotoSize } from "./types";
 import { usePhotoSource } from "./usePhotoSource";
@@ -20,6 +21,8 @@ interface PhotoImageProps {
   label?: string;
   /** No background and no failure icon, so that whatever lies beneath shows until it loads. */
   transparent?: boolean;
+  /** Shown under the failure icon. */
+  failureMessage?: string;
   /** Must give the image a size. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -31,6 +34,7 @@ export function PhotoImage({
   contentFit = "cover",
   label,
   transparent = false,
+  failureMessage,
   style,
   testID = `photo-${photo.id}-${size}`,
 }: PhotoImageProps): ReactElement {
@@ -49,6 +53,11 @@ export function PhotoImage({
   return (
     <View style={[styles.frame, !transparent && styles.background, style]}>
       {hasFailed && !transparent && <Icon name="image-off-outline" size={24} />}
+      {hasFailed && failureMessage ? (
+        <Text variant="label" align="center" style={styles.message}>
+          {failureMessage}
+        </Text>
+      ) : null}
       {source && !hasFailed && (
         <Image
           source={source}
@@ -72,5 +81,6 @@ export function PhotoImage({
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  message: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
   background: { backgroundColor: colors.cardRaised },
 });

@@ -65,6 +65,16 @@ it("submits the ids in the order picked, and releases the phone's copies", async
   expect(await listLocalPhotos()).toEqual([]);
 });
 
+it("covers the form while picked photos are compressed", async () => {
+  const { services } = await renderForm();
+  services.photos.compressImage.mockReturnValue(new Promise(() => undefined));
+
+  pressButton("Add photos");
+  pressButton("Choose from gallery");
+
+  expect(await screen.findByText("Preparing 2 photos…")).toBeOnTheScreen();
+});
+
 it("tells the form when every photo is uploaded", async () => {
   const { services } = await renderForm();
   await act(async () => services.network.setConnected(false));

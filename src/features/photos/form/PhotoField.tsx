@@ -17,6 +17,7 @@ import { usePhotoPicker } from "../picker/usePhotoPicker";
 import type { Photo, PhotoEntry } from "../types";
 import { UploadNotice } from "../UploadNotice";
 import { PhotoViewer, type ViewerAction } from "../viewer/PhotoViewer";
+import { ImportOverlay } from "./ImportOverlay";
 import { useFormPhotos } from "./useFormPhotos";
 
 export interface PhotoFieldProps extends Pick<FieldProps, "label" | "hint" | "error"> {
@@ -131,6 +132,7 @@ export function PhotoField({
       />
       <UploadNotice entries={entries} />
       <PhotoPicker picker={picker} excludedIds={value.map(({ id }) => id)} />
+      {picker.importingCount > 0 && <ImportOverlay remainingCount={picker.importingCount} />}
       {viewerIndex !== null && (
         <PhotoViewer
           entries={entries}

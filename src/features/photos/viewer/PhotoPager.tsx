@@ -139,7 +139,11 @@ function ZoomedPhoto({ photo, index, size, zoom, isCurrent }: ZoomedPhotoProps):
 
   return (
     <Animated.View style={[size, zoomStyle]}>
-      <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      <PhotoImage
+        photo={photo}
+        failureMessage={t("photos.viewer.loadFailed")}
+        style={StyleSheet.absoluteFill}
+      />
       <PhotoImage
         photo={photo}
         size="full"
