@@ -21,8 +21,7 @@ from hairpin.community.schemas import PostListQuery, PostResponse, ReactionCount
 from hairpin.errors import NotFoundError
 from hairpin.moderation.models import Block
 from hairpin.pagination import Page, PageQuery, PageResult, fetch_row_page
-from hairpin.photos.links import load_photos_by_parent
-from hairpin.photos.schemas import PhotoResponse
+from hairpin.photos.links import load_photo_responses
 from hairpin.sharing.post_rides import build_post_ride, join_post_ride
 
 PostSelect = Select[*tuple[Any, ...]]
@@ -125,7 +124,7 @@ def build_post_page(session: Session, page: PageResult[PostRow]) -> Page[PostRes
 
 def build_post_responses(session: Session, rows: Sequence[PostRow]) -> list[PostResponse]:
     authors = load_authors(session, user_ids=(row.author_id for row in rows))
-    photos = load_photos_by_parent(session, PostPhoto, parent_ids=(row.id for row in rows))
+    photos = load_photo_responses(session, PostPhoto, parent_ids=(row.id for row in rows))
     return [
         PostResponse(
             id=row.id,
@@ -133,7 +132,7 @@ def build_post_responses(session: Session, rows: Sequence[PostRow]) -> list[Post
             category=row.category,
             title=row.title,
             body=row.body,
-            photos=[PhotoResponse.model_validate(photo) for photo in photos[row.id]],
+            photos=photos[row.id],
             ride=build_post_ride(row),
             reaction_counts=ReactionCounts(
                 like=row.like_count, ride_on=row.ride_on_count, helpful=row.helpful_count

@@ -1,13 +1,16 @@
 """Ordered photo lists of other domains. Lock the parent row before changing its list."""
 
 from collections.abc import Iterable, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from hairpin.photos.errors import PhotoMissingError, TooManyPhotosError
 from hairpin.photos.models import Photo, PhotoLink
+from hairpin.photos.schemas import PhotoResponse
+from hairpin.photos.urls import PhotoSize, build_signed_url
 
 
 def lock_owned_photos(
@@ -91,3 +94,34 @@ def load_photos_by_parent(
     for parent_id, photo in rows:
         photos_by_parent[parent_id].append(photo)
     return photos_by_parent
+
+
+def load_photo_responses(
+    session: Session, link_model: type[PhotoLink], *, parent_ids: Iterable[UUID]
+) -> dict[UUID, list[PhotoResponse]]:
+    """As `load_photos_by_parent`, for a frequent page: it creates no ORM objects."""
+    photos_by_parent: dict[UUID, list[PhotoResponse]] = {parent_id: [] for parent_id in parent_ids}
+    rows = session.execute(_select_photo_rows(link_model), {"parent_ids": list(photos_by_parent)})
+    for parent_id, photo_id, width, height, key in rows:
+        photos_by_parent[parent_id].append(
+            PhotoResponse(
+                id=photo_id,
+                width=width,
+                height=height,
+                url=build_signed_url(photo_id=photo_id, size=PhotoSize.FULL, key=key),
+                thumbnail_url=build_signed_url(
+                    photo_id=photo_id, size=PhotoSize.THUMBNAIL, key=key
+                ),
+            )
+        )
+    return photos_by_parent
+
+
+@cache
+def _select_photo_rows(link_model: type[PhotoLink]) -> Select[UUID, UUID, int, int, bytes]:
+    return (
+        select(link_model.parent_id, Photo.id, Photo.width, Photo.height, Photo.url_key)
+        .join(Photo, Photo.id == link_model.photo_id)
+        .where(link_model.parent_id.in_(bindparam("parent_ids")))
+        .order_by(link_model.position)
+    )

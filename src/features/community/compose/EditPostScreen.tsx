@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -12,19 +12,26 @@ import type { Post } from "../types";
 import { PostForm } from "./PostForm";
 import { postSchema, type PostFormValues } from "./postSchema";
 
+function getFormValues({ category, title, body, photos }: Post): PostFormValues {
+  return { category, title, body, photos };
+}
+
 export function EditPostScreen({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mutateAsync: updatePost } = useUpdatePostMutation(post.id);
-  const { category, title, body, photos } = post;
   const form = useForm<PostFormValues>({
     resolver: zodResolver(postSchema),
-    // The screen opens with a cached post; the fresh one replaces the fields not yet edited.
-    values: { category, title, body, photos },
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    defaultValues: getFormValues(post),
   });
-  const { dirtyFields } = form.formState;
-  const { allowLeave } = useDiscardPrompt(Object.keys(dirtyFields).length > 0);
+  const { isDirty } = form.formState;
+  const { allowLeave } = useDiscardPrompt(isDirty);
+
+  // The screen opens with a cached post, which the fresh one replaces until the rider edits.
+  const showPost = useEffectEvent((latestPost: Post) => {
+    if (!isDirty) form.reset(getFormValues(latestPost));
+  });
+  useEffect(() => showPost(post), [post]);
 
   function handleSaved(): void {
     showToast(t("community.edit.done"));

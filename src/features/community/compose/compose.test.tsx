@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { OTHER_ACCOUNT_ID, TEST_USER } from "@/testing/accounts";
 import { createApiError } from "@/testing/FakeApi";
@@ -6,6 +6,7 @@ import { buildPost, installFakePosts, TEST_AUTHOR } from "@/testing/fakePosts";
 import { fillInput, pressButton } from "@/testing/interactions";
 import { createFakeApi, renderScreen, type TestApp } from "@/testing/render";
 
+import { PostLoader } from "../PostLoader";
 import { ComposePostScreen } from "./ComposePostScreen";
 import { EditPostScreen } from "./EditPostScreen";
 
@@ -120,15 +121,52 @@ it("leaves no draft after discarding it", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
 });
 
-it("saves an edit", async () => {
-  const api = createFakeApi();
-  const post = buildPost({ author: TEST_AUTHOR });
-  const { posts } = installFakePosts(api, [post]);
-  await renderScreen(<EditPostScreen post={post} />, { api });
-  fillInput("Title", "Sunset instead");
+describe("editing", () => {
+  async function openEditor() {
+    const api = createFakeApi();
+    const post = buildPost({ author: TEST_AUTHOR });
+    const { posts } = installFakePosts(api, [post]);
+    const { runtime } = await renderScreen(
+      <PostLoader postId={post.id}>{(loaded) => <EditPostScreen post={loaded} />}</PostLoader>,
+      { api },
+    );
+    await screen.findByLabelText("Title");
 
-  pressButton("Save");
+    async function receiveTitle(title: string) {
+      posts.set(post.id, { ...post, title });
+      await act(async () => {
+        await runtime.queryClient.refetchQueries();
+        // TanStack Query notifies its observers in a later task.
+        await new Promise((resolve) => setTimeout(resolve));
+      });
+    }
+    return { post, posts, receiveTitle };
+  }
 
-  await screen.findByText("Changes saved");
-  expect(posts.get(post.id)).toMatchObject({ title: "Sunset instead", body: post.body });
+  it("saves the change", async () => {
+    const { post, posts } = await openEditor();
+    fillInput("Title", "Sunset instead");
+
+    pressButton("Save");
+
+    await screen.findByText("Changes saved");
+    expect(posts.get(post.id)).toMatchObject({ title: "Sunset instead", body: post.body });
+  });
+
+  it("shows a newer version in an untouched form", async () => {
+    const { receiveTitle } = await openEditor();
+
+    await receiveTitle("From another phone");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("From another phone");
+  });
+
+  it("keeps typed text when a newer version arrives", async () => {
+    const { receiveTitle } = await openEditor();
+    fillInput("Title", "Sunset instead");
+
+    await receiveTitle("From another phone");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunset instead");
+  });
 });
