@@ -41,4 +41,3 @@ export function removeListItem(queryClient: QueryClient, queryKey: QueryKey, ite
     items.filter(({ id }) => id !== itemId),
   );
 }
-

@@ -13,24 +13,24 @@ import { SPECS } from "./specs";
 export function SpecsCard({ model }: { model: CatalogModel }): ReactElement {
   const { t } = useTranslation();
   return (
-      <Card style={styles.specs}>
-        {SPECS.map(({ field, unit }) => {
-          const value = model[field];
-          const valueProps =
-            value === null
-              ? ({ value: t("catalog.missing"), color: "textSecondary", size: "small" } as const)
-              : { value: formatNumber(value, 1), unit };
-          return (
-            <Figure
-              key={field}
-              label={t(`catalog.specs.${field}`)}
-              style={styles.spec}
-              {...valueProps}
-            />
-          );
-        })}
-      </Card>
-);
+    <Card style={styles.specs}>
+      {SPECS.map(({ field, unit }) => {
+        const value = model[field];
+        const valueProps =
+          value === null
+            ? ({ value: t("catalog.missing"), color: "textSecondary", size: "small" } as const)
+            : { value: formatNumber(value, 1), unit };
+        return (
+          <Figure
+            key={field}
+            label={t(`catalog.specs.${field}`)}
+            style={styles.spec}
+            {...valueProps}
+          />
+        );
+      })}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Tag } from "@/components/Tag";
+import { Text } from "@/components/Text";
+import { PhotoImage } from "@/features/photos/PhotoImage";
+import { useFormat } from "@/hooks/useFormat";
+import { colors, radii, spacing } from "@/theme/tokens";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { AccidentTag } from "./AccidentTag";
+import { formatListingName } from "./formatListingName";
+import type { ListingSummary } from "./types";
+
+export const LISTING_PHOTO_HEIGHT = 104;
+
+export function ListingCard({ listing }: { listing: ListingSummary }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { coverPhoto, moderationState } = listing;
+  const details = [
+    t("market.year", { year: listing.year }),
+    `${formatNumber(listing.mileageKm)}\u00a0${t("common.units.km")}`,
+    t(`common.regions.${listing.region}`),
+  ];
+
+  return (
+    <Card
+      padded={false}
+      style={styles.card}
+      onPress={() => navigation.navigate("ListingDetail", { listingId: listing.id })}
+    >
+      <View style={styles.photo}>
+        {coverPhoto && <PhotoImage photo={coverPhoto} style={StyleSheet.absoluteFill} />}
+      </View>
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatListingName(listing, i18n.language)}
+        </Text>
+        <Text variant="caption">{details.join(" · ")}</Text>
+        <Text variant="heading" tabular style={styles.price}>
+          {format.price(listing.priceKrw)}
+        </Text>
+        <View style={styles.tags}>
+          {moderationState === "visible" ? (
+            <AccidentTag declaration={listing.accidentDeclaration} />
+          ) : (
+            <Tag tone="danger" label={t(`market.moderationTags.${moderationState}`)} />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", gap: spacing.md, padding: spacing.sm },
+  photo: {
+    width: "36%",
+    minHeight: LISTING_PHOTO_HEIGHT,
+    borderRadius: radii.control,
+    overflow: "hidden",
+    backgroundColor: colors.cardRaised,
+  },
+  text: { flex: 1, justifyContent: "center", gap: 2 },
+  price: { fontSize: 18, fontWeight: "600" },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: 2 },
+});

@@ -1,0 +1,46 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "@/components/showToast";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+
+import { useUpdateListingMutation } from "../mutations";
+import type { Listing } from "../types";
+import { ListingForm } from "./ListingForm";
+import {
+  convertListingToValues,
+  listingSchema,
+  type ListingFormOutput,
+  type ListingFormValues,
+} from "./listingSchema";
+
+export function EditListingScreen({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutateAsync: updateListing } = useUpdateListingMutation(listing.id);
+  const form = useForm<ListingFormValues, unknown, ListingFormOutput>({
+    resolver: zodResolver(listingSchema),
+    defaultValues: convertListingToValues(listing),
+  });
+  const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
+
+  function handleSaved(): void {
+    showToast(t("market.form.saved"));
+    allowLeave();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <ListingForm
+      form={form}
+      formKey={`listing.${listing.id}`}
+      title={t("market.form.editTitle")}
+      submitLabel={t("common.save")}
+      onSave={updateListing}
+      onSaved={handleSaved}
+    />
+  );
+}
