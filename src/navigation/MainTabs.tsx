@@ -12,6 +12,7 @@ import { CommunityRoute } from "./routes/community";
 import { CrewsRoute } from "./routes/crews";
 import { GarageRoute } from "./routes/garage";
 import { HomeRoute } from "./routes/home";
+import { MarketRoute } from "./routes/market";
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -41,6 +42,10 @@ export const MainTabs = createBottomTabNavigator({
     Crews: {
       screen: CrewsRoute,
       options: () => createTabOptions(i18n.t("crews.title"), "account-group-outline"),
+    },
+    Market: {
+      screen: MarketRoute,
+      options: () => createTabOptions(i18n.t("market.title"), "tag-outline"),
     },
   },
 });

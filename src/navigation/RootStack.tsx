@@ -11,6 +11,7 @@ import { catalogScreens } from "./routes/catalog";
 import { communityScreens } from "./routes/community";
 import { crewsScreens } from "./routes/crews";
 import { garageScreens } from "./routes/garage";
+import { marketScreens } from "./routes/market";
 import { moderationScreens } from "./routes/moderation";
 import { recordingScreens } from "./routes/recording";
 import { ridesScreens } from "./routes/rides";
@@ -33,6 +34,7 @@ export const RootStack = createNativeStackNavigator({
     ...communityScreens,
     ...crewsScreens,
     ...garageScreens,
+    ...marketScreens,
     ...moderationScreens,
     ...recordingScreens,
     ...ridesScreens,

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from dev.server.seed.accounts import seed_riders
 from dev.server.seed.catalog import seed_catalog
 from dev.server.seed.crews import seed_crews
+from dev.server.seed.listings import seed_listings
 from dev.server.seed.posts import seed_posts
 from dev.server.seed.ride_photos import seed_ride_photos
 from dev.server.seed.rides import seed_garages
@@ -30,6 +31,7 @@ def seed_domains(session: Session, settings: Settings) -> None:
     riders = seed_riders(session, settings)
     seed_crews(session, riders)
     garages = seed_garages(session, riders)
+    seed_listings(session, settings, riders)
     seed_posts(session, settings, riders)
     for garage in garages.values():
         seed_ride_photos(session, settings, garage.rides)

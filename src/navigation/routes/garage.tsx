@@ -8,6 +8,7 @@ import { EditVehicleScreen } from "@/features/garage/form/EditVehicleScreen";
 import type { VehicleKind } from "@/features/garage/queries";
 import { VehicleLoader } from "@/features/garage/VehicleLoader";
 import { GarageScreen } from "@/features/garage/GarageScreen";
+import { useSellAction } from "@/features/market/useSellAction";
 import { RecentRides } from "@/features/rides/RecentRides";
 
 export function GarageRoute(): ReactElement {
@@ -36,10 +37,15 @@ function EditVehicleRoute({
 }
 
 function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>): ReactElement {
+  const sellAction = useSellAction(route.params.vehicleId);
   return (
     <VehicleLoader vehicleId={route.params.vehicleId}>
       {(vehicle) => (
-        <VehicleDetailScreen vehicle={vehicle} rides={<RecentRides vehicleId={vehicle.id} />} />
+        <VehicleDetailScreen
+          vehicle={vehicle}
+          menuItems={[sellAction]}
+          rides={<RecentRides vehicleId={vehicle.id} />}
+        />
       )}
     </VehicleLoader>
   );
