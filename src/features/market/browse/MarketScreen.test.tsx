@@ -55,7 +55,7 @@ it("sends a guest who sells to Sign-in", async () => {
 it("keeps the listings and disables selling while offline", async () => {
   const { services } = await renderMarket();
 
-  act(() => services.setConnected(false));
+  act(() => services.network.setConnected(false));
 
   expect(screen.getByText("Yamaha MT-07")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sell a bike" })).toBeDisabled();
