@@ -40,7 +40,7 @@ test("older messages load without moving the visible ones", async ({ phone, ride
   const oldestLoaded = phone.getText("message 12");
   const list = phone.page.getByTestId("message-list");
   const scrollToOldest = () =>
-    list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+    list.evaluate((element) => (element.scrollTop = element.scrollHeight));
   await expect(async () => {
     await scrollToOldest();
     await expect(oldestLoaded).toBeInViewport({ timeout: 500 });

@@ -25,7 +25,7 @@ test("a leader's crew", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(/^제가 맨 뒤에서/);
   await saveScreenshot("crews-message-menu");
   await phone.pressButton(t("common.close"));
-  await phone.page.getByTestId("message-list").evaluate((list) => list.scrollTo(0, 700));
+  await phone.page.getByTestId("message-list").evaluate((list) => (list.scrollTop = 700));
   await saveScreenshot("crews-board-notices");
 
   await phone.openTab(t("crews.tabs.members"));

@@ -16,7 +16,8 @@ beforeEach(async () => {
 
 async function openBoard() {
   const app = await renderScreen(<CrewScreen crewId={TEST_CREW.id} />, server);
-  await screen.findByText("text 1");
+  // The first render of the file loads FlatList.
+  await screen.findByText("text 1", {}, { timeout: 20_000 });
   await waitFor(() => expect(app.runtime.queryClient.isFetching()).toBe(0));
   return app.services.socketServer;
 }
@@ -75,7 +76,7 @@ it("stores a message once when its acknowledgement is lost", async () => {
   sendMessage("text mine");
 
   expect(screen.getByText("Sending…")).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText("Sending…")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Sending…")).not.toBeOnTheScreen());
   expect(handleSend).toHaveBeenCalledTimes(2);
   expect(listTexts()).toEqual(["text 1", "text mine"]);
 });
@@ -89,7 +90,7 @@ it("sends a refused message again on request", async () => {
 
   pressButton("Send again");
 
-  await waitFor(() => expect(screen.queryByText(/Not sent|Sending/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Not sent|Sending/)).not.toBeOnTheScreen());
   expect(listTexts()).toEqual(["text 1", "text mine"]);
 });
 

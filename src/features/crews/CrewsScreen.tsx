@@ -16,7 +16,6 @@ import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { CrewCard, MyCrewCard } from "./CrewCard";
 import { CrewFilterBar } from "./CrewFilterBar";
 import { hasActiveFilter, useCrewSearchQuery, useMyCrewsQuery, type CrewFilters } from "./queries";
-import { isMemberOf } from "./types";
 import { useCrewEvents } from "./useCrewEvents";
 
 const NO_FILTERS: CrewFilters = { q: "", region: null, style: null };
@@ -52,10 +51,8 @@ function CrewListScreen(): ReactElement {
   const myCrewsQuery = useMyCrewsQuery();
   const myCrews = myCrewsQuery.data ?? [];
   const foundCrews = searchQuery.data?.pages.flatMap(({ items }) => items) ?? [];
-  useCrewEvents(
-    myCrews.map(({ id }) => id),
-    { tracksUnread: true },
-  );
+  const myCrewIds = myCrews.map(({ id }) => id);
+  useCrewEvents(myCrewIds, { tracksUnread: true });
 
   const createCrew = (): void => navigation.navigate("CrewForm", {});
 
@@ -90,7 +87,7 @@ function CrewListScreen(): ReactElement {
     >
       <PagedList
         query={searchQuery}
-        items={isSearching ? foundCrews : foundCrews.filter((crew) => !isMemberOf(crew))}
+        items={isSearching ? foundCrews : foundCrews.filter(({ id }) => !myCrewIds.includes(id))}
         keyExtractor={({ id }) => id}
         renderItem={(crew) => <CrewCard crew={crew} />}
         header={renderHeader()}

@@ -1,13 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
-import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
-import { TextBox } from "@/components/TextBox";
-import { sizes, spacing } from "@/theme/tokens";
+import { MessageComposer } from "@/components/MessageComposer";
 import { countCharacters } from "@/utils/createTextSchema";
 import { formatNumber } from "@/utils/formatNumber";
 
@@ -32,43 +28,19 @@ export function Composer({ crewId }: { crewId: string }): ReactElement {
     changeText("");
   }
 
+  const lengthError = t("crews.board.tooLong", {
+    length: formatNumber(characterCount),
+    max: formatNumber(LIMITS.MAX_MESSAGE_LENGTH),
+  });
   return (
-    <>
-      {isTooLong && (
-        <Text variant="caption" color="danger" role="alert">
-          {t("crews.board.tooLong", {
-            length: formatNumber(characterCount),
-            max: formatNumber(LIMITS.MAX_MESSAGE_LENGTH),
-          })}
-        </Text>
-      )}
-      <View style={styles.row}>
-        <TextBox
-          multiline
-          aria-label={t("crews.board.input")}
-          placeholder={t("crews.board.input")}
-          value={text}
-          onChangeText={changeText}
-          invalid={isTooLong}
-          containerStyle={styles.box}
-          style={styles.input}
-        />
-        <IconButton
-          variant="filled"
-          icon="send"
-          label={t("crews.board.send")}
-          disabled={characterCount === 0 || isTooLong || !isOnline}
-          onPress={sendMessage}
-          style={styles.send}
-        />
-      </View>
-    </>
+    <MessageComposer
+      value={text}
+      onChangeText={changeText}
+      placeholder={t("crews.board.input")}
+      sendLabel={t("crews.board.send")}
+      canSend={characterCount > 0 && !isTooLong && isOnline}
+      onSend={sendMessage}
+      error={isTooLong ? lengthError : null}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  box: { flex: 1 },
-  input: { maxHeight: 120 },
-  send: { width: sizes.control, height: sizes.control },
-});
