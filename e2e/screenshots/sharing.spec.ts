@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import { holdPosition, travelDistance } from "../support/location";
@@ -39,9 +40,11 @@ test("sharing a ride", async ({ phone, rider, t, saveScreenshot }) => {
   await expect(phone.getText(t("sharing.private"))).toBeVisible();
   await saveScreenshot("share-private-ride");
 
-  await page.route(/share\/preview/, (route) => route.fulfill(FAILURE));
+  const previewRoute = new Promise<Route>((resolve) => void page.route(/share\/preview/, resolve));
   await openSheet(phone, t);
   await saveScreenshot("share-preview-loading");
+  await page.route(/share\/preview/, (route) => route.fulfill(FAILURE));
+  await (await previewRoute).fulfill(FAILURE);
   await expect(phone.getText(t("sharing.preview.failed"))).toBeVisible();
   await scrollToShareButton(phone, t);
   await saveScreenshot("share-preview-failed");
@@ -82,8 +85,9 @@ test("rides that cannot be shared in full", async ({ phone, rider, t, saveScreen
   await saveScreenshot("share-too-short");
   await phone.pressButton(t("common.close"));
 
-  // The request is never answered, so the photo stays in its upload.
-  await phone.page.route(`${process.env.E2E_API_URL}/photos`, () => undefined);
+  const uploadRoute = new Promise<Route>(
+    (resolve) => void phone.page.route(`${process.env.E2E_API_URL}/photos`, resolve),
+  );
   await setNextPhotos(phone, ["landscape-dusk"]);
   await phone.pressButton(t("photos.add"));
   await phone.getText(t("photos.sources.gallery")).click();
@@ -91,6 +95,9 @@ test("rides that cannot be shared in full", async ({ phone, rider, t, saveScreen
   await expect(phone.getText(t("sharing.form.photosUploading"))).toBeVisible();
   await expect(phone.getButton(t("sharing.share"))).toBeDisabled();
   await saveScreenshot("share-photos-uploading");
+  await (await uploadRoute).fulfill({ ...FAILURE, status: 422, json: { code: "photo_corrupt" } });
+  await expect(phone.getText(t("sharing.form.photosRefused"))).toBeVisible();
+  await saveScreenshot("share-photos-refused");
 });
 
 test("a ride that has not uploaded", async ({ phone, rider, t, saveScreenshot }) => {
@@ -124,6 +131,9 @@ test("shared rides in the community", async ({ phone, rider, t, saveScreenshot }
   await card.getByText(TITLE).click();
   await phone.getText(t("sharing.post.routeNote")).scrollIntoViewIfNeeded();
   await saveScreenshot("share-post");
+  await phone.pressButton(t("rides.detail.openMap"));
+  await saveScreenshot("share-post-map");
+  await phone.pressButton(t("common.close"));
   await phone.pressButton(t("community.post.menu"));
   await phone.getText(t("sharing.withdraw.action")).click();
   await saveScreenshot("share-withdraw");

@@ -14,7 +14,7 @@ import { colors, radii, spacing } from "@/theme/tokens";
 
 import type { SharePreview } from "./queries";
 
-const MAP_HEIGHT = 168;
+const MAP_HEIGHT = 196;
 
 interface PublicPreviewProps {
   ride: RideDetail;

@@ -5,6 +5,7 @@ import { RideDetailScreen } from "@/features/rides/detail/RideDetailScreen";
 import { TEST_USER } from "@/testing/accounts";
 import { createApiError, type FakeApi } from "@/testing/FakeApi";
 import { handlePhotoRequests } from "@/testing/fakePhotos";
+import { buildPost } from "@/testing/fakePosts";
 import { createServerRide, FakeRideServer } from "@/testing/FakeRideServer";
 import { fillInput, pressButton } from "@/testing/interactions";
 import { finishLocalRide } from "@/testing/localRides";
@@ -49,8 +50,7 @@ async function renderRide({ ride = {}, preview = PREVIEW, status = PRIVATE }: Op
 }
 
 function buildSharedPost({ id, showRoute = false }: Schemas["CreatePostRequest"]) {
-  const ride = { ...PREVIEW, showRoute, thumbnailRoute: [] };
-  return { id, category: "ride", author: null, ride } as unknown as Schemas["PostResponse"];
+  return buildPost({ id, ride: { ...PREVIEW, showRoute, thumbnailRoute: [] } });
 }
 
 async function openForm(options?: Options) {
@@ -157,10 +157,9 @@ it("disables sharing while offline", async () => {
 
 it("says that a ride has not uploaded yet", async () => {
   const { runtime, services } = await renderRide({ ride: null });
-  await act(async () => {
-    services.network.setConnected(false);
-    await finishLocalRide(runtime, { id: RIDE_ID });
-  });
+  await screen.findByText("This ride isn’t here");
+  await act(async () => services.network.setConnected(false));
+  await act(() => finishLocalRide(runtime, { id: RIDE_ID }));
   fireEvent.press(await screen.findByRole("button", { name: "Share to community" }));
   expect(await screen.findByText("This ride hasn’t uploaded yet")).toBeOnTheScreen();
 });

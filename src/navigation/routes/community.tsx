@@ -9,6 +9,7 @@ import { FeedScreen } from "@/features/community/FeedScreen";
 import { MyPostsScreen } from "@/features/community/MyPostsScreen";
 import { PostLoader } from "@/features/community/PostLoader";
 import { PostSearchScreen } from "@/features/community/PostSearchScreen";
+import { PostMapScreen } from "@/features/community/ride/PostMapScreen";
 import { RiderPostsScreen } from "@/features/community/RiderPostsScreen";
 import { SavedPostsScreen } from "@/features/community/SavedPostsScreen";
 import type { PostCategory } from "@/features/community/types";
@@ -23,6 +24,12 @@ function PostDetailRoute({ route }: StaticScreenProps<{ postId: string }>): Reac
     <PostLoader postId={route.params.postId}>
       {(post) => <PostDetailScreen post={post} />}
     </PostLoader>
+  );
+}
+
+function PostMapRoute({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
+  return (
+    <PostLoader postId={route.params.postId}>{(post) => <PostMapScreen post={post} />}</PostLoader>
   );
 }
 
@@ -51,6 +58,7 @@ function RiderPostsRoute({ route }: StaticScreenProps<{ rider: Author }>): React
 
 export const communityScreens = {
   PostDetail: PostDetailRoute,
+  PostMap: PostMapRoute,
   PostSearch: PostSearchScreen,
   ComposePost: ComposePostRoute,
   EditPost: EditPostRoute,

@@ -1,30 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
-import { RouteMap } from "@/components/RouteMap";
-import { useDecodedRoute } from "@/features/rides/useDecodedRoute";
 import { spacing } from "@/theme/tokens";
 
+import { PostRouteMap } from "./PostRouteMap";
 import { PublicFigures } from "./PublicFigures";
-import { usePostRouteQuery, type PostRide } from "./queries";
+import type { PostRide } from "./queries";
 
-interface PostRideProps {
+interface PostRideCardProps {
   postId: string;
   ride: PostRide;
 }
 
 /** A shared ride on Post Detail. */
-export function PostRideCard({ postId, ride }: PostRideProps): ReactElement | null {
+export function PostRideCard({ postId, ride }: PostRideCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (ride.distanceKm === null) return null;
   const hasRoute = ride.thumbnailRoute.length > 0;
 
   return (
     <Card padded={false}>
-      {hasRoute && <PostRouteMap postId={postId} ride={ride} />}
+      {hasRoute && (
+        <View>
+          <PostRouteMap postId={postId} thumbnailRoute={ride.thumbnailRoute} style={styles.map} />
+          <IconButton
+            variant="outlined"
+            icon="arrow-expand"
+            label={t("rides.detail.openMap")}
+            onPress={() => navigation.navigate("PostMap", { postId })}
+            style={styles.expandButton}
+          />
+        </View>
+      )}
       <View style={styles.content}>
         <PublicFigures figures={ride} size="medium" />
         <Notice
@@ -37,16 +50,8 @@ export function PostRideCard({ postId, ride }: PostRideProps): ReactElement | nu
   );
 }
 
-/** Draws the thumbnail's route until the full one arrives. */
-function PostRouteMap({ postId, ride }: PostRideProps): ReactElement {
-  const { data } = usePostRouteQuery(postId, ride);
-  const route = useDecodedRoute(data?.route ?? ride.thumbnailRoute);
-  return (
-    <RouteMap route={route} showEndpoints={false} style={styles.map} testID="post-route-map" />
-  );
-}
-
 const styles = StyleSheet.create({
   map: { height: 240 },
+  expandButton: { position: "absolute", right: spacing.md, bottom: spacing.md },
   content: { gap: spacing.sm, padding: spacing.md },
 });

@@ -16,7 +16,7 @@ export type PostRide = Schemas["PostRideResponse"];
 
 export function usePostRouteQuery(
   postId: string,
-  { thumbnailRoute }: PostRide,
+  thumbnailRoute: string[],
 ): UseQueryResult<Schemas["PostRouteResponse"]> {
   const api = useApi();
   return useQuery({
@@ -24,6 +24,7 @@ export function usePostRouteQuery(
     queryKey: ["postRoutes", postId, thumbnailRoute],
     queryFn: ({ signal }) =>
       readData(api.GET("/posts/{id}/route", { params: { path: { id: postId } }, signal })),
+    enabled: thumbnailRoute.length > 0,
     meta: { persistence: "never" },
   });
 }
