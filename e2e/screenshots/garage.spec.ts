@@ -16,6 +16,8 @@ function pressRow(phone: Phone, title: string): Promise<void> {
 
 test("empty garage and manual entry", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.launch(rider);
+  await expect(phone.getText(t("garage.start.emptyTitle"))).toBeVisible();
+  await saveScreenshot("garage-home-empty");
   await phone.openTab(t("garage.title"));
   await expect(phone.getText(t("garage.empty.owned.title"))).toBeVisible();
   await saveScreenshot("garage-empty");
@@ -26,6 +28,7 @@ test("empty garage and manual entry", async ({ phone, rider, t, saveScreenshot }
   await phone.pressButton(t("garage.add.owned"));
   await saveScreenshot("garage-add");
   await pressRow(phone, t("garage.add.manually"));
+  await expect(phone.getText(t("garage.add.fromCatalog"))).toBeHidden();
   await saveScreenshot("garage-form");
   await phone.getInput(t("garage.form.year")).fill("23");
   await phone.pressButton(t("garage.form.add"));
@@ -35,6 +38,7 @@ test("empty garage and manual entry", async ({ phone, rider, t, saveScreenshot }
 test("guest", async ({ phone, t, saveScreenshot }) => {
   await phone.launch();
   await phone.pressButton(t("auth.continueAsGuest"));
+  await saveScreenshot("garage-home-guest");
   await phone.openTab(t("garage.title"));
   await saveScreenshot("garage-guest");
 });
