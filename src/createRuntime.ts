@@ -12,6 +12,8 @@ import { vehicleKeys } from "@/features/garage/queries";
 import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
 import { vehiclePhotoList } from "@/features/garage/album/vehiclePhotoList";
 import { createPhotoHandlers } from "@/features/photos/upload/createPhotoHandlers";
+import { applyStoredLanguage } from "@/features/profile/language";
+import { startSignOutCleanup } from "@/features/profile/startSignOutCleanup";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
 import { createRideCache } from "@/features/rides/rideCache";
@@ -39,11 +41,13 @@ export interface Runtime {
 export async function createRuntime(services: Services): Promise<Runtime> {
   const { database, reportError } = services;
   await migrateDatabase(database);
+  await applyStoredLanguage(database);
   await preparePhotoStorage(services);
   const connection = await openApiConnection(services);
   const queryClient = createQueryClient();
   const persistence = await startQueryPersistence(queryClient, connection.session, services);
   const stopFocusTracking = startFocusTracking();
+  const stopSignOutCleanup = startSignOutCleanup(connection.session, services);
 
   const { createAccountApi } = connection;
   const rideCache = createRideCache({
@@ -82,6 +86,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
       disconnectRecorder();
       uploadQueue.stop();
       stopFocusTracking();
+      stopSignOutCleanup();
       persistence.stop();
       queryClient.clear();
       connection.close();

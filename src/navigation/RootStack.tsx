@@ -13,6 +13,7 @@ import { crewsScreens } from "./routes/crews";
 import { garageScreens } from "./routes/garage";
 import { marketScreens } from "./routes/market";
 import { moderationScreens } from "./routes/moderation";
+import { profileScreens } from "./routes/profile";
 import { recordingScreens } from "./routes/recording";
 import { ridesScreens } from "./routes/rides";
 
@@ -36,6 +37,7 @@ export const RootStack = createNativeStackNavigator({
     ...garageScreens,
     ...marketScreens,
     ...moderationScreens,
+    ...profileScreens,
     ...recordingScreens,
     ...ridesScreens,
   },

@@ -10,6 +10,7 @@ import home from "./home.json";
 import market from "./market.json";
 import moderation from "./moderation.json";
 import photos from "./photos.json";
+import profile from "./profile.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
 import sharing from "./sharing.json";
@@ -26,6 +27,7 @@ export const en = mergeFiles(errors, {
   market,
   moderation,
   photos,
+  profile,
   recording,
   rides,
   sharing,

@@ -6,6 +6,7 @@ import { SavedPostsSection } from "@/features/community/SavedPostsSection";
 import { NextCrewRide } from "@/features/crews/schedules/NextCrewRide";
 import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
+import { MyButton } from "@/features/profile/MyButton";
 import { StartRideButton } from "@/features/recording/StartRideButton";
 import { RecentRides } from "@/features/rides/RecentRides";
 import { RemoteRideNotice } from "@/features/rides/RemoteRideNotice";
@@ -16,7 +17,14 @@ export function HomeRoute(): ReactElement {
   const confirmStart = useStartConfirmation();
 
   return (
-    <HomeScreen actions={<ModelSearchButton />}>
+    <HomeScreen
+      actions={
+        <>
+          <ModelSearchButton />
+          <MyButton />
+        </>
+      }
+    >
       <RemoteRideNotice />
       <RideStartCard
         renderStartButton={(vehicle) => (

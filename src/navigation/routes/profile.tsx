@@ -1,0 +1,5 @@
+import { MyScreen } from "@/features/profile/MyScreen";
+
+export const profileScreens = {
+  My: MyScreen,
+};
