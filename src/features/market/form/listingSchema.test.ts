@@ -6,7 +6,7 @@ const VALID_VALUES = convertListingToValues(buildListing());
 
 function listInvalidFields(changes: object) {
   const result = listingSchema.safeParse({ ...VALID_VALUES, ...changes });
-  return result.error?.issues.map(({ path }) => path[0]) ?? [];
+  return [...new Set(result.error?.issues.map(({ path }) => path[0]))];
 }
 
 it.each([
