@@ -24,6 +24,7 @@ from hairpin.error_handlers import register_error_handlers
 from hairpin.garage.router import router as garage_router
 from hairpin.limits.catalog import MAX_CATALOG_IMPORT_BYTES
 from hairpin.limits.photos import MAX_PHOTO_BYTES
+from hairpin.maintenance.router import router as maintenance_router
 from hairpin.market.brands import update_brand_keys
 from hairpin.market.router import router as market_router
 from hairpin.messaging import Mailer, SmsGateway
@@ -49,6 +50,7 @@ ROUTERS = [
     crews_router,
     schedules_router,
     garage_router,
+    maintenance_router,
     market_router,
     moderation_router,
     moderation_admin_router,

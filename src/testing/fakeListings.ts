@@ -28,6 +28,8 @@ export function buildListing(overrides: Partial<Listing> = {}): Listing {
     accidentHistory: "",
     maintenanceNotes: "",
     description: "",
+    serviceRecords: [],
+    serviceRecordCount: 0,
     moderationState: "visible",
     moderationReason: null,
     createdAt: "2026-03-01T00:00:00Z",

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, String, Text
+from sqlalchemy import JSON, Computed, ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from hairpin.catalog.models import KEY_COLLATION, CatalogModel
@@ -66,6 +67,8 @@ class Listing(ModeratedContent):
     accident_history: Mapped[str] = mapped_column(Text)
     maintenance_notes: Mapped[str] = mapped_column(Text)
     description: Mapped[str] = mapped_column(Text)
+    # The vehicle's `ServiceRecord`s as of the seller's last save, latest first.
+    service_records: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
 
     # Market's order by time, which no edit changes.
     created_at: Mapped[CreatedAt]
@@ -78,6 +81,7 @@ class Listing(ModeratedContent):
     def get_review_text(self) -> str:
         name = f"{self.brand} {self.model_text}, {self.year}, {self.price_krw} KRW"
         texts = [name, self.description, self.accident_history, self.maintenance_notes]
+        texts += [record["customName"] for record in self.service_records]
         return "\n\n".join(filter(None, texts))
 
     def list_review_photos(self, session: Session) -> Sequence[Photo]:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
@@ -25,6 +25,7 @@ SELECT_SUMMARY = select(
     Listing.price_krw,
     Listing.region,
     Listing.accident_declaration,
+    func.json_length(Listing.service_records).label("service_record_count"),
     Listing.moderation_state,
     Listing.moderation_reason,
     Listing.created_at,
@@ -36,6 +37,7 @@ SELECT_DETAIL = SELECT_SUMMARY.add_columns(
     Listing.accident_history,
     Listing.maintenance_notes,
     Listing.description,
+    Listing.service_records,
     Listing.updated_at,
 )
 

@@ -13,6 +13,7 @@ from hairpin.errors import FieldErrorCode
 from hairpin.garage.schemas import validate_model_year
 from hairpin.limits import market as limits
 from hairpin.limits.catalog import MAX_MODEL_BRAND_LENGTH, MAX_MODEL_NAME_LENGTH
+from hairpin.maintenance.schemas import ServiceRecord
 from hairpin.market.models import AccidentDeclaration
 from hairpin.moderation.schemas import ModerationFields
 from hairpin.pagination import PageQuery
@@ -61,6 +62,10 @@ class UpdateListingRequest(ApiModel):
     accident_history: HistoryText = Field(default="", description="Required after a repair.")
     maintenance_notes: HistoryText = ""
     description: Description = ""
+    includes_service_history: bool = Field(
+        default=False,
+        description="Copies the vehicle's service log. Without a vehicle, keeps the earlier copy.",
+    )
 
 
 class CreateListingRequest(UpdateListingRequest):
@@ -104,6 +109,7 @@ class ListingFields(ModerationFields):
     price_krw: int
     region: Region
     accident_declaration: AccidentDeclaration
+    service_record_count: int
     created_at: datetime
 
 
@@ -121,6 +127,7 @@ class ListingResponse(ListingFields):
     accident_history: str
     maintenance_notes: str
     description: str
+    service_records: list[ServiceRecord]
     updated_at: datetime
 
 

@@ -15,6 +15,7 @@ from hairpin.errors import FieldErrorCode, NotFoundError, ValidationFailedError
 from hairpin.garage.models import VehicleKind
 from hairpin.garage.service import find_and_lock_vehicle
 from hairpin.limits.market import MAX_LISTING_PHOTOS, MAX_LISTINGS_PER_USER
+from hairpin.maintenance.entries import list_service_records
 from hairpin.market.errors import ListingIdConflictError, TooManyListingsError
 from hairpin.market.models import AccidentDeclaration, Listing, ListingPhoto
 from hairpin.market.schemas import CreateListingRequest, UpdateListingRequest
@@ -61,6 +62,7 @@ def delete_listing(session: Session, *, seller_id: UUID, listing_id: UUID) -> No
     listing = _lock_own_listing(session, seller_id=seller_id, listing_id=listing_id)
     listing.deleted_at = get_current_time()
     listing.vehicle_id = None
+    listing.service_records = []
     _set_photos(session, listing, seller_id=seller_id, photo_ids=[])
 
 
@@ -92,6 +94,11 @@ def _apply_fields(
     listing.accident_history = request.accident_history
     listing.maintenance_notes = request.maintenance_notes
     listing.description = request.description
+    if not request.includes_service_history:
+        listing.service_records = []
+    elif listing.vehicle_id:
+        records = list_service_records(session, vehicle_id=listing.vehicle_id)
+        listing.service_records = [record.model_dump(mode="json") for record in records]
 
 
 def _apply_model(session: Session, listing: Listing, request: UpdateListingRequest) -> None:

@@ -7,6 +7,7 @@ import crews from "./crews.json";
 import errors from "./errors.json";
 import garage from "./garage.json";
 import home from "./home.json";
+import maintenance from "./maintenance.json";
 import market from "./market.json";
 import moderation from "./moderation.json";
 import photos from "./photos.json";
@@ -24,6 +25,7 @@ export const en = mergeFiles(errors, {
   crews,
   garage,
   home,
+  maintenance,
   market,
   moderation,
   photos,

@@ -1,0 +1,21 @@
+# Per vehicle, for the service log and for the fuel log.
+MAX_LOG_ENTRIES = 10_000
+MAX_ENTRY_COST_KRW = 100_000_000
+MIN_ENTRY_YEAR = 1950
+MAX_SERVICE_NAME_LENGTH = 40
+MAX_SERVICE_NOTE_LENGTH = 500
+MIN_FUEL_VOLUME_ML = 10
+MAX_FUEL_VOLUME_ML = 60_000
+
+MAX_REMINDERS_PER_VEHICLE = 20
+MAX_REMINDER_INTERVAL_KM = 100_000
+MAX_REMINDER_INTERVAL_MONTHS = 120
+
+# Two mileages n days apart that differ by more than BASE + n * DAILY need the rider's confirmation.
+MILEAGE_JUMP_BASE_KM = 2000
+MILEAGE_JUMP_DAILY_KM = 200
+
+# The average economy covers this many of the latest fuel entries.
+ECONOMY_ENTRY_COUNT = 100
+SPENDING_MONTH_COUNT = 6
+MAX_LISTING_SERVICE_RECORDS = 100
