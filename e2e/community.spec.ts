@@ -94,11 +94,14 @@ test("a blocked rider's post returns after unblocking", async ({ phone, rider })
   await phone.pressButton("Block");
   await expect(getPostCard(phone, post)).toBeHidden();
 
-  await phone.pressButton("More");
+  await phone.openTab("Home");
+  await phone.pressButton("My profile and settings");
   await phone.pressButton("Blocked riders");
   await phone.pressButton("Unblock Seoyeon");
   await expect(phone.getText("No blocked riders")).toBeVisible();
   await phone.pressButton("Back");
+  await phone.pressButton("Back");
+  await phone.openTab("Community");
 
   await expect(getPostCard(phone, post)).toBeVisible();
 });

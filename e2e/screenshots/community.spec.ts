@@ -98,8 +98,9 @@ test("compose and own posts", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("community-compose-errors");
   await phone.pressButton(t("common.close"));
 
-  await phone.pressButton(t("common.more"));
-  await phone.pressButton(t("community.rider.myTitle"));
+  await phone.openTab(t("home.tab"));
+  await phone.pressButton(t("profile.open"));
+  await phone.pressButton(t("profile.myPosts"));
   await saveScreenshot("community-my-posts");
   await getPostCard(phone, hiddenPost).getByText(hiddenPost.title).click();
   await saveScreenshot("community-post-hidden");
@@ -121,12 +122,13 @@ test("blocking", async ({ phone, rider, t, saveScreenshot }) => {
   const nickname = "주말마다강원도고갯길을달리는라이더입니다";
   const post = await createPost(await createRider(nickname));
   await phone.launch(rider);
-  await phone.openTab(t("community.title"));
-  await phone.pressButton(t("common.more"));
-  await phone.pressButton(t("moderation.blocked.title"));
+  await phone.pressButton(t("profile.open"));
+  await phone.pressButton(t("profile.blockedRiders"));
   await saveScreenshot("community-blocked-empty");
   await phone.pressButton(t("common.back"));
+  await phone.pressButton(t("common.back"));
 
+  await phone.openTab(t("community.title"));
   await phone.openTab(t("community.categories.maintenance"));
   await getPostCard(phone, post)
     .getByRole("button", { name: t("community.post.menu") })
@@ -134,8 +136,9 @@ test("blocking", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("moderation.block.action"));
   await saveScreenshot("community-block");
   await phone.pressButton(t("moderation.block.confirm"));
-  await phone.pressButton(t("common.more"));
-  await phone.pressButton(t("moderation.blocked.title"));
+  await phone.openTab(t("home.tab"));
+  await phone.pressButton(t("profile.open"));
+  await phone.pressButton(t("profile.blockedRiders"));
   await expect(phone.getText(t("moderation.block.done", { nickname }))).toBeHidden();
   await saveScreenshot("community-blocked");
 });

@@ -111,6 +111,8 @@ def list_saved_posts(session: Session, *, user_id: UUID, query: PageQuery) -> Pa
         select_visible_posts(user_id)
         .join(SavedPost, Post.id == SavedPost.post_id)
         .where(SavedPost.user_id == user_id)
+        # MySQL otherwise reads all of the rider's saves by primary key and sorts them.
+        .with_hint(SavedPost, "FORCE INDEX (ix_saved_posts_user_id_saved_at)")
     )
     order_by = [SavedPost.saved_at, SavedPost.post_id]
     page = fetch_row_page(session, statement, order_by=order_by, query=query)

@@ -2,11 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAccountId } from "@/api/ApiContext";
 import { useIsOnline } from "@/api/connectivity";
 import { EmptyView } from "@/components/EmptyView";
 import { IconButton } from "@/components/IconButton";
-import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
@@ -21,29 +19,11 @@ export function FeedScreen(): ReactElement {
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const isOnline = useIsOnline();
-  const isSignedIn = useAccountId() !== null;
   const [category, setCategory] = useState<PostCategory>("ride");
   const query = useFeedQuery(category);
 
   const compose = (): void =>
     requireAccount(() => navigation.navigate("ComposePost", { category }));
-  const menuItems: MenuItem[] = [
-    {
-      label: t("community.saved.title"),
-      icon: "bookmark-outline",
-      onPress: () => navigation.navigate("SavedPosts"),
-    },
-    {
-      label: t("community.rider.myTitle"),
-      icon: "text-box-outline",
-      onPress: () => navigation.navigate("MyPosts"),
-    },
-    {
-      label: t("moderation.blocked.title"),
-      icon: "account-cancel-outline",
-      onPress: () => navigation.navigate("BlockedRiders"),
-    },
-  ];
 
   return (
     <Screen
@@ -63,7 +43,6 @@ export function FeedScreen(): ReactElement {
             disabled={!isOnline}
             onPress={compose}
           />
-          {isSignedIn && <OverflowMenu items={menuItems} />}
         </>
       }
       header={
