@@ -136,7 +136,7 @@ class Reaction(Base):
 
 class SavedPost(Base):
     __tablename__ = "saved_posts"
-    __table_args__ = (Index(None, "user_id", "saved_at"),)
+    __table_args__ = (Index("ix_saved_posts_user_id_saved_at", "user_id", "saved_at", "post_id"),)
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True

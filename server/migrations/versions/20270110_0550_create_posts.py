@@ -73,5 +73,5 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["post_id"], ["posts.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "post_id"),
-        sa.Index("ix_saved_posts_user_id_saved_at", "user_id", "saved_at"),
+        sa.Index("ix_saved_posts_user_id_saved_at", "user_id", "saved_at", "post_id"),
     )
