@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test";
+
 import { readData } from "@/api/client";
 
 import { createCrew, createSchedule, openCrew, sendMessages } from "../support/crews";
@@ -86,6 +88,8 @@ test("finding and creating a crew", async ({ phone, rider, t, saveScreenshot }) 
   await phone.pressButton(t("crews.schedule.create"));
   await phone.pressButton(t("common.save"));
   await saveScreenshot("crews-schedule-form");
+  await phone.pressButton(t("crews.schedule.date"));
+  await saveScreenshot("crews-date-sheet");
 });
 
 test("failures", async ({ phone, rider, t, saveScreenshot }) => {
@@ -93,9 +97,11 @@ test("failures", async ({ phone, rider, t, saveScreenshot }) => {
   const crew = await createCrew(rider, [member]);
   await createSchedule(rider, crew.id, { title: "Lake loop, mountain pass and a long lunch" });
   await sendMessages(member, crew.id, [`https://example.com/${"route".repeat(12)}`]);
-  await phone.page.route(/\/messages/, (route) => route.fulfill(SERVER_ERROR));
+  const heldRoute = new Promise<Route>((resolve) => void phone.page.route(/\/messages/, resolve));
   await openCrew(phone, rider, crew.name);
   await saveScreenshot("crews-board-loading");
+  await phone.page.route(/\/messages/, (route) => route.fulfill(SERVER_ERROR));
+  await (await heldRoute).fulfill(SERVER_ERROR);
   await expect(phone.getText(t("crews.board.loadFailed"))).toBeVisible();
   await saveScreenshot("crews-board-failed");
   await phone.page.unroute(/\/messages/);

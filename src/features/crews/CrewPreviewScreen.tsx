@@ -58,7 +58,7 @@ export function CrewPreviewScreen({ crew, onRefresh }: CrewPreviewScreenProps): 
     >
       <View style={styles.heading}>
         <CrewEmblem crewStyle={crew.style} size={80} />
-        <Text variant="display" align="center" role="heading">
+        <Text variant="title" align="center" role="heading">
           {crew.name}
         </Text>
         <Text color="textSecondary" align="center">

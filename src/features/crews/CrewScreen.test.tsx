@@ -126,6 +126,15 @@ it("removes a message that moderation hides", async () => {
   expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
 });
 
+it("removes a message that was hidden during a disconnection", async () => {
+  const socketServer = await openBoard();
+
+  socketServer.disconnectAll();
+  server.messages = [];
+
+  expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
+});
+
 it("removes the messages of a rider who is blocked from the board", async () => {
   await openBoard();
   server.api.handle("put", "/blocks/{id}", () => void (server.messages = []));

@@ -37,7 +37,7 @@ export function Bubble({ text, isOwn, status, onOpenMenu }: BubbleProps): ReactE
       ) : (
         <View style={style}>{content}</View>
       )}
-      {status}
+      <View>{status}</View>
     </View>
   );
 }

@@ -44,7 +44,7 @@ export const MessageRow = memo(function MessageRow({
   const startsDay = !previous || !isSameDay(message.sentAt, previous.sentAt);
   const startsGroup = startsDay || !isSameGroup(message, previous);
   const time = (
-    <Text variant="small" tabular style={styles.time}>
+    <Text variant="small" tabular>
       {format.time(message.sentAt)}
     </Text>
   );
@@ -109,5 +109,4 @@ const styles = StyleSheet.create({
   other: { flexDirection: "row", gap: spacing.sm },
   avatar: { width: AVATAR_SIZE },
   column: { flex: 1, gap: spacing.xs },
-  time: { flexShrink: 0 },
 });

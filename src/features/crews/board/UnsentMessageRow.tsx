@@ -33,7 +33,8 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
     <View style={styles.row}>
       <Bubble isOwn text={text} status={<Icon name="alert-circle" color="danger" />} />
       <Text variant="caption" color="danger" align="right" role="alert">
-        {t("crews.board.failed")} · {t(`errors.${errorCode}`, t("errors.unknown"))}
+        {t("crews.board.failed")}
+        {errorCode !== "network" && ` · ${t(`errors.${errorCode}`, t("errors.unknown"))}`}
       </Text>
       <View style={styles.actions}>
         <Button

@@ -78,16 +78,26 @@ function useBoardEvents(crewId: string): ReportedPosition {
       );
     }
 
+    function refetchBoard(): void {
+      void queryClient.invalidateQueries({ queryKey: crewKeys.board(crewId) });
+    }
+
+    let isReconnection = false;
     const timer = setInterval(joinBoard, BOARD_POLL_INTERVAL_MS);
     const unsubscribe = socket.subscribe({
-      onOpen: joinBoard,
+      onOpen() {
+        joinBoard();
+        // A `board:changed` event may have been missed.
+        if (isReconnection) refetchBoard();
+        isReconnection = true;
+      },
       onEvent(event) {
         if (event.payload.crewId !== crewId) return;
         if (event.name === "message:new") {
           updateCachedBoard(queryClient, crewId, (board) => addMessage(board, event.payload));
           reportSeq(event.payload.seq);
         } else if (event.name === "board:changed") {
-          void queryClient.invalidateQueries({ queryKey: crewKeys.board(crewId) });
+          refetchBoard();
         }
       },
     });
