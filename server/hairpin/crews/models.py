@@ -36,7 +36,11 @@ class Crew(Base):
     """Every write to a crew's members, messages or schedules holds this row's lock."""
 
     __tablename__ = "crews"
-    __table_args__ = (Index(None, "region", "created_at"), Index(None, "style", "created_at"))
+    __table_args__ = (
+        Index(None, "created_at", "id", "name"),
+        Index(None, "region", "created_at"),
+        Index(None, "style", "created_at"),
+    )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str] = mapped_column(String(MAX_CREW_NAME_LENGTH))
@@ -49,7 +53,7 @@ class Crew(Base):
     # Of the latest message.
     last_seq: Mapped[int] = mapped_column(default=0)
     last_sent_at: Mapped[datetime | None]
-    created_at: Mapped[CreatedAt] = mapped_column(index=True)
+    created_at: Mapped[CreatedAt]
 
 
 class CrewMember(Base):

@@ -48,7 +48,8 @@ def delete_crew(session: Session, *, crew_id: UUID, leader_id: UUID) -> None:
 def search_crews(
     session: Session, *, viewer_id: UUID, query: CrewSearchQuery
 ) -> Page[CrewResponse]:
-    statement = select(Crew)
+    # Ids first: a search by name then scans one index, and reads only the matching rows.
+    statement = select(Crew.id)
     # Korean spacing varies, so "한강투어" finds "한강 투어".
     for word in query.q.split():
         statement = statement.where(
@@ -59,7 +60,10 @@ def search_crews(
     if query.style:
         statement = statement.where(Crew.style == query.style)
     page = fetch_page(session, statement, order_by=[Crew.created_at, Crew.id], query=query)
-    items = build_crew_responses(session, page.items, viewer_id=viewer_id)
+    crews = session.scalars(
+        select(Crew).where(Crew.id.in_(page.items)).order_by(Crew.created_at.desc(), Crew.id.desc())
+    ).all()
+    items = build_crew_responses(session, crews, viewer_id=viewer_id)
     return Page(items=items, next_cursor=page.next_cursor)
 
 

@@ -23,7 +23,7 @@ def upgrade() -> None:
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_crews_created_at"), "crews", ["created_at"])
+    op.create_index(op.f("ix_crews_created_at_id_name"), "crews", ["created_at", "id", "name"])
     op.create_index(op.f("ix_crews_region_created_at"), "crews", ["region", "created_at"])
     op.create_index(op.f("ix_crews_style_created_at"), "crews", ["style", "created_at"])
     op.create_table(
