@@ -35,6 +35,8 @@ test("browsing", async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot("market-detail-catalog");
   await phone.pressButton(t("market.detail.menu"));
   await saveScreenshot("market-detail-menu");
+  await phone.pressButton(t("moderation.report.action"));
+  await saveScreenshot("market-report");
   await phone.pressButton(t("common.close"));
   await phone.pressButton(t("common.back"));
 
@@ -60,7 +62,8 @@ test("browsing", async ({ phone, t, saveScreenshot }) => {
 });
 
 test("loading, failure and an empty market", async ({ phone, t, saveScreenshot }) => {
-  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<void>();
+  let releaseResponse = (): void => {};
+  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
   await phone.page.route(LISTINGS_URL, async (route) => {
     await isReleased;
     await route.fulfill({ status: 500, json: { code: "internal_error" }, headers: CORS_HEADERS });
@@ -99,6 +102,7 @@ test("the form", async ({ phone, rider, t, saveScreenshot }) => {
   await setNextPhotos(phone, ["naked-blue-sunset", "naked-blue-dusk"]);
   await phone.pressButton(t("photos.add"));
   await phone.pressButton(t("photos.sources.gallery"));
+  await expect(phone.getText("2 / 10")).toBeVisible();
   await phone.pressButton(t("market.form.findModel"));
   await phone.page.getByPlaceholder(t("catalog.search.placeholder")).fill("trident");
   await phone.pressButton(/Trident 660/);

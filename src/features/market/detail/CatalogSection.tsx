@@ -18,16 +18,19 @@ export function CatalogSection({ model }: { model: CatalogModel }): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const openModel = useOpenModel();
+  const priceProps =
+    model.refPriceKrw === null
+      ? ({ value: t("catalog.noPrice"), color: "textSecondary", size: "small" } as const)
+      : { value: format.price(model.refPriceKrw) };
+
   return (
     <>
       <SectionHeading title={t("market.detail.catalog", { year: model.year })} />
       <SpecsCard model={model} />
-      {model.refPriceKrw !== null && (
-        <Card style={styles.price}>
-          <Figure label={t("catalog.specs.refPriceKrw")} value={format.price(model.refPriceKrw)} />
-          <Notice plain message={t("catalog.priceNotice")} />
-        </Card>
-      )}
+      <Card style={styles.price}>
+        <Figure label={t("catalog.specs.refPriceKrw")} {...priceProps} />
+        <Notice plain message={t("catalog.priceNotice")} />
+      </Card>
       <Button
         variant="neutral"
         label={t("market.detail.openModel")}

@@ -19,10 +19,8 @@ export function ListingOverview({ listing }: { listing: Listing }): ReactElement
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const { seller, createdAt, updatedAt } = listing;
-  const times = [t("market.detail.listed", { time: format.relativeTime(createdAt) })];
-  if (updatedAt !== createdAt) {
-    times.push(t("market.detail.edited", { time: format.relativeTime(updatedAt) }));
-  }
+  const times = [format.relativeTime(createdAt)];
+  if (updatedAt !== createdAt) times.push(t("market.detail.edited"));
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,11 +10,16 @@ import { ACCIDENT_DECLARATIONS, type ListingFormApi } from "./listingSchema";
 
 export function ConditionFields({ form }: { form: ListingFormApi }): ReactElement {
   const { t } = useTranslation();
-  const { control } = form;
+  const { control, trigger } = form;
   const [declaration, history] = useWatch({
     control,
     name: ["accidentDeclaration", "accidentHistory"],
   });
+
+  // The form revalidates only the edited field, but the declaration decides this one's rule.
+  useEffect(() => {
+    if (declaration === "none") void trigger("accidentHistory");
+  }, [declaration, trigger]);
 
   return (
     <>

@@ -72,6 +72,17 @@ it("offers to read a small price as 만원", async () => {
   expect(await screen.findByText("8.5 million won")).toBeOnTheScreen();
 });
 
+it("withdraws the history's error when the seller declares no accident", async () => {
+  await renderValidDraft();
+  pressButton("Accident or repair");
+  pressButton("Publish listing");
+  await screen.findByText("Check the fields marked in red.");
+
+  pressButton("No accidents");
+
+  await waitFor(() => expect(screen.queryByText("Check the fields marked in red.")).toBeNull());
+});
+
 it("keeps the vehicle link through an edit", async () => {
   const listing = buildListing({ ...OWN_LISTING_FIELDS, vehicleId: "vehicle-id" });
   const api = createFakeApi();
