@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { listOwnListings } from "./support/listings";
+import { setNextPhotos } from "./support/photos";
 import { addVehiclePhotos, createVehicle } from "./support/vehicles";
 
 test("Sell this bike prefills the form and publishes album photos in the chosen order", async ({
@@ -59,4 +60,23 @@ test("a guest returns to the form after sign-in and picks a catalogue model", as
 
   await expect(phone.getText("Triumph Trident 660")).toBeVisible();
   await expect(phone.getText("Draft saved")).toBeVisible();
+});
+
+test("a draft and its photo survive a restart", async ({ phone, rider }) => {
+  await phone.launch(rider);
+  await phone.openTab("Market");
+  await phone.pressButton("Sell a bike");
+  await setNextPhotos(phone, ["classic-red-forest"]);
+  await phone.pressButton("Add photos");
+  await phone.pressButton("Choose from gallery");
+  await expect(phone.getText("1 / 10")).toBeVisible();
+  await phone.getInput("Model").fill("Dream 50");
+  await phone.waitForCacheSave();
+
+  await phone.restart();
+  await phone.openTab("Market");
+  await phone.pressButton("Sell a bike");
+
+  await expect(phone.getInput("Model")).toHaveValue("Dream 50");
+  await expect(phone.getButton(/^Photo 1/).locator("img")).toBeVisible();
 });

@@ -43,10 +43,12 @@ test("browsing", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(t("market.filters.brand"));
   await saveScreenshot("market-brand-filter");
   await phone.pressButton(/^(Yamaha|야마하)$/);
+  await expect(phone.getButton(t("market.filters.allBrands"))).toBeHidden();
   await phone.pressButton(t("market.filters.price"));
   await phone.getInput(t("catalog.filters.bounds.priceKrw.max")).fill("800만");
   await saveScreenshot("market-price-filter");
   await phone.pressButton(t("market.filters.apply"));
+  await expect(phone.getButton(t("market.filters.apply"))).toBeHidden();
   await saveScreenshot("market-filtered");
   await phone.pressButton(t("market.search.open"));
   await phone.page.getByPlaceholder(t("market.search.placeholder")).fill("hayabusa");
@@ -62,7 +64,7 @@ test("browsing", async ({ phone, t, saveScreenshot }) => {
 });
 
 test("loading, failure and an empty market", async ({ phone, t, saveScreenshot }) => {
-  let releaseResponse = (): void => {};
+  let releaseResponse = (): void => undefined;
   const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
   await phone.page.route(LISTINGS_URL, async (route) => {
     await isReleased;
@@ -112,6 +114,7 @@ test("the form", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(new RegExp(`^${t("common.region")}`));
   await selectOption(phone.page, t("common.regions.seoul"));
   await phone.pressButton(t("market.form.declarations.none"));
+  await expect(phone.getText(t("market.form.checkFields"))).toBeHidden();
   await scrollToText(phone, t("market.fields.photos"));
   await saveScreenshot("market-form-filled");
   await scrollToText(phone, t("market.form.sections.offer"));
@@ -151,6 +154,9 @@ test("own listings", async ({ phone, rider, t, saveScreenshot }) => {
 
   await phone.pressButton(new RegExp(longListing.modelText));
   await saveScreenshot("market-detail-own");
+  await phone.pressButton(t("common.edit"));
+  await saveScreenshot("market-edit");
+  await phone.pressButton(t("common.close"));
   await phone.pressButton(t("common.delete"));
   await saveScreenshot("market-delete");
   await phone.pressButton(t("common.delete"));

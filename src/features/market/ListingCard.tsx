@@ -15,8 +15,6 @@ import { AccidentTag } from "./AccidentTag";
 import { formatListingName } from "./formatListingName";
 import type { ListingSummary } from "./types";
 
-export const LISTING_PHOTO_HEIGHT = 104;
-
 export function ListingCard({ listing }: { listing: ListingSummary }): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
@@ -58,15 +56,16 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: spacing.md, padding: spacing.sm },
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.sm },
   photo: {
     width: "36%",
-    minHeight: LISTING_PHOTO_HEIGHT,
+    maxWidth: 160,
+    aspectRatio: 6 / 5,
     borderRadius: radii.control,
     overflow: "hidden",
     backgroundColor: colors.cardRaised,
   },
-  text: { flex: 1, justifyContent: "center", gap: 2 },
+  text: { flex: 1, gap: 2 },
   price: { fontSize: 18, fontWeight: "600" },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: 2 },
 });

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { PagedList, type PagedQuery } from "@/components/PagedList";
 import { SkeletonList } from "@/components/SkeletonList";
 
-import { LISTING_PHOTO_HEIGHT, ListingCard } from "./ListingCard";
+import { ListingCard } from "./ListingCard";
 import type { ListingSummary } from "./types";
+
+const SKELETON_PHOTO_SIZE = 104;
 
 interface ListingListProps {
   query: PagedQuery<ListingSummary>;
@@ -21,7 +23,7 @@ export function ListingList(listProps: ListingListProps): ReactElement {
       {...listProps}
       keyExtractor={({ id }) => id}
       renderItem={(listing) => <ListingCard listing={listing} />}
-      skeleton={<SkeletonList count={5} thumbnailSize={LISTING_PHOTO_HEIGHT} />}
+      skeleton={<SkeletonList count={5} thumbnailSize={SKELETON_PHOTO_SIZE} />}
       errorTitle={t("market.loadFailed")}
     />
   );

@@ -76,11 +76,11 @@ it("withdraws the history's error when the seller declares no accident", async (
   await renderValidDraft();
   pressButton("Accident or repair");
   pressButton("Publish listing");
-  await screen.findByText("Check the fields marked in red.");
+  await screen.findByText("Check the marked fields.");
 
   pressButton("No accidents");
 
-  await waitFor(() => expect(screen.queryByText("Check the fields marked in red.")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Check the marked fields.")).toBeNull());
 });
 
 it("keeps the vehicle link through an edit", async () => {

@@ -19,10 +19,11 @@ export function ModelFields({ form }: { form: ListingFormApi }): ReactElement {
   const catalogModel = useWatch({ control, name: "catalogModel" });
 
   function setModel(model: CatalogModel | null, brand: string, modelText: string): void {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    const options = { shouldDirty: true };
     form.setValue("catalogModel", model, options);
     form.setValue("brand", brand, options);
     form.setValue("modelText", modelText, options);
+    form.clearErrors(["brand", "modelText"]);
   }
 
   function pickModel(): void {
