@@ -12,6 +12,7 @@ import { vehicleKeys } from "@/features/garage/queries";
 import { preparePhotoStorage } from "@/features/photos/preparePhotoStorage";
 import { vehiclePhotoList } from "@/features/garage/album/vehiclePhotoList";
 import { createPhotoHandlers } from "@/features/photos/upload/createPhotoHandlers";
+import { startAccountErasure } from "@/features/profile/deletion/accountErasure";
 import { applyStoredLanguage } from "@/features/profile/language";
 import { startSignOutCleanup } from "@/features/profile/startSignOutCleanup";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
@@ -70,6 +71,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   });
   const rideEventHooks = createRideEventHooks(uploadQueue, reportError);
   const disconnectRecorder = await connectRecorder(services, connection.session, rideEventHooks);
+  const stopAccountErasure = startAccountErasure(connection, services);
   const socket = createSocketClient(connection.session, services);
   const outbox = await openMessageOutbox(connection.session, socket, queryClient, services);
 
@@ -83,6 +85,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     crewChat: { socket, outbox },
     stop() {
       socket.stop();
+      stopAccountErasure();
       disconnectRecorder();
       uploadQueue.stop();
       stopFocusTracking();

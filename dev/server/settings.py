@@ -14,6 +14,8 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("hairpin-development-secret-key-0123456789")
     admin_key: SecretStr | None = SecretStr("hairpin-development-admin-key-0123456789")
     media_directory: Path = BUILD_DIRECTORY / "media"
+    operator_name: str = "Hairpin (development)"
+    operator_contact: str = "operator@example.com"
     # End-to-end tests create hundreds of accounts from one address.
     bcrypt_rounds: int = 4
     address_rate_limit_multiplier: int = 10_000

@@ -23,6 +23,8 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr
     admin_key: SecretStr | None = None
     media_directory: Path
+    operator_name: str
+    operator_contact: str
     redis_url: str | None = Field(default=None, repr=False)
 
     # At most 32, so that requests waiting on a row lock never occupy all 40 worker threads.

@@ -8,6 +8,7 @@ from fastapi import FastAPI
 
 from hairpin import health
 from hairpin.accounts.codes import delete_expired_codes
+from hairpin.accounts.profile_router import router as profile_router
 from hairpin.accounts.router import router as accounts_router
 from hairpin.accounts.sessions import delete_expired_sessions
 from hairpin.body_limit import BodyLimitMiddleware
@@ -31,6 +32,8 @@ from hairpin.messaging import Mailer, SmsGateway
 from hairpin.moderation.admin_router import router as moderation_admin_router
 from hairpin.moderation.router import router as moderation_router
 from hairpin.openapi import ERROR_RESPONSES, get_operation_id
+from hairpin.pages.deletion import router as deletion_page_router
+from hairpin.pages.documents import router as document_pages_router
 from hairpin.photos.cleanup import clean_up_photos
 from hairpin.photos.processor import PhotoProcessor
 from hairpin.photos.router import router as photos_router
@@ -39,11 +42,14 @@ from hairpin.rides.photos import router as ride_photos_router
 from hairpin.rides.router import router as rides_router
 from hairpin.sharing.publishing import republish_stale_posts
 from hairpin.sharing.router import router as sharing_router
-from hairpin.use_cases import delete_ride, delete_vehicle, list_albums
+from hairpin.use_cases import delete_account, delete_ride, delete_vehicle, list_albums
 
 ROUTERS = [
     health.router,
     accounts_router,
+    profile_router,
+    document_pages_router,
+    deletion_page_router,
     catalog_router,
     catalog_admin.router,
     community_router,
@@ -58,6 +64,7 @@ ROUTERS = [
     rides_router,
     ride_photos_router,
     sharing_router,
+    delete_account.router,
     delete_ride.router,
     delete_vehicle.router,
     list_albums.router,

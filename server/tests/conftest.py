@@ -36,6 +36,8 @@ def settings(database_url, tmp_path_factory):
         secret_key="test-secret-key-0123456789-abcdefghij",
         admin_key="test-admin-key-0123456789-abcdefghijk",
         media_directory=tmp_path_factory.mktemp("media"),
+        operator_name="Test Operator",
+        operator_contact="operator@example.com",
         redis_url=None,
         bcrypt_rounds=4,
     )

@@ -27,7 +27,7 @@ export function createMessage(seq: number, overrides: Partial<Message> = {}): Me
     crewId: TEST_CREW.id,
     seq,
     authorId: OTHER_ACCOUNT_ID,
-    author: { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon" },
+    author: { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon", avatar: null },
     text: `text ${seq}`,
     notice: null,
     sentAt: "2027-01-10T00:00:00Z",

@@ -7,6 +7,7 @@ export const TEST_USER: CurrentUser = {
   email: "jiho@example.com",
   phoneNumber: null,
   region: null,
+  avatar: null,
   createdAt: "2026-03-01T00:00:00Z",
 };
 

@@ -9,8 +9,8 @@ type Post = Schemas["PostResponse"];
 type Comment = Schemas["CommentResponse"];
 type Author = Schemas["AuthorResponse"];
 
-export const TEST_AUTHOR: Author = { id: TEST_USER.id, nickname: TEST_USER.nickname };
-export const OTHER_AUTHOR: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon" };
+export const TEST_AUTHOR: Author = { id: TEST_USER.id, nickname: TEST_USER.nickname, avatar: null };
+export const OTHER_AUTHOR: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon", avatar: null };
 
 const CONTENT_DEFAULTS = {
   author: OTHER_AUTHOR,

@@ -7,9 +7,15 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.models import User
+from hairpin.photos.models import Photo
+from hairpin.photos.schemas import PhotoResponse
 from hairpin.schemas import ApiModel
 
-SELECT_AUTHORS = select(User.id, User.nickname).where(User.id.in_(bindparam("user_ids")))
+SELECT_AUTHORS = (
+    select(User.id, User.nickname, Photo)
+    .outerjoin(User.avatar)
+    .where(User.id.in_(bindparam("user_ids")))
+)
 
 
 class AuthorResponse(ApiModel):
@@ -17,6 +23,7 @@ class AuthorResponse(ApiModel):
 
     id: UUID
     nickname: str
+    avatar: PhotoResponse | None
 
 
 def load_authors(
@@ -24,4 +31,11 @@ def load_authors(
 ) -> dict[UUID | None, AuthorResponse]:
     """Load a page's authors in one query. `.get(author_id)` is None for a deleted account."""
     rows = session.execute(SELECT_AUTHORS, {"user_ids": list(set(user_ids) - {None})})
-    return {user_id: AuthorResponse(id=user_id, nickname=nickname) for user_id, nickname in rows}
+    return {
+        user_id: AuthorResponse(
+            id=user_id,
+            nickname=nickname,
+            avatar=PhotoResponse.model_validate(photo) if photo else None,
+        )
+        for user_id, nickname, photo in rows
+    }

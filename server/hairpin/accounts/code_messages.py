@@ -3,6 +3,7 @@
 import logging
 
 from hairpin.accounts.errors import SmsDeliveryFailedError
+from hairpin.accounts.models import CodePurpose
 from hairpin.languages import Language
 from hairpin.limits.accounts import VERIFICATION_CODE_LIFETIME_SECONDS
 from hairpin.messaging import DeliveryError, Mailer, SmsGateway
@@ -13,8 +14,14 @@ LIFETIME_MINUTES = VERIFICATION_CODE_LIFETIME_SECONDS // 60
 
 # Korean carriers bill a text of more than 90 EUC-KR bytes as a long message.
 SMS_TEXTS = {
-    Language.ENGLISH: "[Hairpin] Your code is {code}. Don't share it with anyone.",
-    Language.KOREAN: "[Hairpin] 인증번호는 {code}입니다. 다른 사람에게 알려주지 마세요.",
+    CodePurpose.PHONE_SIGN_IN: {
+        Language.ENGLISH: "[Hairpin] Your code is {code}. Don't share it with anyone.",
+        Language.KOREAN: "[Hairpin] 인증번호는 {code}입니다. 다른 사람에게 알려주지 마세요.",
+    },
+    CodePurpose.ACCOUNT_DELETION: {
+        Language.ENGLISH: "[Hairpin] {code} is the code that deletes your account. Don't share it.",
+        Language.KOREAN: "[Hairpin] 계정 삭제 인증번호는 {code}입니다. 타인에게 알려주지 마세요.",
+    },
 }
 RESET_SUBJECTS = {
     Language.ENGLISH: "Reset your Hairpin password",
@@ -35,10 +42,16 @@ RESET_TEXTS = {
 
 
 def send_code_sms(
-    sms_gateway: SmsGateway, *, phone_number: str, code: str, language: Language
+    sms_gateway: SmsGateway,
+    *,
+    purpose: CodePurpose,
+    phone_number: str,
+    code: str,
+    language: Language,
 ) -> None:
+    text = SMS_TEXTS[purpose][language].format(code=code)
     try:
-        sms_gateway.send_sms(to=phone_number, text=SMS_TEXTS[language].format(code=code))
+        sms_gateway.send_sms(to=phone_number, text=text)
     except DeliveryError as error:
         logger.error("Verification SMS not sent: %s", error)
         raise SmsDeliveryFailedError from error

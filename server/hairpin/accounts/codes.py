@@ -65,6 +65,11 @@ def consume_code(
     session.delete(stored)
 
 
+def delete_recipient_codes(session: Session, settings: Settings, *, recipient: str) -> None:
+    hashes = [_hash_values(settings, purpose, recipient) for purpose in CodePurpose]
+    session.execute(delete(VerificationCode).where(VerificationCode.recipient_hash.in_(hashes)))
+
+
 def delete_expired_codes(session: Session) -> None:
     session.execute(
         delete(VerificationCode).where(VerificationCode.expires_at <= get_current_time())

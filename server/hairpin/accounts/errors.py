@@ -38,6 +38,15 @@ class EmailTakenError(ApiError):
     message = "email already has an account."
 
 
+class IncorrectPasswordError(ApiError):
+    """Not a 401, which would make the app refresh a session that is valid."""
+
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "incorrect_password"
+    field = "password"
+    message = "password is not the account's password, or the account has none."
+
+
 class IncorrectCodeError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "incorrect_code"

@@ -3,10 +3,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BINARY, ForeignKey, String
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hairpin.database import Base, CreatedAt, PrimaryKey
 from hairpin.limits.accounts import MAX_EMAIL_LENGTH, MAX_NICKNAME_LENGTH
+from hairpin.photos.models import Photo
 from hairpin.regions import Region
 
 
@@ -25,10 +26,23 @@ class User(Base):
     # E.164.
     phone_number: Mapped[str | None] = mapped_column(String(16), unique=True)
     region: Mapped[Region | None]
+    # use_alter, because photos refers to users as well.
+    avatar_photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Photo.id, ondelete="SET NULL", use_alter=True), index=True
+    )
+    avatar: Mapped[Photo | None] = relationship(foreign_keys=avatar_photo_id)
     # The version of the terms that the user accepted at `created_at`.
     terms_version: Mapped[str] = mapped_column(String(16))
     suspended_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+
+class AccountTombstone(Base):
+    """Tells a phone that still holds a deleted account's data to erase it."""
+
+    __tablename__ = "account_tombstones"
+
+    user_id_hash: Mapped[bytes] = mapped_column(BINARY(32), primary_key=True)
 
 
 class AuthSession(Base):
@@ -46,6 +60,7 @@ class AuthSession(Base):
 class CodePurpose(StrEnum):
     PHONE_SIGN_IN = "phone_sign_in"
     PASSWORD_RESET = "password_reset"
+    ACCOUNT_DELETION = "account_deletion"
 
 
 class VerificationCode(Base):

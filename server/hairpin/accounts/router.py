@@ -1,17 +1,15 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks
-from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.orm import Session
 
 from hairpin.accounts import code_messages, codes, schemas, service, sessions
-from hairpin.accounts.dependencies import CurrentUser
 from hairpin.accounts.errors import MethodUnavailableError
 from hairpin.accounts.models import CodePurpose
 from hairpin.accounts.schemas import SessionResponse
-from hairpin.accounts.terms import load_terms
+from hairpin.accounts.sms_codes import SmsCodeSenderDep
+from hairpin.accounts.terms import load_privacy_notice, load_terms
 from hairpin.config import SettingsDep
-from hairpin.database import DatabaseDep, SessionDep
+from hairpin.database import SessionDep
 from hairpin.languages import Language
 from hairpin.limits import accounts as limits
 from hairpin.messaging import OptionalMailer, OptionalSmsGateway
@@ -30,8 +28,17 @@ async def get_auth_methods(
 
 
 @router.get("/auth/terms")
-async def get_terms(language: Language = Language.KOREAN) -> schemas.TermsResponse:
-    return load_terms(language)
+async def get_terms(
+    settings: SettingsDep, language: Language = Language.KOREAN
+) -> schemas.DocumentResponse:
+    return load_terms(settings, language)
+
+
+@router.get("/auth/privacy")
+async def get_privacy_notice(
+    settings: SettingsDep, language: Language = Language.KOREAN
+) -> schemas.DocumentResponse:
+    return load_privacy_notice(settings, language)
 
 
 @router.post("/auth/register", status_code=HTTPStatus.CREATED)
@@ -67,34 +74,9 @@ def sign_in(
 
 
 @router.post("/auth/phone/code", status_code=HTTPStatus.NO_CONTENT)
-async def send_phone_code(
-    body: schemas.PhoneCodeRequest,
-    database: DatabaseDep,
-    settings: SettingsDep,
-    rate_limiter: RateLimiterDep,
-    client_address: ClientAddress,
-    sms_gateway: OptionalSmsGateway,
-) -> None:
-    if sms_gateway is None:
-        raise MethodUnavailableError
-
-    def issue_code(session: Session) -> str:
-        recipient = body.phone_number
-        codes.enforce_sending_limits(
-            rate_limiter, recipient=recipient, client_address=client_address
-        )
-        return codes.issue_code(
-            session, settings, purpose=CodePurpose.PHONE_SIGN_IN, recipient=recipient
-        )
-
-    # The transaction ends first, so that a slow gateway holds no database connection.
-    code = await database.run_transaction(issue_code)
-    await run_in_threadpool(
-        code_messages.send_code_sms,
-        sms_gateway,
-        phone_number=body.phone_number,
-        code=code,
-        language=body.language,
+async def send_phone_code(body: schemas.PhoneCodeRequest, sender: SmsCodeSenderDep) -> None:
+    await sender.send_code(
+        purpose=CodePurpose.PHONE_SIGN_IN, phone_number=body.phone_number, language=body.language
     )
 
 
@@ -173,8 +155,3 @@ def refresh_session(
 @router.post("/auth/logout", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(body: schemas.RefreshTokenRequest, session: SessionDep) -> None:
     sessions.end_session(session, refresh_token=body.refresh_token)
-
-
-@router.get("/me")
-async def get_me(user: CurrentUser) -> schemas.UserResponse:
-    return schemas.UserResponse.model_validate(user)

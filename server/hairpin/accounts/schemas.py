@@ -7,6 +7,7 @@ from pydantic import Field
 from hairpin.accounts.fields import Code, Email, NewPassword, Nickname, Password, PhoneNumber
 from hairpin.languages import Language
 from hairpin.limits.accounts import MAX_REFRESH_TOKEN_LENGTH
+from hairpin.photos.schemas import PhotoResponse
 from hairpin.regions import Region
 from hairpin.schemas import ApiModel
 
@@ -19,6 +20,7 @@ class UserResponse(ApiModel):
     email: str | None
     phone_number: str | None
     region: Region | None
+    avatar: PhotoResponse | None
     created_at: datetime
 
 
@@ -76,12 +78,39 @@ class PasswordResetRequest(ApiModel):
     new_password: NewPassword
 
 
-class TermsSection(ApiModel):
+class UpdateProfileRequest(ApiModel):
+    nickname: Nickname
+    region: Region | None
+    avatar_photo_id: UUID | None
+
+
+class ChangePasswordRequest(ApiModel):
+    password: Password
+    new_password: NewPassword
+
+
+class DeletionCodeRequest(ApiModel):
+    language: Language = Language.KOREAN
+
+
+class DeleteAccountRequest(ApiModel):
+    """An e-mail account sends `password`, and a phone account `code`."""
+
+    password: Password | None = None
+    code: Code | None = None
+    deletes_posts: bool = Field(description="Delete posts and comments instead of anonymizing.")
+
+
+class AccountStatusResponse(ApiModel):
+    is_deleted: bool
+
+
+class DocumentSection(ApiModel):
     heading: str
     body: str
 
 
-class TermsResponse(ApiModel):
+class DocumentResponse(ApiModel):
     version: str
     title: str
-    sections: list[TermsSection]
+    sections: list[DocumentSection]

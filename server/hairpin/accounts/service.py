@@ -21,6 +21,10 @@ def find_user_by_email(session: Session, *, email: str) -> User | None:
     return session.scalar(select(User).where(User.email == email))
 
 
+def find_user_by_phone_number(session: Session, *, phone_number: str) -> User | None:
+    return session.scalar(select(User).where(User.phone_number == phone_number))
+
+
 def create_email_user(
     session: Session, settings: Settings, *, email: str, password: str, nickname: str
 ) -> User:
@@ -63,7 +67,7 @@ def authenticate_by_phone(
     codes.consume_code(
         session, settings, purpose=CodePurpose.PHONE_SIGN_IN, recipient=phone_number, code=code
     )
-    user = session.scalar(select(User).where(User.phone_number == phone_number))
+    user = find_user_by_phone_number(session, phone_number=phone_number)
     if user is not None:
         return user
     if nickname is None:

@@ -4,7 +4,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
-from hairpin.accounts.locking import lock_user
+from hairpin.accounts.locking import lock_user, try_lock_user
 from hairpin.accounts.models import User
 from hairpin.crews import access, errors
 from hairpin.crews.broadcasts import ServerEvent, queue_crew_event
@@ -44,8 +44,8 @@ def leave_crew(session: Session, *, crew_id: UUID, user_id: UUID) -> None:
 
 
 def remove_member(session: Session, *, crew_id: UUID, leader_id: UUID, user_id: UUID) -> None:
-    crew = access.lock_user_and_crew(session, user_id=user_id, crew_id=crew_id)
-    access.require_leader(crew, user_id=leader_id)
+    try_lock_user(session, user_id=user_id)
+    crew = access.lock_led_crew(session, crew_id=crew_id, user_id=leader_id)
     if user_id == leader_id:
         raise errors.LeaderCannotLeaveError
     if session.get(CrewRemoval, (crew_id, user_id)):

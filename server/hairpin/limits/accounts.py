@@ -24,3 +24,6 @@ CODE_RESEND_RATE = RateLimit(
 )
 CODE_RATE_PER_RECIPIENT = RateLimit("code_recipient", max_count=10, window_seconds=24 * 3600)
 CODE_RATE_PER_ADDRESS = RateLimit("code_address", max_count=30, window_seconds=3600)
+# Confirmations of a signed-in user's password, for a password change or account deletion.
+PASSWORD_CHECK_RATE = RateLimit("password_check", max_count=10, window_seconds=15 * 60)
+PROFILE_UPDATE_RATE = RateLimit("profile_update", max_count=30, window_seconds=3600)

@@ -7,10 +7,11 @@ from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.dependencies import CurrentClaims, CurrentUser
+from hairpin.accounts.profile import lock_current_user
 from hairpin.accounts.sessions import authenticate_user
 from hairpin.config import SettingsDep
 from hairpin.database import DatabaseDep, SessionDep
-from hairpin.errors import NotFoundError
+from hairpin.errors import ApiError, NotFoundError
 from hairpin.limits.photos import PHOTO_UPLOAD_RATE
 from hairpin.path_parameters import PathId
 from hairpin.photos import service, storage
@@ -48,12 +49,17 @@ async def upload_photo(
     storage_path, image = await processor.store_upload(file.file)
 
     def insert_photo(session: Session) -> Photo:
-        user = authenticate_user(session, claims=claims)
+        user = lock_current_user(session, claims=claims)
         return service.insert_photo(
             session, owner_id=user.id, photo_id=photo_id, storage_path=storage_path, image=image
         )
 
-    photo = await database.run_transaction(insert_photo)
+    try:
+        photo = await database.run_transaction(insert_photo)
+    except ApiError:
+        # For example, the account was deleted while the image was decoded.
+        await run_in_threadpool(storage.delete_files, settings.media_directory, [storage_path])
+        raise
     if photo.storage_path != storage_path:
         await run_in_threadpool(storage.delete_files, settings.media_directory, [storage_path])
     return UploadedPhotoResponse.model_validate(photo)

@@ -16,6 +16,8 @@ def environment(monkeypatch, settings):
     monkeypatch.setenv("DATABASE_URL", settings.database_url)
     monkeypatch.setenv("MEDIA_DIRECTORY", str(settings.media_directory))
     monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
+    monkeypatch.setenv("OPERATOR_NAME", settings.operator_name)
+    monkeypatch.setenv("OPERATOR_CONTACT", settings.operator_contact)
     return monkeypatch
 
 

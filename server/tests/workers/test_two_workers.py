@@ -22,6 +22,8 @@ def run_worker(settings, redis_url):
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "ADMIN_KEY": settings.admin_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
+        "OPERATOR_NAME": settings.operator_name,
+        "OPERATOR_CONTACT": settings.operator_contact,
         "REDIS_URL": redis_url,
     }
     with socket.create_server(("127.0.0.1", 0)) as listener, ExitStack() as stack:

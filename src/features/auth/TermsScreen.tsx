@@ -1,50 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
-import { Text } from "@/components/Text";
-import { useFormat } from "@/hooks/useFormat";
-import { spacing } from "@/theme/tokens";
-
-import { useTermsQuery } from "./queries";
+import { DocumentScreen } from "./DocumentScreen";
 
 export function TermsScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const termsQuery = useTermsQuery();
-
   return (
-    <Screen title={t("auth.terms")}>
-      <QueryView query={termsQuery} errorTitle={t("auth.termsLoadFailed")}>
-        {({ title, version, sections }) => (
-          <>
-            <View style={styles.section}>
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
-              <Text variant="caption">
-                {t("auth.termsEffectiveDate", { date: format.dateAs(version, "full") })}
-              </Text>
-            </View>
-            {sections.map(({ heading, body }, index) => (
-              <View key={heading} style={styles.section}>
-                <Text variant="bodyStrong" role="heading">
-                  {index + 1}. {heading}
-                </Text>
-                <Text color="textSecondary" selectable>
-                  {body}
-                </Text>
-              </View>
-            ))}
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <DocumentScreen name="terms" title={t("auth.terms")} errorTitle={t("auth.termsLoadFailed")} />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.xs, paddingVertical: spacing.xs },
-});

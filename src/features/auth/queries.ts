@@ -11,14 +11,16 @@ import { useApi, useSession } from "@/api/ApiContext";
 import { readData, type ApiClient, type Schemas } from "@/api/client";
 import { CURRENT_USER_KEY } from "@/api/currentUser";
 
+export type DocumentName = "terms" | "privacy";
+
 type SignInMutation<Body> = UseMutationResult<void, Error, Body>;
 
 const authKeys = {
   methods: ["auth", "methods"],
-  terms: (language: string) => ["auth", "terms", language],
+  document: (name: DocumentName, language: string) => ["auth", name, language],
 } as const;
 
-function useLanguage(): Schemas["Language"] {
+export function useLanguage(): Schemas["Language"] {
   return useTranslation().i18n.language === "ko" ? "ko" : "en";
 }
 
@@ -32,13 +34,13 @@ export function useAuthMethods(): Schemas["AuthMethodsResponse"] {
   return data ?? { phone: true, passwordReset: true };
 }
 
-export function useTermsQuery(): UseQueryResult<Schemas["TermsResponse"]> {
+export function useDocumentQuery(name: DocumentName): UseQueryResult<Schemas["DocumentResponse"]> {
   const api = useApi();
   const language = useLanguage();
   return useQuery({
-    queryKey: authKeys.terms(language),
+    queryKey: authKeys.document(name, language),
     queryFn: ({ signal }) =>
-      readData(api.GET("/auth/terms", { params: { query: { language } }, signal })),
+      readData(api.GET(`/auth/${name}`, { params: { query: { language } }, signal })),
   });
 }
 

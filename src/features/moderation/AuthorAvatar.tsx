@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/Avatar";
+import { PhotoAvatar } from "@/features/photos/PhotoAvatar";
 
 import type { Author } from "./queries";
 
@@ -11,5 +11,5 @@ interface AuthorAvatarProps {
 
 /** Another rider's picture, wherever their content appears. */
 export function AuthorAvatar({ author, size }: AuthorAvatarProps): ReactElement {
-  return <Avatar name={author?.nickname} size={size} />;
+  return <PhotoAvatar name={author?.nickname} photo={author?.avatar} size={size} />;
 }

@@ -9,7 +9,7 @@ import { BlockedRidersScreen } from "./BlockedRidersScreen";
 import { ContentMenu } from "./ContentMenu";
 import type { Author } from "./queries";
 
-const OTHER_RIDER: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon" };
+const OTHER_RIDER: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon", avatar: null };
 
 async function openMenu(author: Author | null, options?: RenderOptions) {
   const ownItems = [{ label: "Edit", icon: "pencil" as const, onPress: jest.fn() }];

@@ -19,7 +19,7 @@ export function MyButton(): ReactElement {
       onPress={() => navigation.navigate("My")}
       style={styles.button}
     >
-      <PhotoAvatar name={user?.nickname} />
+      <PhotoAvatar name={user?.nickname} photo={user?.avatar} />
     </Touchable>
   );
 }

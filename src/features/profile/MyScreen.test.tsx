@@ -6,7 +6,7 @@ import { TEST_USER } from "@/testing/accounts";
 import { TEST_VEHICLE } from "@/testing/FakeRideServer";
 import { pressButton } from "@/testing/interactions";
 import { finishLocalRide } from "@/testing/localRides";
-import { renderScreen, startTestApp } from "@/testing/render";
+import { createFakeApi, renderScreen, startTestApp } from "@/testing/render";
 
 import { saveLanguageSetting } from "./language";
 import { MyScreen } from "./MyScreen";
@@ -14,6 +14,7 @@ import { MyScreen } from "./MyScreen";
 async function renderMyScreen() {
   const app = await renderScreen(<MyScreen />);
   await screen.findByText(TEST_USER.nickname);
+  await screen.findByText("Same as phone");
   return app;
 }
 
@@ -29,6 +30,16 @@ it("offers a guest sign-in and the settings that need no account", async () => {
   expect(await screen.findByText("Same as phone")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   expect(screen.queryByText("Sign out")).toBeNull();
+});
+
+it("does not offer a password change to a phone account", async () => {
+  const api = createFakeApi();
+  api.handle("get", "/me", () => ({ ...TEST_USER, email: null, phoneNumber: "+821012345678" }));
+
+  await renderScreen(<MyScreen />, { api });
+
+  expect(await screen.findByText("010-1234-5678")).toBeOnTheScreen();
+  expect(screen.queryByText("Change password")).toBeNull();
 });
 
 describe("language", () => {

@@ -89,6 +89,11 @@ export function MyScreen(): ReactElement {
           onPress={() => navigation.navigate("Terms")}
         />
         <ListRow
+          icon="shield-account-outline"
+          title={t("profile.privacy.title")}
+          onPress={() => navigation.navigate("PrivacyNotice")}
+        />
+        <ListRow
           icon="information-outline"
           title={t("profile.version")}
           value={Constants.expoConfig?.version}
@@ -97,11 +102,24 @@ export function MyScreen(): ReactElement {
 
       {isSignedIn && (
         <RowGroup title={t("profile.account")}>
+          {userQuery.data?.email ? (
+            <ListRow
+              icon="lock-outline"
+              title={t("auth.changePassword")}
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
+          ) : null}
           <ListRow
             icon="logout"
             title={t("profile.signOut.action")}
             trailing={null}
             onPress={() => void signOut()}
+          />
+          <ListRow
+            destructive
+            icon="account-remove-outline"
+            title={t("profile.deletion.title")}
+            onPress={() => navigation.navigate("DeleteAccount")}
           />
         </RowGroup>
       )}

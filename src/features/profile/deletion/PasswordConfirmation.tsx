@@ -1,0 +1,39 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormInput } from "@/components/FormInput";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+import { passwordFormSchema } from "../schemas";
+import { DeleteButton } from "./DeleteButton";
+
+interface PasswordConfirmationProps {
+  onSubmit: (values: { password: string }) => Promise<void>;
+}
+
+export function PasswordConfirmation({ onSubmit }: PasswordConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { password: "" },
+  });
+  const submission = useFormSubmit(form, onSubmit);
+
+  return (
+    <>
+      <FormInput
+        control={form.control}
+        name="password"
+        label={t("auth.password")}
+        hint={t("profile.password.forgotten")}
+        secureTextEntry
+        autoComplete="current-password"
+        returnKeyType="done"
+        onSubmitEditing={submission.submit}
+      />
+      <DeleteButton submission={submission} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { LIMITS } from "@/api/generated/limits";
+import { FormInput } from "@/components/FormInput";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { showToast } from "@/components/showToast";
+import { NEXT_INPUT_PROPS } from "@/features/auth/inputProps";
+import { SubmitButton } from "@/features/auth/SubmitButton";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+import { useChangePasswordMutation } from "../mutations";
+import { changePasswordFormSchema } from "../schemas";
+
+export function ChangePasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(changePasswordFormSchema),
+    defaultValues: { password: "", newPassword: "" },
+  });
+  const changePassword = useChangePasswordMutation();
+  const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
+
+  const submission = useFormSubmit(form, async (values) => {
+    await changePassword.mutateAsync(values);
+    showToast(t("auth.passwordChanged"));
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t("auth.changePassword")}
+      footer={<SubmitButton label={t("common.save")} submission={submission} />}
+    >
+      <FormInput
+        control={form.control}
+        name="password"
+        label={t("profile.password.current")}
+        hint={t("profile.password.forgotten")}
+        secureTextEntry
+        autoComplete="current-password"
+        {...NEXT_INPUT_PROPS}
+        onSubmitEditing={() => form.setFocus("newPassword")}
+      />
+      <FormInput
+        control={form.control}
+        name="newPassword"
+        label={t("auth.newPassword")}
+        hint={t("auth.passwordHint", { min: LIMITS.MIN_PASSWORD_LENGTH })}
+        secureTextEntry
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submission.submit}
+      />
+      <Notice icon="shield-check-outline" message={t("profile.password.otherDevices")} />
+    </Screen>
+  );
+}
