@@ -1,7 +1,15 @@
 import type { ExpoConfig } from "expo/config";
 
+import en from "./assets/locales/en.json";
+import ko from "./assets/locales/ko.json";
+
 const APPLICATION_ID = process.env.HAIRPIN_APPLICATION_ID ?? "app.hairpin.rider";
 const BACKGROUND_COLOR = "#161826";
+const WIDGET_NAME = "RideWidget";
+const WIDGET_DESCRIPTIONS = {
+  en: en.android.widget_description,
+  ko: ko.android.widget_description,
+};
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const sentryDsn = process.env.SENTRY_DSN;
@@ -35,8 +43,43 @@ const config: ExpoConfig = {
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
-    // Mods run in reverse order, so a plugin that removes a setting comes first.
+    // Mods run in reverse order, so a plugin that changes another's output comes first.
     "./plugins/withoutBackgroundFetch",
+    "./plugins/withoutPushNotifications",
+    ["./plugins/withWidgetDescription", WIDGET_DESCRIPTIONS],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widget`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            displayName: "Hairpin",
+            description: WIDGET_DESCRIPTIONS.en,
+            ios: { supportedFamilies: ["systemSmall"], contentMarginsDisabled: true },
+          },
+        ],
+      },
+    ],
+    [
+      "react-native-android-widget",
+      {
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            label: "Hairpin",
+            description: "@string/widget_description",
+            previewImage: "./assets/widget-preview.png",
+            minWidth: "110dp",
+            minHeight: "110dp",
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: "horizontal|vertical",
+          },
+        ],
+      },
+    ],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: BACKGROUND_COLOR },

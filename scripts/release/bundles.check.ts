@@ -4,6 +4,10 @@ import { before, describe, it } from "node:test";
 import { exportBundle, type Bundle } from "./exportBundle";
 
 const DEVELOPMENT_PATH = /^\/(dev|e2e|benchmarks|scripts|src\/testing)\/|\.test\.tsx?$/;
+const WIDGET_LIBRARIES = {
+  android: "/node_modules/react-native-android-widget/",
+  ios: "/node_modules/expo-widgets/",
+};
 
 for (const platform of ["android", "ios"] as const) {
   describe(`the ${platform} bundle`, () => {
@@ -16,6 +20,15 @@ for (const platform of ["android", "ios"] as const) {
     it("holds the app and its native services", () => {
       assert.ok(bundle.sourcePaths.includes("/src/App.tsx"));
       assert.ok(bundle.sourcePaths.includes("/src/native/createNativeServices.ts"));
+    });
+
+    it("holds its own widget library only", () => {
+      assert.deepEqual(
+        Object.values(WIDGET_LIBRARIES).filter((library) =>
+          bundle.sourcePaths.some((path) => path.includes(library)),
+        ),
+        [WIDGET_LIBRARIES[platform]],
+      );
     });
 
     it("holds no development or test code", () => {

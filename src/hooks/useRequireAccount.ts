@@ -5,6 +5,11 @@ import { useSession } from "@/api/ApiContext";
 
 let pendingAction: (() => void) | null = null;
 
+/** Runs `action` after the next sign-in, unless the guest closes Sign-in first. */
+export function setPendingAction(action: () => void): void {
+  pendingAction = action;
+}
+
 /** Returns and forgets the action that is waiting for sign-in. */
 export function takePendingAction(): (() => void) | null {
   const action = pendingAction;
@@ -23,7 +28,7 @@ export function useRequireAccount(): (action: () => void) => void {
   return useCallback(
     (action) => {
       if (session.getAccountId()) return action();
-      pendingAction = action;
+      setPendingAction(action);
       navigation.navigate("SignIn");
     },
     [navigation, session],

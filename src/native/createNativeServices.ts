@@ -10,11 +10,13 @@ import { startCrashReporting } from "./crashReporting";
 import { DATABASE_NAME, wrapSqliteDatabase } from "./database";
 import { androidDateTimePicker, iosDateTimePicker } from "./dateTimePicker";
 import { GoogleMapView } from "./GoogleMapView";
+import { subscribeToLinks } from "./links";
 import { createLocationService } from "./location";
 import { createNetwork } from "./network";
 import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
 import { openSocket } from "./socket";
+import { startWidget } from "./widget/startWidget";
 
 /** The `extra` section of app.config.ts. */
 interface BuildSettings {
@@ -31,10 +33,11 @@ export function createNativeServices(): Services {
   const sqlite = openDatabaseSync(DATABASE_NAME);
   // secure_delete overwrites removed rows, so that a deleted route cannot be read from the file.
   sqlite.execSync("PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON");
+  const database = wrapSqliteDatabase(sqlite);
 
   return {
     apiUrl: settings.apiUrl,
-    database: wrapSqliteDatabase(sqlite),
+    database,
     // The Google Maps SDK crashes without a key.
     MapView: Platform.select(settings.hasMapsKey) ? GoogleMapView : null,
     location: createLocationService(),
@@ -43,6 +46,8 @@ export function createNativeServices(): Services {
     openSocket,
     dateTimePicker: Platform.OS === "android" ? androidDateTimePicker : iosDateTimePicker,
     secureStorage,
+    subscribeToLinks,
+    updateWidget: startWidget(database),
     openSettings,
     openUrl,
     reportError,

@@ -49,11 +49,14 @@ export function createLocationService(): LocationService {
     setFixHandler = resolve;
   });
 
+  let hasReceivedFixes = false;
+
   defineTask<{ locations: Location.LocationObject[] }>(
     LOCATION_TASK_NAME,
     async ({ data, error }) => {
       // iOS reports a lost signal as an error, and updates continue.
       if (error) return;
+      hasReceivedFixes = true;
       const handleFixes = await fixHandler;
       // The system keeps the process running until this resolves.
       await handleFixes(data.locations.map(convertLocation));
@@ -86,9 +89,10 @@ export function createLocationService(): LocationService {
     async getUpdateStatus() {
       if (!(await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))) return "stopped";
       // The registration survives a force quit. Only Android's foreground service, which starts
-      // JavaScript without a UI to deliver a fix, shows that updates have kept running.
+      // JavaScript without a UI to deliver a fix, shows that updates have kept running. The widget
+      // starts it without a UI too, but delivers none.
       const isHeadless = Platform.OS === "android" && AppState.currentState === "background";
-      return isHeadless ? "running" : "registered";
+      return isHeadless && hasReceivedFixes ? "running" : "registered";
     },
     setFixHandler,
     getTimeMs: () => Date.now(),

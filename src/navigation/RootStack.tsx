@@ -46,7 +46,7 @@ export const RootStack = createNativeStackNavigator({
   },
 });
 
-type RootStackParamList = StaticParamList<typeof RootStack>;
+export type RootStackParamList = StaticParamList<typeof RootStack>;
 
 declare global {
   namespace ReactNavigation {

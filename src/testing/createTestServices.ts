@@ -3,7 +3,9 @@ import type { Network } from "@/services/network";
 import type { PhotoService } from "@/services/photos";
 import type { SecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/Services";
+import type { WidgetContent } from "@/services/widget";
 
+import { createFakeLinks, type FakeLinks } from "./createFakeLinks";
 import { createFakeLocation, type FakeLocation } from "./createFakeLocation";
 import { createFakePhotoService } from "./createFakePhotoService";
 import { createMemoryDatabase } from "./createMemoryDatabase";
@@ -42,7 +44,8 @@ export function createMemorySecureStorage(): SecureStorage {
   };
 }
 
-export interface TestServices extends Services {
+export interface TestServices extends Services, FakeLinks {
+  updateWidget: jest.Mock<Promise<void>, [WidgetContent]>;
   location: FakeLocation;
   network: FakeNetwork;
   /** `open` resolves to null until a test mocks the picked value. */
@@ -68,6 +71,8 @@ export async function createTestServices(api: FakeApi): Promise<TestServices> {
     openSocket: socketServer.openSocket,
     dateTimePicker: { kind: "dialog", open: jest.fn().mockResolvedValue(null) },
     secureStorage: createMemorySecureStorage(),
+    ...createFakeLinks(),
+    updateWidget: jest.fn().mockResolvedValue(undefined),
     openSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
     reportError: jest.fn(),

@@ -7,12 +7,14 @@ import { API_URL } from "../apiUrl";
 import { openUrl } from "./browser";
 import { dateTimePicker } from "./dateTimePicker";
 import { FakeMapView } from "./FakeMapView";
+import { subscribeToLinks } from "./links";
 import { createPreviewLocation } from "./location/createPreviewLocation";
 import { network } from "./network";
 import { photoService } from "./photos";
 import { secureStorage } from "./secureStorage";
 import { openSettings } from "./settings";
 import { openSocket } from "./socket";
+import { updateWidget } from "./widget";
 
 export async function createPreviewServices(): Promise<Services> {
   return {
@@ -25,6 +27,8 @@ export async function createPreviewServices(): Promise<Services> {
     openSocket,
     dateTimePicker,
     secureStorage,
+    subscribeToLinks,
+    updateWidget,
     openSettings,
     openUrl,
     reportError: (error) => console.error(error),

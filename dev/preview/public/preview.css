@@ -55,6 +55,10 @@ textarea[dir] {
   width: 100%;
   border: 0;
 }
+.not-running {
+  margin: auto;
+  color: #9397ab;
+}
 .status-bar {
   padding: 14px 32px 8px;
   font-weight: 600;
@@ -65,6 +69,19 @@ textarea[dir] {
   margin: 10px auto 8px;
   border-radius: 3px;
   background: #9397ab;
+}
+
+.home-screen {
+  display: grid;
+  flex: 1;
+  place-items: center;
+}
+.home-screen button.widget {
+  padding: 0;
+  border: 0;
+  background: none;
+  text-align: start;
+  cursor: pointer;
 }
 
 .controls {

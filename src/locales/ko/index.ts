@@ -16,6 +16,7 @@ import recording from "./recording.json";
 import rides from "./rides.json";
 import sharing from "./sharing.json";
 import uploads from "./uploads.json";
+import widget from "./widget.json";
 
 export const ko = mergeFiles(errors, {
   auth,
@@ -34,4 +35,5 @@ export const ko = mergeFiles(errors, {
   rides,
   sharing,
   uploads,
+  widget,
 });

@@ -10,6 +10,7 @@ import { VehicleLoader } from "@/features/garage/VehicleLoader";
 import { GarageScreen } from "@/features/garage/GarageScreen";
 import { useSellAction } from "@/features/market/useSellAction";
 import { RecentRides } from "@/features/rides/RecentRides";
+import { useWidgetSlots } from "@/features/widget/useWidgetSlots";
 
 export function GarageRoute(): ReactElement {
   return <GarageScreen />;
@@ -38,12 +39,14 @@ function EditVehicleRoute({
 
 function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>): ReactElement {
   const sellAction = useSellAction(route.params.vehicleId);
+  const widget = useWidgetSlots(route.params.vehicleId);
   return (
     <VehicleLoader vehicleId={route.params.vehicleId}>
       {(vehicle) => (
         <VehicleDetailScreen
           vehicle={vehicle}
-          menuItems={[sellAction]}
+          menuItems={[widget.menuItem, sellAction]}
+          cards={widget.card}
           rides={<RecentRides vehicleId={vehicle.id} />}
         />
       )}

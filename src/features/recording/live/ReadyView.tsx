@@ -52,6 +52,7 @@ export function ReadyView<Vehicle extends RideVehicle>({
   const { startRide, isStarting } = useStartRide(confirmStart);
   const [selectedId, setSelectedId] = useState(vehicleId);
   const vehicle = vehicles.find(({ id }) => id === selectedId) ?? vehicles[0];
+  const isSelectionUnknown = selectedId !== undefined && vehicle && vehicle.id !== selectedId;
 
   function renderMissingVehicle(): ReactElement {
     if (isGuest) {
@@ -108,6 +109,9 @@ export function ReadyView<Vehicle extends RideVehicle>({
             onPress: () => void location.openSettings(problem).catch(reportError),
           }}
         />
+      )}
+      {isSelectionUnknown && (
+        <Notice tone="warning" message={t("recording.ready.unknownVehicle")} />
       )}
       {vehicle ? (
         <Card padded={false} style={styles.card}>
