@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: radii.control,
   },
-  equalWidth: { flex: 1 },
+  equalWidth: { flex: 1, paddingHorizontal: 2 },
   selected: { borderColor: colors.accent },
 });

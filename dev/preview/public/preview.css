@@ -138,3 +138,8 @@ textarea[dir] {
   font: inherit;
   cursor: pointer;
 }
+
+/* A multiline input grows from one line, as on a phone. */
+textarea {
+  field-sizing: content;
+}
