@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 
 import { useSession } from "@/api/ApiContext";
 import { Button } from "@/components/Button";
+import { Logo } from "@/components/Logo";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -13,7 +14,6 @@ import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
 
 import { EmailSignInForm } from "./EmailSignInForm";
-import { Logo } from "./Logo";
 import { PhoneNumberForm } from "./PhoneNumberForm";
 import { useAuthMethods } from "./queries";
 import { SignInArtwork } from "./SignInArtwork";
