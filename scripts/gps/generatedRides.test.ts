@@ -126,6 +126,24 @@ it("continues when the clock moves back", () => {
   );
 });
 
+it("adds no time when the clock jumps forward at speed", () => {
+  const steps = fc.oneof(fc.integer({ min: 60, max: 600 }), fc.constant(86_400));
+  assertTolerates(steps, (fixes, start, stepSeconds) =>
+    fixes.map((fix, index) =>
+      index >= start ? { ...fix, timeMs: fix.timeMs + stepSeconds * 1000 } : fix,
+    ),
+  );
+});
+
+it("counts the time of a stop without a signal", () => {
+  const speedMps = (second: number) => Math.min(20, Math.max(0, Math.abs(second - 120) - 60) * 4);
+  const { fixes } = generateFixes({ durationSeconds: DURATION_SECONDS, speedMps });
+
+  const { figures } = replayFixes(fixes.filter((_, index) => index < 58 || index > 182));
+
+  expect(figures.movingSeconds).toBe(DURATION_SECONDS);
+});
+
 it("continues when the clock moves back an hour and is then restored", () => {
   assertTolerates(fc.integer({ min: 2, max: 15 }), (fixes, start, length) =>
     fixes.map((fix, index) =>

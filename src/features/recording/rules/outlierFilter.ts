@@ -17,6 +17,10 @@ const SIGNAL_LOSS_SECONDS = 10;
 const CONFIRMATION_COUNT = 3;
 /** Consistent fixes that overrule the trusted track; a shorter excursion is a spike. */
 const OVERRULE_COUNT = 6;
+const MIN_CLOCK_JUMP_MS = 30_000;
+const MAX_CLOCK_JUMP_INTERVAL_MS = 2000;
+/** A vehicle that is faster than this cannot stop within the distance between two fixes. */
+const MIN_CLOCK_JUMP_SPEED_MPS = 8;
 
 type FixPair = [LocationFix, LocationFix];
 
@@ -125,6 +129,23 @@ export function filterOutliers(filter: OutlierFilter, fix: LocationFix): Outlier
   return candidates.length >= requiredCount
     ? passFixes(filter, candidates)
     : { filter: { trusted, candidates }, passed: [], isJump: false };
+}
+
+/**
+ * How far the clock jumped forward before `fix`, or 0. After a tunnel the rider is elsewhere; after
+ * a clock jump they are still at speed, one step further along the track.
+ */
+export function measureClockJumpMs({ trusted }: OutlierFilter, fix: LocationFix): number {
+  if (!trusted) return 0;
+  const [previous, last] = trusted;
+  const intervalMs = last.timeMs - previous.timeMs;
+  const jumpMs = fix.timeMs - last.timeMs - intervalMs;
+  if (jumpMs < MIN_CLOCK_JUMP_MS || intervalMs > MAX_CLOCK_JUMP_INTERVAL_MS) return 0;
+
+  const speedMps = Math.min(calculateSpeedMps(previous, last), fix.speedMps || Infinity);
+  const predicted = { lat: 2 * last.lat - previous.lat, lng: 2 * last.lng - previous.lng };
+  const isNextStep = calculateDistanceM(predicted, fix) <= calculateDistanceM(previous, last) / 2;
+  return speedMps >= MIN_CLOCK_JUMP_SPEED_MPS && isNextStep ? jumpMs : 0;
 }
 
 /** The held fixes to keep when the segment ends before they are confirmed. */

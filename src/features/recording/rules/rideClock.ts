@@ -3,7 +3,7 @@ const MAX_FIX_LEAD_MS = 5000;
 const RESYNC_AFTER_MS = 3000;
 const RESTORED_CLOCK_TOLERANCE_MS = 10_000;
 
-/** Maps the device clock and fix timestamps to ride time, which never decreases. */
+/** Maps the device clock and fix timestamps to ride time, in which points never go back. */
 export interface RideClock {
   deviceTimeMs: number;
   deviceOffsetMs: number;
@@ -53,6 +53,16 @@ function isClockRestored({ deviceOffsetMs }: RideClock, elapsedMs: number): bool
     excessMs >= 0 &&
     excessMs <= RESTORED_CLOCK_TOLERANCE_MS
   );
+}
+
+/** Takes a forward jump, which the latest fix has revealed, out of ride time. */
+export function removeClockJump(clock: RideClock, jumpMs: number): RideClock {
+  return {
+    ...clock,
+    deviceOffsetMs: clock.deviceOffsetMs - jumpMs,
+    fixOffsetMs: clock.fixOffsetMs - jumpMs,
+    fixTimeMs: clock.fixTimeMs - jumpMs,
+  };
 }
 
 /** Makes fixes from before the current ride time out of range. */

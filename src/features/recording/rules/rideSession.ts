@@ -7,6 +7,7 @@ import {
   filterOutliers,
   flushCandidates,
   isUsableFix,
+  measureClockJumpMs,
   type OutlierFilter,
 } from "./outlierFilter";
 import {
@@ -15,6 +16,7 @@ import {
   createRideClock,
   excludeEarlierFixes,
   getRideTimeMs,
+  removeClockJump,
   type RideClock,
 } from "./rideClock";
 import { addPoint, convertToFigures, EMPTY_STATISTICS, type RideStatistics } from "./statistics";
@@ -145,7 +147,10 @@ export function addFixes(
     step.session.clock = clock;
     if (timeMs === null) continue;
 
-    const result = filterOutliers(step.session.outliers, sanitizeFix(fix, timeMs));
+    const jumpMs = measureClockJumpMs(step.session.outliers, sanitizeFix(fix, timeMs));
+    if (jumpMs > 0) step.session.clock = removeClockJump(clock, jumpMs);
+
+    const result = filterOutliers(step.session.outliers, sanitizeFix(fix, timeMs - jumpMs));
     step.session.outliers = result.filter;
     if (result.isJump) splitAtJump(step);
     appendMovement(step, result.passed);
