@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
@@ -21,7 +21,7 @@ import { SignInArtwork } from "./SignInArtwork";
 /** The artwork takes the window's height that is left after this, within its style's bounds. */
 const FORM_HEIGHT = 560;
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ notice }: { notice?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height: windowHeight } = useWindowDimensions();
@@ -46,6 +46,7 @@ export function SignInScreen(): ReactElement {
           <Text color="textSecondary">{t("auth.tagline")}</Text>
         </View>
         {isSessionExpired && <Notice tone="warning" message={t("auth.sessionExpired")} />}
+        {notice}
         {methods.phone && (
           <SegmentedControl
             accessibilityLabel={t("auth.method")}

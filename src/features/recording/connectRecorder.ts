@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { AppState } from "react-native";
 
-import type { Session } from "@/api/session";
+import { selectAccountId, type Session } from "@/api/session";
 import { i18n } from "@/locales/i18n";
 import type { Services } from "@/services/Services";
 
@@ -41,8 +41,9 @@ export async function connectRecorder(
   await recorder.setOwner(session.getAccountId()).catch(services.reportError);
   if (AppState.currentState !== "background") await restoreUpdates();
 
-  const unsubscribe = session.subscribeToAccount((accountId) => {
-    recorder.setOwner(accountId).catch(services.reportError);
+  const unsubscribe = session.store.subscribe((state) => {
+    // The server can end a session while the phone is in a pocket, and the ride must go on.
+    if (!state.isExpired) recorder.setOwner(selectAccountId(state)).catch(services.reportError);
   });
   const appStateSubscription = AppState.addEventListener("change", (state) => {
     if (state === "active") void restoreUpdates();

@@ -6,6 +6,11 @@ import { PhoneSignInScreen } from "@/features/auth/PhoneSignInScreen";
 import { SignInScreen } from "@/features/auth/SignInScreen";
 import { SignUpScreen } from "@/features/auth/SignUpScreen";
 import { TermsScreen } from "@/features/auth/TermsScreen";
+import { ActiveRideNotice } from "@/features/recording/ActiveRideNotice";
+
+function SignInRoute(): ReactElement {
+  return <SignInScreen notice={<ActiveRideNotice />} />;
+}
 
 function SignUpRoute({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   return <SignUpScreen initialEmail={route.params.email} />;
@@ -21,7 +26,7 @@ function PasswordResetRoute({ route }: StaticScreenProps<{ email: string }>): Re
 
 /** These exist only while signed out, so a sign-in closes them all. */
 export const signedOutScreens = {
-  SignIn: SignInScreen,
+  SignIn: SignInRoute,
   SignUp: SignUpRoute,
   PhoneSignIn: PhoneSignInRoute,
   PasswordReset: PasswordResetRoute,

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSession } from "@/api/ApiContext";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { showToast } from "@/components/showToast";
@@ -16,6 +17,7 @@ export function FinishSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
+  const session = useSession();
   const recorder = useRecorder();
   const isShort = useRecorderState(
     ({ ride }) => ride !== null && ride.distanceM < MIN_RIDE_DISTANCE_M,
@@ -24,7 +26,12 @@ export function FinishSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   async function finishRide(): Promise<void> {
     const ride = await recorder.finishRide();
-    navigation.dispatch(StackActions.replace("RideDetail", { rideId: ride.id }));
+    // After the session has expired, the ride waits for its owner's next sign-in.
+    navigation.dispatch(
+      session.getAccountId()
+        ? StackActions.replace("RideDetail", { rideId: ride.id })
+        : StackActions.replace("SignIn"),
+    );
   }
 
   async function discardRide(): Promise<void> {
