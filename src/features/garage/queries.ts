@@ -1,7 +1,10 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+
+import { applyQueuedMileage, useQueuedMileage } from "./queuedMileage";
 
 export type Vehicle = Schemas["VehicleResponse"];
 export type VehicleKind = Schemas["VehicleKind"];
@@ -14,9 +17,14 @@ export const vehicleKeys = {
 /** The whole garage, oldest first. It is always persisted, so that a ride can start offline. */
 export function useVehiclesQuery(): UseQueryResult<Vehicle[]> {
   const api = useApi();
+  const additions = useQueuedMileage();
   return useQuery({
     queryKey: vehicleKeys.list,
     queryFn: async ({ signal }) => (await readData(api.GET("/vehicles", { signal }))).items,
+    select: useCallback(
+      (vehicles: Vehicle[]) => vehicles.map((vehicle) => applyQueuedMileage(vehicle, additions)),
+      [additions],
+    ),
     enabled: useAccountId() !== null,
     meta: { persistence: "always" },
   });

@@ -45,10 +45,12 @@ export function useMileageOffer(ride: Ride): MileageOffer | null {
   });
 
   if (!vehicle || isDeclined === undefined || !canAddMileage(ride, vehicle)) return null;
+  const { id, mileageKm, mileageSetAt } = vehicle;
+  const addition = { vehicle: { id, mileageKm, mileageSetAt }, distanceM: ride.distanceM };
   return {
     vehicle,
     isDeclined,
-    accept: () => void runCommand(({ confirmMileage }) => confirmMileage()),
+    accept: () => void runCommand(({ confirmMileage }) => confirmMileage(addition)),
     decline() {
       queryClient.setQueryData(queryKey, true);
       writeValue(database, ownerId, storageKey, true).catch(reportError);

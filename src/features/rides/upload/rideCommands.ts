@@ -1,3 +1,4 @@
+import type { MileageAddition } from "@/features/garage/queuedMileage";
 import { changeLocalRideId } from "@/features/recording/localRides";
 import { deleteUploadItem, enqueueUpload, listUploadItems } from "@/features/uploads/uploadItems";
 import type { UploadQueue } from "@/features/uploads/UploadQueue";
@@ -7,7 +8,7 @@ import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./rideIt
 /** Each command resolves once it is stored on the phone and shows on every screen. */
 export interface RideCommands {
   editRide(edits: readonly RideEdit[]): Promise<void>;
-  confirmMileage(): Promise<void>;
+  confirmMileage(addition: MileageAddition): Promise<void>;
   /** Also discards whatever was still queued for the ride. */
   deleteRide(): Promise<void>;
   /** Queues a local ride and its changes under `newRideId`, after another phone deleted its id. */
@@ -28,9 +29,9 @@ export function createRideCommands(
           await enqueueUpload(transaction, { ...subject, kind: RIDE_ITEM_KINDS.edit, payload });
         }
       }),
-    confirmMileage: () =>
+    confirmMileage: (payload) =>
       queue.runTransaction((transaction) =>
-        enqueueUpload(transaction, { ...subject, kind: RIDE_ITEM_KINDS.mileage, payload: null }),
+        enqueueUpload(transaction, { ...subject, kind: RIDE_ITEM_KINDS.mileage, payload }),
       ),
     saveAsNewRide: (newRideId) =>
       queue.runTransaction(async (transaction) => {

@@ -1,4 +1,5 @@
 import { ApiError } from "@/api/errors";
+import { MILEAGE_ITEM_KIND } from "@/features/garage/queuedMileage";
 import type { LocalRide } from "@/features/recording/localRides";
 
 /** The kinds of upload item whose subject is a ride's id. */
@@ -9,7 +10,8 @@ export const RIDE_ITEM_KINDS = {
   recording: "ride.recording",
   /** Payload: RideEdit. */
   edit: "ride.edit",
-  mileage: "ride.mileage",
+  /** Payload: MileageAddition. */
+  mileage: MILEAGE_ITEM_KIND,
   deletion: "ride.deletion",
 } as const;
 

@@ -95,7 +95,7 @@ async function runSimulation() {
       expected.title = `Ride ${rideId}`;
     }
     if (random() < 0.3) {
-      await commands.confirmMileage();
+      await commands.confirmMileage({ vehicle: TEST_VEHICLE, distanceM: 0 });
       expected.isMileageConfirmed = true;
     }
     if (random() < 0.05) {
