@@ -1,3 +1,4 @@
+import type { ApiError } from "@/api/errors";
 import type { SqlExecutor } from "@/services/database";
 
 import type { UploadItem } from "./uploadItems";
@@ -16,6 +17,8 @@ export interface UploadHandler<Payload = unknown> {
   isPrerequisite?: boolean;
   /** The item is not counted as pending, and a refusal discards it. */
   isBestEffort?: boolean;
+  /** Selects the 4xx responses that are retried with backoff, because their cause can end. */
+  isTemporaryError?(error: ApiError): boolean;
   /**
    * Must be idempotent, because it runs again after a lost response or a killed app. The item stays
    * in the store until this resolves: write the response to the query cache first, so that no screen

@@ -91,7 +91,7 @@ export function createUploadQueue({
       reportProgress(0);
       await handler.send(item, { signal, reportProgress });
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isRefusal(error) || handler.isTemporaryError?.(error)) throw error;
       if (!handler.isBestEffort) return updateRefusal(database, item.id, error);
     }
     await database.runTransaction((transaction) => removeItem(transaction, item));

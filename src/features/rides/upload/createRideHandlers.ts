@@ -59,6 +59,8 @@ export function createRideHandlers({
   const activeStateHandler: UploadHandler<LocalRide> = {
     kind: RIDE_ITEM_KINDS.activeState,
     isBestEffort: true,
+    // The request that ends the other ride may still be queued or in flight.
+    isTemporaryError: ({ code }) => code === "active_ride_exists",
     async send({ id: itemId, ownerId, payload: ride }, { signal }) {
       const params = { path: { id: ride.id } };
       // Item ids only grow, so they serve as revisions.

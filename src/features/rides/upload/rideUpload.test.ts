@@ -120,6 +120,17 @@ describe("an active ride", () => {
     expect(server.rides.get(id)?.ride.state).toBe("paused");
   });
 
+  it("has its state on the server once another phone's ride has ended", async () => {
+    const { queue, recorder, server, waitForUploads } = await setUp();
+    const remote = server.addRide(TEST_USER.id, createServerRide({ state: "recording" }));
+    const { id } = await recorder.startRide(TEST_VEHICLE);
+    await waitForUploads();
+    remote.ride.state = "finished";
+    queue.resumeUploads();
+    await waitForUploads();
+    expect(server.rides.get(id)?.ride.state).toBe("recording");
+  });
+
   it("uploads when finished although another phone's ride is active", async () => {
     const { recorder, server, waitForUploads } = await setUp();
     server.addRide(TEST_USER.id, createServerRide({ state: "recording" }));
@@ -156,7 +167,7 @@ describe("a change", () => {
     services.network.setConnected(false);
     const { id } = await finishLocalRide(runtime);
     await getCommands(id).editRide([{ title: "Namsan" }, { story: "Dry roads." }]);
-    await getCommands(id).confirmMileage();
+    await getCommands(id).confirmMileage({ vehicle: TEST_VEHICLE, distanceM: 2000 });
     services.network.setConnected(true);
     await waitForUploads();
     expect(server.rides.get(id)?.ride).toMatchObject({
