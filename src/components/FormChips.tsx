@@ -12,6 +12,8 @@ interface FormChipsProps<Values extends FieldValues, Output> extends FieldBindin
   label: string;
   hint?: string;
   options: readonly Option<string>[];
+  /** Pressing the selected chip sets the value to null. */
+  clearable?: boolean;
 }
 
 /** A single choice among a few options, all of them visible. */
@@ -21,6 +23,7 @@ export function FormChips<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  clearable = false,
 }: FormChipsProps<Values, Output>): ReactElement {
   const { field, error } = useFieldController({ control, name });
   return (
@@ -32,7 +35,9 @@ export function FormChips<Values extends FieldValues, Output>({
             label={option.label}
             icon={option.icon}
             selected={option.value === field.value}
-            onPress={() => field.onChange(option.value)}
+            onPress={() =>
+              field.onChange(clearable && option.value === field.value ? null : option.value)
+            }
           />
         ))}
       </ChipRow>

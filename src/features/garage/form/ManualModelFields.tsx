@@ -42,6 +42,7 @@ export function ManualModelFields({ form }: ManualModelFieldsProps): ReactElemen
       <FormChips
         control={control}
         name="category"
+        clearable
         label={t("garage.form.category")}
         options={MOTORCYCLE_CATEGORIES.map((value) => ({
           value,

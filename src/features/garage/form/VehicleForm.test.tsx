@@ -94,6 +94,19 @@ describe("editing", () => {
     );
   });
 
+  it("clears the category when its chip is pressed again", async () => {
+    const vehicle = buildVehicle({ category: "cruiser" });
+    const { vehicles } = await renderVehicleScreen(vehicle, (loaded) => (
+      <EditVehicleScreen vehicle={loaded} />
+    ));
+    await screen.findByLabelText("Model");
+
+    pressButton("Cruiser");
+    pressButton("Save");
+
+    await waitFor(() => expect(vehicles.get(vehicle.id)?.category).toBeNull());
+  });
+
   it("moves an Interested vehicle to Owned with its mileage", async () => {
     const vehicle = buildVehicle({ kind: "interested", mileageKm: 0 });
     const { vehicles } = await renderVehicleScreen(vehicle, (loaded) => (
