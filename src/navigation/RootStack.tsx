@@ -11,6 +11,7 @@ import { catalogScreens } from "./routes/catalog";
 import { communityScreens } from "./routes/community";
 import { crewsScreens } from "./routes/crews";
 import { garageScreens } from "./routes/garage";
+import { maintenanceScreens } from "./routes/maintenance";
 import { marketScreens } from "./routes/market";
 import { moderationScreens } from "./routes/moderation";
 import { profileScreens } from "./routes/profile";
@@ -35,6 +36,7 @@ export const RootStack = createNativeStackNavigator({
     ...communityScreens,
     ...crewsScreens,
     ...garageScreens,
+    ...maintenanceScreens,
     ...marketScreens,
     ...moderationScreens,
     ...profileScreens,

@@ -7,6 +7,7 @@ from dev.server.seed.accounts import seed_riders
 from dev.server.seed.catalog import seed_catalog
 from dev.server.seed.crews import seed_crews
 from dev.server.seed.listings import seed_listings
+from dev.server.seed.maintenance import seed_maintenance
 from dev.server.seed.posts import seed_posts
 from dev.server.seed.ride_photos import seed_ride_photos
 from dev.server.seed.rides import seed_garages
@@ -37,4 +38,5 @@ def seed_domains(session: Session, settings: Settings) -> None:
         seed_ride_photos(session, settings, garage.rides)
         for vehicle in garage.owned_vehicles:
             seed_album(session, settings, vehicle)
+            seed_maintenance(session, vehicle)
     seed_shared_rides(session, garages.values())

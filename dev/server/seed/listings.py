@@ -7,6 +7,7 @@ from uuid import uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.server.seed.maintenance import build_service_records
 from dev.server.seed.photos import list_demo_photo_names, seed_photo
 from hairpin.accounts.models import User
 from hairpin.catalog.models import Brand, CatalogModel
@@ -104,6 +105,8 @@ def seed_listings(session: Session, settings: Settings, riders: dict[str, User])
         listing = session.get_one(Listing, request.id)
         listing.created_at = get_current_time() - (index + 0.2) * LISTING_INTERVAL
         listing.updated_at = listing.created_at
+        if not demo.maintenance_notes:
+            listing.service_records = build_service_records(demo.mileage_km)
 
 
 def _build_request(

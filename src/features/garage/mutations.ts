@@ -27,7 +27,7 @@ function updateCachedVehicles(
   void queryClient.invalidateQueries({ refetchType: "none" });
 }
 
-function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
+export function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
   updateCachedVehicles(queryClient, (vehicles) =>
     vehicles.some((vehicle) => vehicle.id === saved.id)
       ? vehicles.map((vehicle) => (vehicle.id === saved.id ? saved : vehicle))

@@ -49,6 +49,12 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
           ) : (
             <Tag tone="danger" label={t(`market.moderationTags.${moderationState}`)} />
           )}
+          {listing.serviceRecordCount > 0 && (
+            <Tag
+              tone="accent"
+              label={t("maintenance.service.recordCount", { count: listing.serviceRecordCount })}
+            />
+          )}
         </View>
       </View>
     </Card>

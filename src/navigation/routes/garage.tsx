@@ -8,6 +8,7 @@ import { EditVehicleScreen } from "@/features/garage/form/EditVehicleScreen";
 import type { VehicleKind } from "@/features/garage/queries";
 import { VehicleLoader } from "@/features/garage/VehicleLoader";
 import { GarageScreen } from "@/features/garage/GarageScreen";
+import { MaintenanceCards } from "@/features/maintenance/MaintenanceCards";
 import { useSellAction } from "@/features/market/useSellAction";
 import { RecentRides } from "@/features/rides/RecentRides";
 import { useWidgetSlots } from "@/features/widget/useWidgetSlots";
@@ -46,7 +47,12 @@ function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>)
         <VehicleDetailScreen
           vehicle={vehicle}
           menuItems={[widget.menuItem, sellAction]}
-          cards={widget.card}
+          cards={
+            <>
+              {widget.card}
+              <MaintenanceCards vehicle={vehicle} />
+            </>
+          }
           rides={<RecentRides vehicleId={vehicle.id} />}
         />
       )}

@@ -6,6 +6,7 @@ import { SavedPostsSection } from "@/features/community/SavedPostsSection";
 import { NextCrewRide } from "@/features/crews/schedules/NextCrewRide";
 import { RideStartCard } from "@/features/garage/RideStartCard";
 import { HomeScreen } from "@/features/home/HomeScreen";
+import { InlineReminder } from "@/features/maintenance/reminders/InlineReminder";
 import { MyButton } from "@/features/profile/MyButton";
 import { StartRideButton } from "@/features/recording/StartRideButton";
 import { RecentRides } from "@/features/rides/RecentRides";
@@ -27,6 +28,7 @@ export function HomeRoute(): ReactElement {
     >
       <RemoteRideNotice />
       <RideStartCard
+        renderReminder={(vehicle) => <InlineReminder vehicle={vehicle} />}
         renderStartButton={(vehicle) => (
           <StartRideButton vehicle={vehicle} confirmStart={confirmStart} />
         )}

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { RideReminders } from "@/features/maintenance/reminders/RideReminders";
 import { RideDetailScreen } from "@/features/rides/detail/RideDetailScreen";
 import { RidePhotos } from "@/features/rides/detail/RidePhotos";
 import { EditRideScreen } from "@/features/rides/EditRideScreen";
@@ -14,7 +15,12 @@ function RideDetailRoute({ route }: RideRouteProps): ReactElement {
   const { rideId } = route.params;
   const shareSlots = useShareSlots(rideId);
   return (
-    <RideDetailScreen rideId={rideId} photos={<RidePhotos rideId={rideId} />} {...shareSlots} />
+    <RideDetailScreen
+      rideId={rideId}
+      reminder={<RideReminders rideId={rideId} />}
+      photos={<RidePhotos rideId={rideId} />}
+      {...shareSlots}
+    />
   );
 }
 

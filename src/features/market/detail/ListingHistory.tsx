@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Text } from "@/components/Text";
+import { ServiceHistorySection } from "@/features/maintenance/listing/ServiceHistorySection";
 import { spacing } from "@/theme/tokens";
 
 import { AccidentTag } from "../AccidentTag";
@@ -14,7 +15,8 @@ import type { Listing } from "../types";
 /** What the seller states about accidents and maintenance. */
 export function ListingHistory({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
-  const { accidentDeclaration, accidentHistory, maintenanceNotes } = listing;
+  const { accidentDeclaration, accidentHistory, maintenanceNotes, serviceRecords } = listing;
+  const hasServiceHistory = serviceRecords.length > 0;
   return (
     <>
       <SectionHeading title={t("market.fields.accident")} />
@@ -23,12 +25,17 @@ export function ListingHistory({ listing }: { listing: Listing }): ReactElement 
         {accidentHistory ? <Text selectable>{accidentHistory}</Text> : null}
         <Notice plain message={t("market.detail.declarationNotice")} />
       </Card>
-      <SectionHeading title={t("market.fields.maintenance")} />
-      <Card>
-        <Text selectable color={maintenanceNotes ? "text" : "textSecondary"}>
-          {maintenanceNotes || t("market.detail.noMaintenance")}
-        </Text>
-      </Card>
+      {hasServiceHistory && <ServiceHistorySection records={serviceRecords} />}
+      {(maintenanceNotes !== "" || !hasServiceHistory) && (
+        <>
+          <SectionHeading title={t("market.fields.maintenance")} />
+          <Card>
+            <Text selectable color={maintenanceNotes ? "text" : "textSecondary"}>
+              {maintenanceNotes || t("market.detail.noMaintenance")}
+            </Text>
+          </Card>
+        </>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { FormChips } from "@/components/FormChips";
 import { FormInput } from "@/components/FormInput";
 
 import { ACCIDENT_DECLARATIONS, type ListingFormApi } from "./listingSchema";
+import { ServiceHistoryField } from "./ServiceHistoryField";
 
 export function ConditionFields({ form }: { form: ListingFormApi }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function ConditionFields({ form }: { form: ListingFormApi }): ReactElemen
           multiline
         />
       )}
+      <ServiceHistoryField form={form} />
       <FormInput
         control={control}
         name="maintenanceNotes"

@@ -57,6 +57,7 @@ export const listingSchema = z
     ),
     accidentHistory: historySchema,
     maintenanceNotes: historySchema,
+    includesServiceHistory: z.boolean(),
     description: createTextSchema({ max: LIMITS.MAX_LISTING_DESCRIPTION_LENGTH }),
   })
   .refine((values) => values.accidentDeclaration !== "repaired" || values.accidentHistory !== "", {
@@ -86,6 +87,7 @@ export function createInitialValues(region: Region | null, vehicle?: Vehicle): L
     accidentDeclaration: null,
     accidentHistory: "",
     maintenanceNotes: "",
+    includesServiceHistory: false,
     description: "",
   };
 }
@@ -104,6 +106,7 @@ export function convertListingToValues(listing: Listing): ListingFormValues {
     accidentDeclaration: listing.accidentDeclaration,
     accidentHistory: listing.accidentHistory,
     maintenanceNotes: listing.maintenanceNotes,
+    includesServiceHistory: listing.serviceRecordCount > 0,
     description: listing.description,
   };
 }

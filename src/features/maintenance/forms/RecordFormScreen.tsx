@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useIsOnline } from "@/api/connectivity";
+import { useErrorMessage } from "@/api/useErrorMessage";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { showToast } from "@/components/showToast";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+
+interface Deletion {
+  /** The button's name. `title` and `message` are the question's. */
+  label: string;
+  title: string;
+  message: string;
+  deleteRecord: () => Promise<unknown>;
+}
+
+interface RecordFormScreenProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  title: string;
+  subtitle: string;
+  onSave: (values: Output) => Promise<unknown>;
+  /** Runs after a save, before the screen closes. */
+  onSaved?: (values: Output) => Promise<void>;
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+/** The frame of the service, fuel and reminder forms. It closes after a save or a deletion. */
+export function RecordFormScreen<Values extends FieldValues, Output>({
+  form,
+  title,
+  subtitle,
+  onSave,
+  onSaved,
+  deletion,
+  children,
+}: RecordFormScreenProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const requestConfirmation = useConfirmation();
+  const getErrorMessage = useErrorMessage();
+  const { allowLeave } = useDiscardPrompt(useFormState({ control: form.control }).isDirty);
+
+  function closeScreen(): void {
+    allowLeave();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+    await onSave(values);
+    showToast(t("maintenance.entry.saved"));
+    await onSaved?.(values);
+    closeScreen();
+  });
+
+  async function confirmAndDelete({ title, message, deleteRecord }: Deletion): Promise<void> {
+    const question = { title, message, confirmLabel: t("common.delete"), destructive: true };
+    if (!(await requestConfirmation(question))) return;
+    try {
+      await deleteRecord();
+      showToast(t("maintenance.entry.deleted"));
+      closeScreen();
+    } catch (error) {
+      showToast(getErrorMessage(error), "error");
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      backIcon="close"
+      actions={
+        deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            label={deletion.label}
+            disabled={!isOnline}
+            onPress={() => void confirmAndDelete(deletion)}
+          />
+        )
+      }
+      footer={
+        <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            variant="filled"
+            label={t("common.save")}
+            loading={isSubmitting}
+            disabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

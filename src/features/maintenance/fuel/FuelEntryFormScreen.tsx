@@ -1,0 +1,97 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormNumberInput } from "@/components/FormNumberInput";
+import { FormToggle } from "@/components/FormToggle";
+import type { Vehicle } from "@/features/garage/queries";
+import { toLocalDate } from "@/utils/localDateTime";
+
+import { formatKm } from "../formatMaintenance";
+import { FieldRow, fieldStyles } from "../forms/FieldRow";
+import { ReadingFields } from "../forms/ReadingFields";
+import { RecordFormScreen } from "../forms/RecordFormScreen";
+import { formatFieldNumber, fuelEntrySchema, MILLILITRES_PER_LITRE } from "../forms/schemas";
+import { useMileagePrompts } from "../forms/useMileagePrompts";
+import { useRecordMutations } from "../mutations";
+import type { FuelEntry } from "../types";
+
+interface FuelEntryFormScreenProps {
+  vehicle: Vehicle;
+  /** The entry to edit. */
+  entry?: FuelEntry;
+}
+
+export function FuelEntryFormScreen({ vehicle, entry }: FuelEntryFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { saveRecord, deleteRecord } = useRecordMutations("fuel", vehicle.id, entry?.id);
+  const { saveWithJumpPrompt, offerMileageUpdate } = useMileagePrompts(vehicle);
+  const form = useForm({
+    resolver: zodResolver(fuelEntrySchema),
+    defaultValues: {
+      occurredOn: entry?.occurredOn ?? toLocalDate(new Date()),
+      // Not prefilled: the vehicle's mileage lacks unrecorded rides, which would skew the economy.
+      mileageKm: formatFieldNumber(entry?.mileageKm),
+      volumeLitres: formatFieldNumber(entry && entry.volumeMl / MILLILITRES_PER_LITRE),
+      costKrw: formatFieldNumber(entry?.costKrw),
+      isFullTank: entry?.isFullTank ?? true,
+      hasMissedFill: entry?.hasMissedFill ?? false,
+    },
+  });
+  const { control } = form;
+
+  return (
+    <RecordFormScreen
+      form={form}
+      title={t(entry ? "maintenance.fuel.edit" : "maintenance.fuel.add")}
+      subtitle={vehicle.name}
+      onSave={(request) => saveWithJumpPrompt(saveRecord, request)}
+      onSaved={offerMileageUpdate}
+      deletion={
+        entry && {
+          label: t("maintenance.entry.delete"),
+          title: t("maintenance.entry.deleteTitle"),
+          message: t("maintenance.fuel.deleteMessage"),
+          deleteRecord,
+        }
+      }
+    >
+      <ReadingFields
+        control={control}
+        dateName="occurredOn"
+        mileageName="mileageKm"
+        hint={t("maintenance.fields.mileageHint", { mileage: formatKm(vehicle.mileageKm, t) })}
+      />
+      <FieldRow>
+        <FormNumberInput
+          control={control}
+          name="volumeLitres"
+          kind="decimal"
+          label={t("maintenance.fuel.volume")}
+          unit={t("maintenance.fuel.litresUnit")}
+          style={fieldStyles.field}
+        />
+        <FormNumberInput
+          control={control}
+          name="costKrw"
+          label={t("maintenance.fields.cost")}
+          unit={t("common.units.won")}
+          style={fieldStyles.field}
+        />
+      </FieldRow>
+      <FormToggle
+        control={control}
+        name="isFullTank"
+        label={t("maintenance.fuel.fullTank")}
+        hint={t("maintenance.fuel.fullTankHint")}
+      />
+      <FormToggle
+        control={control}
+        name="hasMissedFill"
+        label={t("maintenance.fuel.missedFill")}
+        hint={t("maintenance.fuel.missedFillHint")}
+      />
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Figure } from "@/components/Figure";
+import { Tag } from "@/components/Tag";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/hooks/useFormat";
+import { spacing } from "@/theme/tokens";
+import { formatNumber } from "@/utils/formatNumber";
+
+import { formatKm } from "../formatMaintenance";
+import { MILLILITRES_PER_LITRE } from "../forms/schemas";
+import type { FuelEntry } from "../types";
+
+export function FuelEntryRow({ entry }: { entry: FuelEntry }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const litres = entry.volumeMl / MILLILITRES_PER_LITRE;
+  const details = [
+    `${formatNumber(litres, 2)}\u00a0${t("maintenance.fuel.litresUnit")}`,
+    t("maintenance.fuel.unitPrice", { price: format.price(entry.costKrw / litres) }),
+  ];
+
+  return (
+    <View style={styles.content}>
+      <View style={styles.row}>
+        <Text variant="heading" tabular>
+          {format.price(entry.costKrw)}
+        </Text>
+        {entry.economy && (
+          <Figure
+            size="small"
+            value={entry.economy.kmPerLitre.toFixed(1)}
+            unit={t("maintenance.fuel.economyUnit")}
+          />
+        )}
+        {!entry.isFullTank && <Tag label={t("maintenance.fuel.tags.partial")} />}
+        {entry.hasMissedFill && <Tag tone="warning" label={t("maintenance.fuel.tags.missed")} />}
+        {entry.isFullTank && !entry.hasMissedFill && !entry.economy && (
+          <Tag tone="accent" label={t("maintenance.fuel.tags.full")} />
+        )}
+      </View>
+      <View style={styles.row}>
+        <Text variant="caption">
+          {`${format.date(entry.occurredOn)} · ${formatKm(entry.mileageKm, t)}`}
+        </Text>
+        <Text variant="caption">{details.join(" · ")}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});
