@@ -14,6 +14,7 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { spacing } from "@/theme/tokens";
 
+import { ListCell } from "./ListCell";
 import { Notice } from "./Notice";
 import { QueryFallback, type QueryState } from "./QueryFallback";
 import { Spinner } from "./Spinner";
@@ -109,6 +110,7 @@ export function PagedList<Item>({
       {...listProps}
       ref={listRef}
       data={data}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={
         header ? <View style={[styles.item, styles.header]}>{header}</View> : null
