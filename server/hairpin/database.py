@@ -1,16 +1,16 @@
 """The declarative base, the connection pool and the per-request transaction."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Callable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any, ClassVar, TypeVar
+from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
 from uuid import UUID, uuid4
 
 import anyio
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Double, Engine, Enum, MetaData, create_engine
+from sqlalchemy import Double, Engine, Enum, MetaData, Row, Select, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from hairpin.clock import get_current_time
@@ -24,8 +24,11 @@ COLLATION = "utf8mb4_unicode_520_ci"
 CONNECT_TIMEOUT_SECONDS = 3
 QUERY_TIMEOUT_SECONDS = 60
 POOL_TIMEOUT_SECONDS = 15
+# For sessions from `create_session`, which do not queue with the requests.
+MAX_POOL_OVERFLOW = 10
 
 ResultT = TypeVar("ResultT")
+RowTs = TypeVarTuple("RowTs")
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -54,13 +57,16 @@ class Base(DeclarativeBase):
     }
 
 
-def create_pooled_engine(database_url: str, *, pool_size: int) -> Engine:
+def create_pooled_engine(database_url: str, *, pool_size: int, max_overflow: int) -> Engine:
     return create_engine(
         database_url,
         isolation_level="READ COMMITTED",
         pool_size=pool_size,
+        max_overflow=max_overflow,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        # Closing a Session or a Connection already rolls back; the reset would add a round trip.
+        pool_reset_on_return=None,
         hide_parameters=True,
         connect_args={
             "charset": CHARSET,
@@ -74,7 +80,9 @@ def create_pooled_engine(database_url: str, *, pool_size: int) -> Engine:
 
 class Database:
     def __init__(self, database_url: str, *, pool_size: int) -> None:
-        self.engine = create_pooled_engine(database_url, pool_size=pool_size)
+        self.engine = create_pooled_engine(
+            database_url, pool_size=pool_size, max_overflow=MAX_POOL_OVERFLOW
+        )
         self.create_session = sessionmaker(self.engine, expire_on_commit=False)
         # Callers queue here, on the event loop. Queuing in the pool would occupy the worker
         # threads that the holders of the connections need in order to finish.
@@ -95,7 +103,7 @@ class Database:
                         await run_in_threadpool(finish, session)
 
     async def run_transaction(self, operation: Callable[[Session], ResultT]) -> ResultT:
-        """Run `operation` and commit in one worker thread. For socket handlers and jobs."""
+        """Run `operation` and commit in one worker thread. For sockets, jobs and the feed."""
 
         def run_operation() -> ResultT:
             with self.create_session.begin() as session:
@@ -115,6 +123,14 @@ class Database:
             yield
         finally:
             self._semaphore.release()
+
+
+def fetch_rows(
+    session: Session, statement: Select[*RowTs], parameters: Mapping[str, Any]
+) -> Sequence[Row[*RowTs]]:
+    """Run a frequent statement that selects columns only, without the ORM's result loading."""
+    session.flush()
+    return session.connection().execute(statement, parameters).all()
 
 
 def _commit_and_close(session: Session) -> None:

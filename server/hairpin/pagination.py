@@ -4,14 +4,15 @@ import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
+from functools import cache, cached_property
 from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
 from pydantic import ConfigDict, Field, TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, and_, or_
+from sqlalchemy import ColumnElement, Integer, Row, Select, and_, bindparam, or_
 from sqlalchemy.orm import QueryableAttribute, Session
 
+from hairpin.database import fetch_rows
 from hairpin.errors import FieldErrorCode, ValidationFailedError
 from hairpin.limits.requests import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
 from hairpin.schemas import ApiModel, Timestamp
@@ -19,6 +20,8 @@ from hairpin.schemas import ApiModel, Timestamp
 ItemT = TypeVar("ItemT")
 ConvertedT = TypeVar("ConvertedT")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
+RowSelect = Select[*tuple[Any, ...]]
+AnyRow = Row[*tuple[Any, ...]]
 
 
 class PageQuery(ApiModel):
@@ -57,31 +60,71 @@ def fetch_page(
 
 def fetch_row_page(
     session: Session,
-    statement: Select[*tuple[Any, ...]],
+    statement: RowSelect,
     *,
     order_by: Sequence[SortColumn],
     query: PageQuery,
     descending: bool = True,
-) -> PageResult[Row[*tuple[Any, ...]]]:
+) -> PageResult[AnyRow]:
     """Fetch one page of rows, each with the `order_by` values appended.
 
     The `order_by` columns must be non-null and unique together, such as `(created_at, id)`.
     """
-    value_types: tuple[type, ...] = tuple(column.type.python_type for column in order_by)
-    adapter = _get_cursor_adapter(value_types)
-    if query.cursor is not None:
-        values = _decode_cursor(query.cursor, adapter)
-        statement = statement.where(build_keyset_condition(order_by, values, descending))
-    rows = session.execute(
-        statement.add_columns(*(column.label(None) for column in order_by))
-        .order_by(*(column.desc() if descending else column.asc() for column in order_by))
-        .limit(query.limit + 1)
-    ).all()
-    items = list(rows[: query.limit])
-    if len(rows) <= query.limit:
-        return PageResult(items, None)
-    last_values = tuple(items[-1][-len(order_by) :])
-    return PageResult(items, base64.urlsafe_b64encode(adapter.dump_json(last_values)).decode())
+    return Paginator(statement, order_by=order_by, descending=descending).fetch_page(session, query)
+
+
+class Paginator:
+    """The page statements of one list. A frequent list keeps an instance, to build them once."""
+
+    def __init__(
+        self, statement: RowSelect, *, order_by: Sequence[SortColumn], descending: bool = True
+    ) -> None:
+        self._order_by = order_by
+        self._descending = descending
+        self._cursor_keys = [f"cursor_{index}" for index in range(len(order_by))]
+        value_types: tuple[type, ...] = tuple(column.type.python_type for column in order_by)
+        self._adapter = _get_cursor_adapter(value_types)
+        self._first_page_statement = (
+            statement.add_columns(*(column.label(None) for column in order_by))
+            .order_by(*(column.desc() if descending else column.asc() for column in order_by))
+            .limit(bindparam("page_limit", type_=Integer))
+        )
+
+    def fetch_page(self, session: Session, query: PageQuery) -> PageResult[AnyRow]:
+        statement, page_parameters = self._prepare_page(query)
+        return self._build_page(session.execute(statement, page_parameters).all(), query)
+
+    def fetch_column_page(
+        self, session: Session, query: PageQuery, parameters: dict[str, Any]
+    ) -> PageResult[AnyRow]:
+        """As `fetch_page`, but faster, for a statement with `parameters` that selects no entity."""
+        statement, page_parameters = self._prepare_page(query)
+        return self._build_page(fetch_rows(session, statement, parameters | page_parameters), query)
+
+    @cached_property
+    def _next_page_statement(self) -> RowSelect:
+        values = [
+            bindparam(key, type_=column.type)
+            for key, column in zip(self._cursor_keys, self._order_by, strict=True)
+        ]
+        condition = build_keyset_condition(self._order_by, values, self._descending)
+        return self._first_page_statement.where(condition)
+
+    def _prepare_page(self, query: PageQuery) -> tuple[RowSelect, dict[str, Any]]:
+        """Return the statement and its parameters. One extra row shows whether a page follows."""
+        parameters = {"page_limit": query.limit + 1}
+        if query.cursor is None:
+            return self._first_page_statement, parameters
+        values = _decode_cursor(query.cursor, self._adapter)
+        cursor_parameters = dict(zip(self._cursor_keys, values, strict=True))
+        return self._next_page_statement, parameters | cursor_parameters
+
+    def _build_page(self, rows: Sequence[AnyRow], query: PageQuery) -> PageResult[AnyRow]:
+        items = list(rows[: query.limit])
+        if len(rows) <= query.limit:
+            return PageResult(items, None)
+        cursor_json = self._adapter.dump_json(tuple(items[-1][-len(self._order_by) :]))
+        return PageResult(items, base64.urlsafe_b64encode(cursor_json).decode())
 
 
 @cache

@@ -9,8 +9,8 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import BINARY, case, delete, select
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import BINARY, bindparam, case, delete, select
+from sqlalchemy.dialects.mysql import Insert, insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from hairpin.clock import get_current_time
@@ -31,11 +31,40 @@ class RateLimitCounter(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
+def _build_upsert() -> Insert:
+    counter = RateLimitCounter
+    is_expired = counter.expires_at <= bindparam("now")
+    upsert = insert(counter).values(
+        key_hash=bindparam("hash"), hit_count=1, expires_at=bindparam("window_end")
+    )
+    return upsert.on_duplicate_key_update(
+        # A list, because MySQL assigns in order and both read the old expires_at.
+        [
+            ("hit_count", case((is_expired, 1), else_=counter.hit_count + 1)),
+            (
+                "expires_at",
+                case((is_expired, upsert.inserted.expires_at), else_=counter.expires_at),
+            ),
+        ]
+    )
+
+
+# Built once, because every write runs them.
+UPSERT_COUNTER = _build_upsert()
+SELECT_COUNTER = select(RateLimitCounter.hit_count, RateLimitCounter.expires_at).where(
+    RateLimitCounter.key_hash == bindparam("hash")
+)
+
+
 class RateLimiter:
     """Counts on connections of its own, so that a request that rolls back still counts."""
 
     def __init__(self, settings: Settings) -> None:
-        self.engine = create_pooled_engine(settings.database_url, pool_size=POOL_SIZE)
+        # No overflow: such a connection is closed after one use, and opening one costs far more
+        # than waiting for one.
+        self.engine = create_pooled_engine(
+            settings.database_url, pool_size=POOL_SIZE, max_overflow=0
+        )
         self._secret = settings.secret_key.get_secret_value().encode()
         self._address_multiplier = settings.address_rate_limit_multiplier
 
@@ -44,24 +73,10 @@ class RateLimiter:
         now = get_current_time()
         key_hash = self._hash_key(limit, subject)
         window_end = now + timedelta(seconds=limit.window_seconds)
-        counter = RateLimitCounter
-        is_expired = counter.expires_at <= now
-        upsert = insert(counter).values(key_hash=key_hash, hit_count=1, expires_at=window_end)
-        upsert = upsert.on_duplicate_key_update(
-            # A list, because MySQL assigns in order and both read the old expires_at.
-            [
-                ("hit_count", case((is_expired, 1), else_=counter.hit_count + 1)),
-                (
-                    "expires_at",
-                    case((is_expired, upsert.inserted.expires_at), else_=counter.expires_at),
-                ),
-            ]
-        )
+        parameters = {"hash": key_hash, "now": now, "window_end": window_end}
         with self.engine.begin() as connection:
-            connection.execute(upsert)
-            hit_count, expires_at = connection.execute(
-                select(counter.hit_count, counter.expires_at).where(counter.key_hash == key_hash)
-            ).one()
+            connection.execute(UPSERT_COUNTER, parameters)
+            hit_count, expires_at = connection.execute(SELECT_COUNTER, parameters).one()
         if hit_count > limit.max_count:
             remaining_seconds = math.ceil((expires_at - now).total_seconds())
             raise RateLimitedError(retry_after_seconds=remaining_seconds)

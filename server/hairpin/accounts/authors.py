@@ -7,12 +7,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.models import User
+from hairpin.database import fetch_rows
 from hairpin.photos.models import Photo
-from hairpin.photos.schemas import PhotoResponse
+from hairpin.photos.schemas import PhotoResponse, build_photo_response
 from hairpin.schemas import ApiModel
 
 SELECT_AUTHORS = (
-    select(User.id, User.nickname, Photo)
+    select(User.id, User.nickname, Photo.id, Photo.width, Photo.height, Photo.url_key)
     .outerjoin(User.avatar)
     .where(User.id.in_(bindparam("user_ids")))
 )
@@ -30,12 +31,12 @@ def load_authors(
     session: Session, *, user_ids: Iterable[UUID | None]
 ) -> dict[UUID | None, AuthorResponse]:
     """Load a page's authors in one query. `.get(author_id)` is None for a deleted account."""
-    rows = session.execute(SELECT_AUTHORS, {"user_ids": list(set(user_ids) - {None})})
+    rows = fetch_rows(session, SELECT_AUTHORS, {"user_ids": list(set(user_ids) - {None})})
     return {
         user_id: AuthorResponse(
             id=user_id,
             nickname=nickname,
-            avatar=PhotoResponse.model_validate(photo) if photo else None,
+            avatar=build_photo_response(photo_id, width, height, url_key) if photo_id else None,
         )
-        for user_id, nickname, photo in rows
+        for user_id, nickname, photo_id, width, height, url_key in rows
     }

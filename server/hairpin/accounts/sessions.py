@@ -4,9 +4,10 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Row, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.access_tokens import AccessClaims, encode_access_token
@@ -18,12 +19,16 @@ from hairpin.accounts.errors import (
 from hairpin.accounts.models import AuthSession, User
 from hairpin.clock import get_current_time
 from hairpin.config import Settings
+from hairpin.database import fetch_rows
 from hairpin.limits.accounts import REFRESH_TOKEN_IDLE_DAYS
 
 REFRESH_TOKEN_BYTES = 32
 
-# Built once, because every authenticated request runs it.
+UserT = TypeVar("UserT", User, Row[UUID, datetime | None])
+
+# Built once, because every authenticated request runs one of them.
 SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("id"))
+SELECT_SESSION_STATUS = SELECT_SESSION_USER.with_only_columns(User.id, User.suspended_at)
 
 
 @dataclass(frozen=True)
@@ -69,7 +74,19 @@ def refresh_session(session: Session, settings: Settings, *, refresh_token: str)
 
 
 def authenticate_user(session: Session, *, claims: AccessClaims) -> User:
-    user = session.scalar(SELECT_SESSION_USER, {"id": claims.auth_session_id})
+    return _require_active(session.scalar(SELECT_SESSION_USER, {"id": claims.auth_session_id}))
+
+
+def authenticate_viewer(session: Session, *, claims: AccessClaims | None) -> UUID | None:
+    """As `authenticate_user`, without loading the user. Return the id, or None for a guest."""
+    if claims is None:
+        return None
+    rows = fetch_rows(session, SELECT_SESSION_STATUS, {"id": claims.auth_session_id})
+    _require_active(rows[0] if rows else None)
+    return claims.user_id
+
+
+def _require_active(user: UserT | None) -> UserT:
     if user is None:
         raise UnauthenticatedError
     if user.suspended_at is not None:

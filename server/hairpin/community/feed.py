@@ -1,31 +1,21 @@
 """Reads posts as one viewer sees them. A page takes three queries: posts, authors and photos."""
 
 from collections.abc import Sequence
-from typing import Any
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, exists, false, func, literal, select
+from sqlalchemy import bindparam, exists, false, func, literal, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
-from hairpin.community.models import (
-    Comment,
-    Post,
-    PostCategory,
-    PostPhoto,
-    Reaction,
-    ReactionType,
-    SavedPost,
-)
+from hairpin.community.models import Comment, Post, PostPhoto, Reaction, ReactionType, SavedPost
 from hairpin.community.schemas import PostListQuery, PostResponse, ReactionCounts
+from hairpin.database import fetch_rows
 from hairpin.errors import NotFoundError
 from hairpin.moderation.models import Block
-from hairpin.pagination import Page, PageQuery, PageResult, fetch_row_page
+from hairpin.pagination import AnyRow, Page, PageQuery, PageResult, Paginator, RowSelect
 from hairpin.photos.links import load_photo_responses
 from hairpin.sharing.post_rides import build_post_ride, join_post_ride
-
-PostSelect = Select[*tuple[Any, ...]]
-PostRow = Row[*tuple[Any, ...]]
 
 NEWEST_FIRST = [Post.created_at, Post.id]
 VIEWER_ID = bindparam("viewer_id", type_=Post.author_id.type)
@@ -49,13 +39,13 @@ POST_COLUMNS = [
 # The statements are built once, because building one costs as much as running it.
 SELECT_POSTS = join_post_ride(select(*POST_COLUMNS))
 
-SELECT_FOR_GUEST: PostSelect = SELECT_POSTS.add_columns(
+SELECT_FOR_GUEST: RowSelect = SELECT_POSTS.add_columns(
     literal(None).label("my_reactions"),
     false().label("is_saved"),
     literal(0).label("blocked_comment_count"),
 ).where(Post.build_visible_condition(None))
 
-SELECT_FOR_RIDER: PostSelect = SELECT_POSTS.add_columns(
+SELECT_FOR_RIDER: RowSelect = SELECT_POSTS.add_columns(
     select(func.group_concat(Reaction.type))
     .where(Reaction.post_id == Post.id, Reaction.user_id == VIEWER_ID)
     .label("my_reactions"),
@@ -70,27 +60,51 @@ SELECT_FOR_RIDER: PostSelect = SELECT_POSTS.add_columns(
     .label("blocked_comment_count"),
 ).where(Post.build_visible_condition(VIEWER_ID))
 
+SAVED_POSTS = Paginator(
+    SELECT_FOR_RIDER.join(SavedPost, Post.id == SavedPost.post_id)
+    .where(SavedPost.user_id == VIEWER_ID)
+    # MySQL otherwise reads all of the rider's saves by primary key and sorts them.
+    .with_hint(SavedPost, "FORCE INDEX (ix_saved_posts_user_id_saved_at)"),
+    order_by=[SavedPost.saved_at, SavedPost.post_id],
+)
 
-def select_visible_posts(viewer_id: UUID | None) -> PostSelect:
-    return SELECT_FOR_GUEST if viewer_id is None else SELECT_FOR_RIDER.params(viewer_id=viewer_id)
+
+def select_visible_posts(*, is_guest: bool) -> RowSelect:
+    """A rider's statement takes the parameter viewer_id."""
+    return SELECT_FOR_GUEST if is_guest else SELECT_FOR_RIDER
 
 
-def filter_posts(
-    statement: PostSelect, *, category: PostCategory | None, author_id: UUID | None = None
-) -> PostSelect:
-    """Names the index, because MariaDB otherwise reads a category from its top to the cursor."""
+def filter_posts(statement: RowSelect, *, by_category: bool, by_author: bool = False) -> RowSelect:
+    """Filter by the parameters category and author_id.
+
+    Names the index, because MariaDB otherwise reads a category from its top to the cursor.
+    """
     index_name = "ix_posts_created_at"
-    if category is not None:
-        statement = statement.where(Post.category == category)
+    if by_category:
+        statement = statement.where(Post.category == bindparam("category"))
         index_name = "ix_posts_category_created_at"
-    if author_id is not None:
-        statement = statement.where(Post.author_id == author_id)
+    if by_author:
+        statement = statement.where(Post.author_id == bindparam("author_id"))
         index_name = "ix_posts_author_id_created_at"
     return statement.with_hint(Post, f"FORCE INDEX ({index_name})")
 
 
+@cache
+def _select_post(*, is_guest: bool) -> RowSelect:
+    return select_visible_posts(is_guest=is_guest).where(Post.id == bindparam("post_id"))
+
+
+@cache
+def _get_feed_paginator(*, is_guest: bool, by_category: bool, by_author: bool) -> Paginator:
+    statement = filter_posts(
+        select_visible_posts(is_guest=is_guest), by_category=by_category, by_author=by_author
+    )
+    return Paginator(statement, order_by=NEWEST_FIRST)
+
+
 def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> PostResponse:
-    rows = session.execute(select_visible_posts(viewer_id).where(Post.id == post_id)).all()
+    statement = _select_post(is_guest=viewer_id is None)
+    rows = fetch_rows(session, statement, {"viewer_id": viewer_id, "post_id": post_id})
     if not rows:
         raise NotFoundError(f"The post {post_id} does not exist.")
     return build_post_responses(session, rows)[0]
@@ -99,32 +113,26 @@ def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> Post
 def list_posts(
     session: Session, *, viewer_id: UUID | None, query: PostListQuery
 ) -> Page[PostResponse]:
-    statement = filter_posts(
-        select_visible_posts(viewer_id), category=query.category, author_id=query.author_id
+    paginator = _get_feed_paginator(
+        is_guest=viewer_id is None,
+        by_category=query.category is not None,
+        by_author=query.author_id is not None,
     )
-    page = fetch_row_page(session, statement, order_by=NEWEST_FIRST, query=query)
-    return build_post_page(session, page)
+    parameters = {"viewer_id": viewer_id, "category": query.category, "author_id": query.author_id}
+    return build_post_page(session, paginator.fetch_column_page(session, query, parameters))
 
 
 def list_saved_posts(session: Session, *, user_id: UUID, query: PageQuery) -> Page[PostResponse]:
-    statement = (
-        select_visible_posts(user_id)
-        .join(SavedPost, Post.id == SavedPost.post_id)
-        .where(SavedPost.user_id == user_id)
-        # MySQL otherwise reads all of the rider's saves by primary key and sorts them.
-        .with_hint(SavedPost, "FORCE INDEX (ix_saved_posts_user_id_saved_at)")
-    )
-    order_by = [SavedPost.saved_at, SavedPost.post_id]
-    page = fetch_row_page(session, statement, order_by=order_by, query=query)
+    page = SAVED_POSTS.fetch_column_page(session, query, {"viewer_id": user_id})
     return build_post_page(session, page)
 
 
-def build_post_page(session: Session, page: PageResult[PostRow]) -> Page[PostResponse]:
+def build_post_page(session: Session, page: PageResult[AnyRow]) -> Page[PostResponse]:
     items = build_post_responses(session, page.items)
     return Page[PostResponse](items=items, next_cursor=page.next_cursor)
 
 
-def build_post_responses(session: Session, rows: Sequence[PostRow]) -> list[PostResponse]:
+def build_post_responses(session: Session, rows: Sequence[AnyRow]) -> list[PostResponse]:
     authors = load_authors(session, user_ids=(row.author_id for row in rows))
     photos = load_photo_responses(session, PostPhoto, parent_ids=(row.id for row in rows))
     return [

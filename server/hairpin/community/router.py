@@ -3,8 +3,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query
+from sqlalchemy.orm import Session
 
-from hairpin.accounts.dependencies import CurrentUser, OptionalUser
+from hairpin.accounts.dependencies import CurrentUser, OptionalClaims, OptionalUser
+from hairpin.accounts.sessions import authenticate_viewer
 from hairpin.community import comments, feed, marks, posts, search
 from hairpin.community.models import ReactionType
 from hairpin.community.schemas import (
@@ -16,7 +18,7 @@ from hairpin.community.schemas import (
     PostSearchQuery,
     UpdatePostRequest,
 )
-from hairpin.database import SessionDep
+from hairpin.database import DatabaseDep, SessionDep
 from hairpin.limits.community import (
     COMMENT_WRITE_RATE,
     POST_MARK_RATE,
@@ -44,11 +46,17 @@ mark_router = APIRouter(prefix="/posts/{id}", dependencies=[Depends(limit_mark_r
 
 
 @router.get("/posts")
-def list_posts(
-    viewer_id: ViewerId, session: SessionDep, query: Annotated[PostListQuery, Query()]
+async def list_posts(
+    claims: OptionalClaims, database: DatabaseDep, query: Annotated[PostListQuery, Query()]
 ) -> Page[PostResponse]:
     """Newest first. With `authorId`, one rider's posts."""
-    return feed.list_posts(session, viewer_id=viewer_id, query=query)
+
+    # The most frequent request enters a worker thread once; with SessionDep it would four times.
+    def read_page(session: Session) -> Page[PostResponse]:
+        viewer_id = authenticate_viewer(session, claims=claims)
+        return feed.list_posts(session, viewer_id=viewer_id, query=query)
+
+    return await database.run_transaction(read_page)
 
 
 @router.get("/posts/search")

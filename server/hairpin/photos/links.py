@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.orm import Session
 
+from hairpin.database import fetch_rows
 from hairpin.photos.errors import PhotoMissingError, TooManyPhotosError
 from hairpin.photos.models import Photo, PhotoLink
-from hairpin.photos.schemas import PhotoResponse
-from hairpin.photos.urls import PhotoSize, build_signed_url
+from hairpin.photos.schemas import PhotoResponse, build_photo_response
 
 
 def lock_owned_photos(
@@ -101,19 +101,10 @@ def load_photo_responses(
 ) -> dict[UUID, list[PhotoResponse]]:
     """As `load_photos_by_parent`, for a frequent page: it creates no ORM objects."""
     photos_by_parent: dict[UUID, list[PhotoResponse]] = {parent_id: [] for parent_id in parent_ids}
-    rows = session.execute(_select_photo_rows(link_model), {"parent_ids": list(photos_by_parent)})
+    parameters = {"parent_ids": list(photos_by_parent)}
+    rows = fetch_rows(session, _select_photo_rows(link_model), parameters)
     for parent_id, photo_id, width, height, key in rows:
-        photos_by_parent[parent_id].append(
-            PhotoResponse(
-                id=photo_id,
-                width=width,
-                height=height,
-                url=build_signed_url(photo_id=photo_id, size=PhotoSize.FULL, key=key),
-                thumbnail_url=build_signed_url(
-                    photo_id=photo_id, size=PhotoSize.THUMBNAIL, key=key
-                ),
-            )
-        )
+        photos_by_parent[parent_id].append(build_photo_response(photo_id, width, height, key))
     return photos_by_parent
 
 

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from hairpin.photos.urls import PhotoSize, build_signed_url
 from hairpin.schemas import ApiModel
 
 
@@ -17,3 +18,14 @@ class PhotoResponse(ApiModel):
 
 class UploadedPhotoResponse(PhotoResponse):
     storage_path: str
+
+
+def build_photo_response(photo_id: UUID, width: int, height: int, url_key: bytes) -> PhotoResponse:
+    """From a photo's columns, for a frequent page that loads no ORM objects."""
+    return PhotoResponse(
+        id=photo_id,
+        width=width,
+        height=height,
+        url=build_signed_url(photo_id=photo_id, size=PhotoSize.FULL, key=url_key),
+        thumbnail_url=build_signed_url(photo_id=photo_id, size=PhotoSize.THUMBNAIL, key=url_key),
+    )

@@ -1,5 +1,6 @@
 """Signed, expiring photo URLs. A photo signs with its own key, so a row alone yields its URLs."""
 
+import hashlib
 import hmac
 from enum import StrEnum
 from uuid import UUID
@@ -33,4 +34,6 @@ def is_signature_valid(*, size: PhotoSize, expires: int, signature: str, key: by
 
 
 def _calculate_signature(size: PhotoSize, expires: int, key: bytes) -> str:
-    return hmac.digest(key, f"{size}:{expires}".encode(), "sha256")[:SIGNATURE_BYTES].hex()
+    # Keyed BLAKE2b is a MAC. Unlike hmac.digest it keeps the GIL, and a page signs dozens of URLs.
+    message = f"{size}:{expires}".encode()
+    return hashlib.blake2b(message, key=key, digest_size=SIGNATURE_BYTES).hexdigest()

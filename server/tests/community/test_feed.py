@@ -1,5 +1,9 @@
+from datetime import timedelta
+
 from sqlalchemy import event
 
+from hairpin.accounts import access_tokens
+from hairpin.clock import get_current_time
 from tests.community.factories import create_comment, create_post, list_ids
 from tests.photos.factories import upload_photo
 
@@ -49,3 +53,28 @@ def test_feed_page_takes_a_fixed_number_of_queries(app, rider, create_rider, cli
     assert count_queries(app, lambda: list_ids(client, "/posts")) == 3
     # Authentication adds one.
     assert count_queries(app, lambda: list_ids(rider.client, "/posts")) == 4
+
+
+def test_feed_refuses_a_token_after_sign_out(rider):
+    rider.client.get("/posts").raise_for_status()
+
+    rider.client.post("/auth/logout", json={"refreshToken": rider.refresh_token})
+
+    assert rider.client.get("/posts").status_code == 401
+
+
+def test_feed_refuses_a_suspended_rider(rider, admin_client):
+    rider.client.get("/posts").raise_for_status()
+
+    admin_client.put(f"/admin/users/{rider.id}/suspension")
+
+    assert rider.client.get("/posts").status_code == 401
+
+
+def test_feed_refuses_a_token_that_expired_after_its_first_use(rider, monkeypatch):
+    rider.client.get("/posts").raise_for_status()
+    tomorrow = get_current_time() + timedelta(days=1)
+
+    monkeypatch.setattr(access_tokens, "get_current_time", lambda: tomorrow)
+
+    assert rider.client.get("/posts").status_code == 401

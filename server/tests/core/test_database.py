@@ -64,3 +64,13 @@ def test_timestamp_keeps_its_instant_and_microseconds(session):
     create_user(session, created_at=created_at)
 
     assert session.scalar(select(User.created_at)) == created_at
+
+
+def test_connection_returns_to_the_pool_without_its_uncommitted_rows(start_worker):
+    database = start_worker(database_pool_size=1).app.state.database
+    with database.create_session() as abandoned_session:
+        abandoned_session.add(User(nickname="코너장인", terms_version="1"))
+        abandoned_session.flush()
+
+    with database.create_session() as next_session:
+        assert count_users(next_session) == 0

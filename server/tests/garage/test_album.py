@@ -1,4 +1,3 @@
-
 import pytest
 
 from hairpin.limits.garage import MAX_VEHICLE_PHOTOS
