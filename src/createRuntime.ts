@@ -40,15 +40,37 @@ export interface Runtime {
 
 /** The composition root: opens local storage and the session, without waiting for the network. */
 export async function createRuntime(services: Services): Promise<Runtime> {
+  const cleanups: (() => void)[] = [];
+  const stop = (): void =>
+    cleanups
+      .splice(0)
+      .reverse()
+      .forEach((cleanUp) => cleanUp());
+  try {
+    return { ...(await startParts(services, (cleanUp) => cleanups.push(cleanUp))), stop };
+  } catch (error) {
+    // A retry would otherwise run beside this attempt's session and upload queue.
+    stop();
+    throw error;
+  }
+}
+
+async function startParts(
+  services: Services,
+  addCleanup: (cleanUp: () => void) => void,
+): Promise<Omit<Runtime, "stop">> {
   const { database, reportError } = services;
   await migrateDatabase(database);
   await applyStoredLanguage(database);
   await preparePhotoStorage(services);
   const connection = await openApiConnection(services);
+  addCleanup(connection.close);
   const queryClient = createQueryClient();
+  addCleanup(() => queryClient.clear());
   const persistence = await startQueryPersistence(queryClient, connection.session, services);
-  const stopFocusTracking = startFocusTracking();
-  const stopSignOutCleanup = startSignOutCleanup(connection.session, services);
+  addCleanup(persistence.stop);
+  addCleanup(startFocusTracking());
+  addCleanup(startSignOutCleanup(connection.session, services));
 
   const { createAccountApi } = connection;
   const rideCache = createRideCache({
@@ -69,10 +91,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
       }),
     ],
   });
+  addCleanup(uploadQueue.stop);
   const rideEventHooks = createRideEventHooks(uploadQueue, reportError);
-  const disconnectRecorder = await connectRecorder(services, connection.session, rideEventHooks);
-  const stopAccountErasure = startAccountErasure(connection, services);
+  addCleanup(await connectRecorder(services, connection.session, rideEventHooks));
+  addCleanup(startAccountErasure(connection, services));
   const socket = createSocketClient(connection.session, services);
+  addCleanup(socket.stop);
   const outbox = await openMessageOutbox(connection.session, socket, queryClient, services);
 
   return {
@@ -83,16 +107,5 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     recorder: getRecorder(services),
     compareStore: await openCompareStore(connection.session, services),
     crewChat: { socket, outbox },
-    stop() {
-      socket.stop();
-      stopAccountErasure();
-      disconnectRecorder();
-      uploadQueue.stop();
-      stopFocusTracking();
-      stopSignOutCleanup();
-      persistence.stop();
-      queryClient.clear();
-      connection.close();
-    },
   };
 }
