@@ -27,6 +27,18 @@ it("opens Home for a signed-in rider", async () => {
   expect(await screen.findByRole("heading", { name: /Jiho/ })).toBeOnTheScreen();
 });
 
+it("renders no string outside Text, which only a browser accepts", async () => {
+  await renderApp();
+  await screen.findByRole("heading", { name: /Jiho/ });
+
+  const parents = screen.UNSAFE_root.findAll(
+    ({ type, children }) =>
+      String(type) !== "Text" && children.some((child) => typeof child === "string"),
+  );
+
+  expect(parents.length).toBe(0);
+});
+
 describe("a guest's action that needs an account", () => {
   async function startSellingAsGuest() {
     const { runtime } = await renderApp({ isGuest: true });

@@ -50,7 +50,7 @@ function AccountNavigator(): ReactElement {
 
   return (
     <>
-      <WidgetSync />{" "}
+      <WidgetSync />
       <Navigation
         ref={navigation}
         theme={navigationTheme}
