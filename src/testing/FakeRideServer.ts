@@ -36,6 +36,8 @@ export function createServerRide(overrides: Partial<RideDetail> = {}): RideDetai
     isUploadComplete: true,
     mileageStatus: "unavailable",
     thumbnailRoute: [],
+    photoIds: [],
+    crop: null,
     route: [],
     speedProfileKmh: [],
     pauseCount: 0,
@@ -55,7 +57,7 @@ function findMissingRanges({ points }: StoredRide, pointCount: number): Schemas[
 }
 
 function convertToSummary({ ride }: StoredRide): Schemas["RideResponse"] {
-  const { story, route, speedProfileKmh, pauseCount, ...summary } = ride;
+  const { crop, story, route, speedProfileKmh, pauseCount, ...summary } = ride;
   return summary;
 }
 

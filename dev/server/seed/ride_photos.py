@@ -7,8 +7,7 @@ from dev.server.seed.photos import list_demo_photo_names, seed_photo
 from hairpin.config import Settings
 from hairpin.limits.photos import MAX_RIDE_PHOTOS
 from hairpin.photos.links import replace_photos
-from hairpin.rides.models import Ride
-from hairpin.rides.photos import RidePhoto
+from hairpin.rides.models import Ride, RidePhoto
 
 # Of the latest rides that have a story, newest first.
 PHOTO_COUNTS = (3, 2, 4)

@@ -12,7 +12,7 @@ from hairpin.community.models import PostCategory
 from hairpin.community.posts import create_post
 from hairpin.community.schemas import CreatePostRequest
 from hairpin.photos.links import list_photos
-from hairpin.rides.photos import RidePhoto
+from hairpin.rides.models import RidePhoto
 
 NEWEST_POST_AGE = timedelta(hours=4)
 POST_INTERVAL = timedelta(hours=6)

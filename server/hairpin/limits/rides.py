@@ -17,3 +17,6 @@ MAX_SPEED_PROFILE_SAMPLES = 120
 
 # Counts state updates and deletions, the two requests that add a row for a new id.
 RIDE_WRITE_RATE = RateLimit("ride_write", max_count=2000, window_seconds=3600)
+
+MIN_CROP_POINTS = 2
+RIDE_CROP_RATE = RateLimit("ride_crop", max_count=120, window_seconds=3600)

@@ -9,6 +9,12 @@ class ActiveRideExistsError(ApiError):
     message = "Another ride of this user is recording or paused."
 
 
+class InvalidCropError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_crop"
+    message = "[fromSeq, stopSeq) must hold at least two of the ride's points."
+
+
 class RideDeletedError(ApiError):
     status_code = HTTPStatus.GONE
     code = "ride_deleted"

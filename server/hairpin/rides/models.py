@@ -19,6 +19,7 @@ from hairpin.database import Base, CreatedAt, PrimaryKey
 from hairpin.garage.models import Vehicle, VehicleKind
 from hairpin.limits.garage import MAX_VEHICLE_NAME_LENGTH
 from hairpin.limits.rides import MAX_RIDE_TITLE_LENGTH
+from hairpin.photos.models import PhotoLink
 
 
 class RideState(StrEnum):
@@ -36,6 +37,14 @@ class MileageStatus(StrEnum):
     UNAVAILABLE = "unavailable"
 
 
+class RidePhoto(PhotoLink):
+    __tablename__ = "ride_photos"
+
+    parent_id: Mapped[UUID] = mapped_column(
+        ForeignKey("rides.id", ondelete="CASCADE"), primary_key=True
+    )
+
+
 class Ride(Base):
     __tablename__ = "rides"
     __table_args__ = (
@@ -43,6 +52,11 @@ class Ride(Base):
         Index(None, "owner_id", "state", "started_at", "id"),
         Index(None, "vehicle_id", "state", "started_at", "id"),
         Index(None, "vehicle_id", "state", "distance_m"),
+        # Covers the statistics, so that they read no row.
+        Index(
+            "ix_rides_statistics",
+            *("owner_id", "state", "started_at", "vehicle_id", "distance_m", "moving_seconds"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -69,7 +83,7 @@ class Ride(Base):
     # NULL until the recording phone sends its final figures.
     point_count: Mapped[int | None]
     is_upload_complete: Mapped[bool] = mapped_column(default=False)
-    # A crop: the seq range that sharing uses, with an exclusive stop. NULL leaves that end whole.
+    # A crop: the seq range that remains, with an exclusive stop. NULL leaves that end whole.
     visible_from_seq: Mapped[int | None]
     visible_stop_seq: Mapped[int | None]
     thumbnail_route: Mapped[list[str]] = mapped_column(JSON, default=list)
@@ -82,6 +96,16 @@ class Ride(Base):
     mileage_added_m: Mapped[int | None]
 
     created_at: Mapped[CreatedAt]
+
+    photo_links: Mapped[list[RidePhoto]] = relationship(viewonly=True, order_by=RidePhoto.position)
+
+    @property
+    def photo_ids(self) -> list[UUID]:
+        return [link.photo_id for link in self.photo_links]
+
+    @property
+    def is_cropped(self) -> bool:
+        return self.visible_from_seq is not None or self.visible_stop_seq is not None
 
     @property
     def vehicle_name(self) -> str:
@@ -118,6 +142,21 @@ class RideOverview(Base):
     route: Mapped[list[str]] = mapped_column(JSON)
     speed_profile_kmh: Mapped[list[int]] = mapped_column(JSON)
     pause_count: Mapped[int]
+
+
+class UncroppedRide(Base):
+    """A cropped ride's times and figures as recorded. The row exists for as long as the crop."""
+
+    __tablename__ = "uncropped_rides"
+
+    ride_id: Mapped[UUID] = mapped_column(
+        ForeignKey("rides.id", ondelete="CASCADE"), primary_key=True
+    )
+    started_at: Mapped[datetime]
+    ended_at: Mapped[datetime]
+    distance_m: Mapped[float]
+    moving_seconds: Mapped[int] = mapped_column(BigInteger)
+    max_speed_kmh: Mapped[float]
 
 
 class TrackChunk(Base):

@@ -1,30 +1,19 @@
 """A ride's photos. Each write concerns one photo, so that queued writes can repeat in any order."""
 
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
 
 from hairpin.accounts.dependencies import CurrentUser
 from hairpin.database import SessionDep
 from hairpin.limits.photos import MAX_RIDE_PHOTOS
 from hairpin.path_parameters import PathId, PathPhotoId
 from hairpin.photos.links import append_photos, list_photos, remove_photo
-from hairpin.photos.models import PhotoLink
 from hairpin.photos.schemas import PhotoResponse
+from hairpin.rides.models import RidePhoto
 from hairpin.rides.service import get_ride, lock_ride
 
 router = APIRouter(prefix="/rides/{id}/photos", tags=["rides"])
-
-
-class RidePhoto(PhotoLink):
-    __tablename__ = "ride_photos"
-
-    parent_id: Mapped[UUID] = mapped_column(
-        ForeignKey("rides.id", ondelete="CASCADE"), primary_key=True
-    )
 
 
 @router.get("")

@@ -5,15 +5,16 @@ from fastapi import APIRouter, Query
 
 from hairpin.accounts.dependencies import CurrentUser
 from hairpin.database import SessionDep
-from hairpin.limits.rides import MAX_REPORTED_MISSING_RANGES, RIDE_WRITE_RATE
+from hairpin.limits.rides import MAX_REPORTED_MISSING_RANGES, RIDE_CROP_RATE, RIDE_WRITE_RATE
 from hairpin.pagination import Page
 from hairpin.path_parameters import PathId
 from hairpin.rate_limiter import RateLimiterDep
-from hairpin.rides import service, track_storage, upload
+from hairpin.rides import crop, service, track_storage, upload
 from hairpin.rides.points import convert_to_points, convert_to_track
 from hairpin.rides.schemas import (
     ActiveRideResponse,
     AddPointsRequest,
+    CropRideRequest,
     FinishRideRequest,
     FinishRideResponse,
     PointListQuery,
@@ -118,6 +119,30 @@ def finish_ride(
 def end_ride(ride_id: PathId, user: CurrentUser, session: SessionDep) -> RideResponse:
     """Ends a ride that another phone left active. That phone can still complete its upload."""
     return RideResponse.model_validate(upload.end_ride(session, owner_id=user.id, ride_id=ride_id))
+
+
+@router.put("/{id}/crop")
+def crop_ride(
+    ride_id: PathId,
+    body: CropRideRequest,
+    user: CurrentUser,
+    session: SessionDep,
+    rate_limiter: RateLimiterDep,
+) -> RideDetailResponse:
+    """Replaces any earlier crop, and deletes no point. The range of all points removes the crop."""
+    rate_limiter.consume(RIDE_CROP_RATE, user.id)
+    ride = crop.crop_ride(session, owner_id=user.id, ride_id=ride_id, request=body)
+    return service.build_ride_detail(session, ride)
+
+
+@router.delete("/{id}/crop")
+def remove_ride_crop(
+    ride_id: PathId, user: CurrentUser, session: SessionDep, rate_limiter: RateLimiterDep
+) -> RideDetailResponse:
+    """Restores the recorded times and figures. Also succeeds for a ride without a crop."""
+    rate_limiter.consume(RIDE_CROP_RATE, user.id)
+    ride = crop.remove_crop(session, owner_id=user.id, ride_id=ride_id)
+    return service.build_ride_detail(session, ride)
 
 
 @router.post("/{id}/mileage")

@@ -69,6 +69,16 @@ class UpdateRideRequest(ApiModel):
     vehicle_id: UUID | None = None
 
 
+class CropRideRequest(ApiModel):
+    """The figures are those of the points in [fromSeq, stopSeq), by the app's ride rules."""
+
+    from_seq: Seq
+    stop_seq: int = Field(ge=0, le=MAX_RIDE_POINTS)
+    distance_m: DistanceM
+    moving_seconds: MovingSeconds
+    max_speed_kmh: SpeedKmh
+
+
 class TrackPointRequest(ApiModel):
     """An impossible accuracyM, speedMps or altitudeM, such as a speed of -1, is stored as null."""
 
@@ -126,9 +136,16 @@ class RideResponse(ApiModel):
     is_upload_complete: bool
     mileage_status: MileageStatus
     thumbnail_route: list[str] = Field(description="Encoded polylines, precision 5.")
+    photo_ids: list[UUID]
+
+
+class CropResponse(ApiModel):
+    from_seq: int
+    stop_seq: int = Field(description="Exclusive.")
 
 
 class RideDetailResponse(RideResponse):
+    crop: CropResponse | None
     story: str | None
     route: list[str] = Field(description="Encoded polylines, precision 5, one per segment.")
     speed_profile_kmh: list[int] = Field(description="Means over equal intervals, without pauses.")

@@ -14,8 +14,18 @@ from hairpin.garage.service import find_and_lock_vehicle, get_vehicle
 from hairpin.pagination import PageResult, fetch_page
 from hairpin.rides.errors import RideDeletedError, RideNotFinishedError, VehicleNotFoundError
 from hairpin.rides.models import MileageStatus, Ride, RideOverview, RideState, RideTombstone
-from hairpin.rides.schemas import RideDetailResponse, RideListQuery, RideResponse, UpdateRideRequest
+from hairpin.rides.schemas import (
+    CropResponse,
+    RideDetailResponse,
+    RideListQuery,
+    RideResponse,
+    UpdateRideRequest,
+)
+from hairpin.rides.track_storage import get_visible_seqs
 from hairpin.rides.vehicle_figures import lock_ride_vehicle, synchronize_vehicle, update_ride_totals
+
+# What a RideResponse reads beyond the row.
+RIDE_LIST_OPTIONS = (selectinload(Ride.vehicle), selectinload(Ride.photo_links))
 
 
 def get_ride(session: Session, *, owner_id: UUID, ride_id: UUID) -> Ride:
@@ -31,9 +41,7 @@ def find_active_ride(session: Session, *, owner_id: UUID) -> Ride | None:
 
 def list_rides(session: Session, *, owner_id: UUID, query: RideListQuery) -> PageResult[Ride]:
     """Finished rides, newest first."""
-    statement = (
-        select(Ride).where(Ride.state == RideState.FINISHED).options(selectinload(Ride.vehicle))
-    )
+    statement = select(Ride).where(Ride.state == RideState.FINISHED).options(*RIDE_LIST_OPTIONS)
     if query.vehicle_id is None:
         statement = statement.where(Ride.owner_id == owner_id)
     else:
@@ -45,8 +53,10 @@ def list_rides(session: Session, *, owner_id: UUID, query: RideListQuery) -> Pag
 
 def build_ride_detail(session: Session, ride: Ride) -> RideDetailResponse:
     overview = session.get(RideOverview, ride.id)
+    seqs = get_visible_seqs(ride)
     return RideDetailResponse(
         **dict(RideResponse.model_validate(ride)),
+        crop=CropResponse(from_seq=seqs.start, stop_seq=seqs.stop) if ride.is_cropped else None,
         story=ride.story,
         route=overview.route if overview else [],
         speed_profile_kmh=overview.speed_profile_kmh if overview else [],

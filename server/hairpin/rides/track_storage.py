@@ -61,9 +61,13 @@ def read_track(
 
 def read_visible_track(session: Session, *, ride: Ride) -> Track:
     """Return the points that remain after the ride's crop."""
-    from_seq = ride.visible_from_seq or 0
-    stop_seq = MAX_RIDE_POINTS if ride.visible_stop_seq is None else ride.visible_stop_seq
-    return read_track(session, ride=ride, from_seq=from_seq, limit=stop_seq - from_seq)
+    seqs = get_visible_seqs(ride)
+    return read_track(session, ride=ride, from_seq=seqs.start, limit=len(seqs))
+
+
+def get_visible_seqs(ride: Ride) -> range:
+    stop_seq = get_stop_seq(ride) if ride.visible_stop_seq is None else ride.visible_stop_seq
+    return range(ride.visible_from_seq or 0, stop_seq)
 
 
 def find_next_seq(session: Session, *, ride: Ride, from_seq: int) -> int | None:

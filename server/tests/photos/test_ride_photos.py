@@ -2,7 +2,7 @@ from uuid import UUID, uuid4
 
 from hairpin.limits.photos import MAX_RIDE_PHOTOS
 from hairpin.photos.links import load_photos_by_parent, replace_photos
-from hairpin.rides.photos import RidePhoto
+from hairpin.rides.models import RidePhoto
 from tests.photos.factories import attach_to_ride, upload_photo
 from tests.rides.factories import run_concurrently, upload_ride
 
@@ -74,3 +74,13 @@ def test_replace_reorders_a_list_and_leaves_other_parents_empty(rider, session):
     photos = load_photos_by_parent(session, RidePhoto, parent_ids=[ride_id, empty_ride_id])
     assert [photo.id for photo in photos[ride_id]] == photo_ids[::-1]
     assert photos[empty_ride_id] == []
+
+
+def test_ride_responses_list_the_photo_ids_in_order(rider):
+    ride_id = upload_ride(rider)
+    photo_ids = [upload_photo(rider)["id"] for _ in range(3)]
+    for photo_id in photo_ids:
+        attach_to_ride(rider, ride_id, photo_id)
+
+    assert rider.client.get(f"/rides/{ride_id}").json()["photoIds"] == photo_ids
+    assert rider.client.get("/rides").json()["items"][0]["photoIds"] == photo_ids

@@ -64,6 +64,12 @@ def upload_ride(rider, vehicle=None, *, points=(), started_at=STARTED_AT, **fini
     return ride_id
 
 
+def put_crop(rider, ride_id, from_seq, stop_seq, **overrides):
+    body = {"distanceM": 500, "movingSeconds": 45, "maxSpeedKmh": 40} | overrides
+    body |= {"fromSeq": from_seq, "stopSeq": stop_seq}
+    return rider.client.put(f"/rides/{ride_id}/crop", json=body)
+
+
 def fetch_ride(rider, ride_id):
     return rider.client.get(f"/rides/{ride_id}").raise_for_status().json()
 

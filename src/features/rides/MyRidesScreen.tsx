@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/Chip";
-import { ChipRow } from "@/components/ChipRow";
 import { EmptyView } from "@/components/EmptyView";
 import { Notice } from "@/components/Notice";
 import { PagedList } from "@/components/PagedList";
@@ -12,6 +10,7 @@ import { Screen } from "@/components/Screen";
 import { RideCard } from "./RideCard";
 import { useRideVehicles } from "./useRideVehicles";
 import { useRides } from "./useRides";
+import { VehicleFilter } from "./VehicleFilter";
 
 export function MyRidesScreen({ initialVehicleId }: { initialVehicleId?: string }): ReactElement {
   const { t } = useTranslation();
@@ -21,16 +20,7 @@ export function MyRidesScreen({ initialVehicleId }: { initialVehicleId?: string 
   const { rides, query, refresh } = useRides(vehicleId);
 
   const filter = (vehicles.length > 1 || vehicleId !== undefined) && (
-    <ChipRow>
-      <Chip
-        label={t("rides.list.allVehicles")}
-        selected={vehicleId === undefined}
-        onPress={() => setVehicleId(undefined)}
-      />
-      {vehicles.map(({ id, name }) => (
-        <Chip key={id} label={name} selected={id === vehicleId} onPress={() => setVehicleId(id)} />
-      ))}
-    </ChipRow>
+    <VehicleFilter vehicleId={vehicleId} onChange={setVehicleId} />
   );
   // Without rides, the list shows the error itself.
   const loadFailure = query.isError && !query.isFetchNextPageError && rides.length > 0 && (

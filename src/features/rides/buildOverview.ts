@@ -10,8 +10,8 @@ import type { RideOverview } from "./types";
 const MAX_SIMPLIFIED_POINT_COUNT = 4000;
 
 /** Every nth point, and both ends of each segment. */
-function samplePoints(points: readonly RidePoint[]): RidePoint[] {
-  const stride = Math.ceil(points.length / MAX_SIMPLIFIED_POINT_COUNT);
+export function samplePoints(points: readonly RidePoint[], sampleCount: number): RidePoint[] {
+  const stride = Math.ceil(points.length / sampleCount);
   return points.filter(
     ({ segment }, index) =>
       index % stride === 0 ||
@@ -22,7 +22,7 @@ function samplePoints(points: readonly RidePoint[]): RidePoint[] {
 
 /** What the server derives from a ride's points, for a ride that it does not have yet. */
 export function buildOverview(points: readonly RidePoint[], maxSpeedKmh: number): RideOverview {
-  const { segments } = extendRoute(EMPTY_ROUTE, samplePoints(points));
+  const { segments } = extendRoute(EMPTY_ROUTE, samplePoints(points, MAX_SIMPLIFIED_POINT_COUNT));
   return {
     route: encodeRoute(segments),
     speedProfileKmh: buildSpeedProfile(points, LIMITS.MAX_SPEED_PROFILE_SAMPLES, maxSpeedKmh),

@@ -20,6 +20,8 @@ function convertLocalRide(ride: FinishedLocalRide): ServerRideDetail {
     isUploadComplete: false,
     mileageStatus: "available",
     thumbnailRoute: [],
+    photoIds: [],
+    crop: null,
     route: [],
     speedProfileKmh: [],
     pauseCount: 0,
@@ -31,6 +33,14 @@ export function listLocalRides(items: readonly UploadItem[]): ServerRideDetail[]
   return filterItemsByKind<FinishedLocalRide>(items, RIDE_ITEM_KINDS.recording).map(({ payload }) =>
     convertLocalRide(payload),
   );
+}
+
+/** The rides with a queued recording, edit or deletion, oldest item first. */
+export function listChangedRideIds(items: readonly UploadItem[]): string[] {
+  const { recording, edit, deletion } = RIDE_ITEM_KINDS;
+  const kinds: string[] = [recording, edit, deletion];
+  const changes = items.filter(({ kind }) => kinds.includes(kind));
+  return [...new Set(changes.map(({ subjectId }) => subjectId))];
 }
 
 export function isDeletionPending(rideId: string, items: readonly UploadItem[]): boolean {

@@ -6,9 +6,9 @@ import { isNotFoundError } from "@/api/errors";
 import { useUploadItems } from "@/features/uploads/UploadQueueContext";
 
 import { applyQueuedChanges, isDeletionPending, listLocalRides } from "./mergeRides";
-import type { RidePages } from "./rideCache";
+import { findListedRide } from "./rideCache";
 import { rideKeys } from "./rideKeys";
-import type { RideDetail, ServerRide, ServerRideDetail } from "./types";
+import type { RideDetail, ServerRideDetail } from "./types";
 
 export interface RideResult {
   /** Null when the ride does not exist, and undefined while `query` has yet to tell. */
@@ -38,14 +38,7 @@ export function useRide(rideId: string): RideResult {
     enabled: useAccountId() !== null && !localRide,
   });
 
-  function findListedRide(): ServerRide | undefined {
-    return queryClient
-      .getQueriesData<RidePages>({ queryKey: rideKeys.lists })
-      .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-      .find(({ id }) => id === rideId);
-  }
-
   if (isDeletionPending(rideId, items)) return { ride: null, query };
-  const ride = localRide ?? (query.data === undefined ? findListedRide() : query.data);
+  const ride = localRide ?? (query.data === undefined ? findListedRide(queryClient, rideId) : query.data);
   return { ride: ride && applyQueuedChanges(ride, items), query };
 }

@@ -122,6 +122,11 @@ function RideContent({
       icon: "motorbike",
       onPress: () => setIsVehicleSheetOpen(true),
     },
+    {
+      label: t(ride.crop ? "rides.crop.edit" : "rides.crop.title"),
+      icon: "content-cut",
+      onPress: () => navigation.navigate("CropRide", { rideId: ride.id }),
+    },
     ...mileageItems,
     ...menuItems,
     {

@@ -4,18 +4,19 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
+import { Tag } from "@/components/Tag";
 import { KMH_PER_MPS } from "@/features/recording/rules/geometry";
 import { spacing } from "@/theme/tokens";
 import { formatHoursMinutes, formatMinutesSeconds } from "@/utils/formatDuration";
 import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
 
-import type { Ride } from "../types";
+import type { RideDetail } from "../types";
 import { UploadStateTag } from "../UploadStateTag";
 
 const SECONDS_PER_HOUR = 3600;
 
 interface RideFiguresProps {
-  ride: Ride;
+  ride: RideDetail;
   visibilityTag: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactEle
           testID="ride-distance"
         />
         <View style={styles.tags}>
+          {ride.crop && <Tag icon="content-cut" label={t("rides.crop.tag")} />}
           {visibilityTag}
           <UploadStateTag ride={ride} />
         </View>

@@ -1,0 +1,6 @@
+# Of each kind of ride that a statistics response lists beside its totals.
+MAX_STATISTICS_RECENT_RIDES = 10
+MAX_STATISTICS_LONGEST_RIDES = 3
+MAX_STATISTICS_QUERIED_RIDES = 100
+
+MAX_STATISTICS_ROUTES = 500

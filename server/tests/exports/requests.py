@@ -1,0 +1,10 @@
+def post_link(rider, path="/exports/account"):
+    return rider.client.post(path, json={"timeZone": "Asia/Seoul"})
+
+
+def create_link(rider, path="/exports/account"):
+    return post_link(rider, path).raise_for_status().json()["url"]
+
+
+def download_ride(rider, client, ride_id):
+    return client.get(create_link(rider, f"/exports/rides/{ride_id}")).raise_for_status()

@@ -1,0 +1,5 @@
+import { ExportScreen } from "@/features/exports/ExportScreen";
+
+export const exportsScreens = {
+  Export: ExportScreen,
+};
