@@ -1,24 +1,17 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
 import { subHours } from "date-fns";
 
 import { readData } from "@/api/client";
 
 import { holdPosition, travelDistance } from "../support/location";
-import { finishRide, uploadRide } from "../support/rides";
+import { failRequests, finishRide, uploadRide } from "../support/rides";
 import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
 
 const TITLE = "북악 스카이웨이 sunrise loop with the Sunday crew";
 const STORY =
   "Cold start, empty roads. The pass was dry all the way to the lake.\n호수 앞 카페에서 한 잔.";
-
-async function failRequests(page: Page, url: RegExp, status: number, code: string) {
-  await page.route(url, (route) =>
-    route.fulfill({ status, json: { code }, headers: { "Access-Control-Allow-Origin": "*" } }),
-  );
-}
 
 test("uploaded rides", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider, { mileageKm: 0 });

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import type { Page } from "@playwright/test";
+
 import { readData, type Schemas } from "@/api/client";
 import { LIMITS } from "@/api/generated/limits";
 import { calculateFigures } from "@/features/recording/rules/statistics";
@@ -71,4 +73,25 @@ export async function listServerRides({ api }: Rider): Promise<Schemas["RideResp
 
 export async function finishRide(phone: Phone, labels = ["Finish", "Finish ride"]): Promise<void> {
   for (const label of labels) await phone.pressButton(label);
+}
+
+export async function selectRideAction(phone: Phone, label: string, more = "More"): Promise<void> {
+  await phone.pressButton(more);
+  await phone.page.getByText(label, { exact: true }).last().click();
+}
+
+/** Drags a crop handle by `offsetX` points. */
+export async function dragHandle({ page }: Phone, name: string, offsetX: number): Promise<void> {
+  const handle = page.getByRole("slider", { name, exact: true });
+  await handle.hover();
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+export async function failRequests(page: Page, url: RegExp, status: number, code: string) {
+  await page.route(url, (route) =>
+    route.fulfill({ status, json: { code }, headers: { "Access-Control-Allow-Origin": "*" } }),
+  );
 }

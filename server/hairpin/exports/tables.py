@@ -12,6 +12,7 @@ from hairpin.crews.message_model import CrewMessage
 from hairpin.crews.models import Attendance, Crew, CrewMember
 from hairpin.database import Base
 from hairpin.garage.models import Vehicle, VehiclePhoto
+from hairpin.maintenance.models import FuelEntry, Reminder, ServiceEntry
 from hairpin.market.models import Listing, ListingPhoto
 from hairpin.moderation.content import ModeratedContent
 from hairpin.moderation.models import Block, Report
@@ -57,6 +58,22 @@ EXPORTED_TABLES = [
     ),
     ExportedTable(VehiclePhoto, Vehicle.owner_id, PHOTO_LINK_COLUMNS),
     ExportedTable(
+        ServiceEntry,
+        Vehicle.owner_id,
+        "id vehicle_id occurred_on mileage_km service_type custom_name cost_krw note",
+    ),
+    ExportedTable(
+        FuelEntry,
+        Vehicle.owner_id,
+        "id vehicle_id occurred_on mileage_km volume_ml cost_krw is_full_tank has_missed_fill",
+    ),
+    ExportedTable(
+        Reminder,
+        Vehicle.owner_id,
+        "id vehicle_id service_type custom_name interval_km interval_months start_on"
+        " start_mileage_km",
+    ),
+    ExportedTable(
         Ride,
         Ride.owner_id,
         f"id vehicle_id vehicle_name_snapshot state title story {FIGURE_COLUMNS} point_count"
@@ -79,7 +96,7 @@ EXPORTED_TABLES = [
         Listing,
         Listing.author_id,
         "id vehicle_id brand model_text year mileage_km price_krw region accident_declaration"
-        " accident_history maintenance_notes description created_at updated_at",
+        " accident_history maintenance_notes service_records description created_at updated_at",
     ),
     ExportedTable(ListingPhoto, Listing.author_id, PHOTO_LINK_COLUMNS),
     ExportedTable(Report, Report.reporter_id, "content_type content_id reason created_at"),

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "ride_crops"
-down_revision = "market"
+down_revision = "maintenance"
 
 
 def upgrade() -> None:

@@ -17,6 +17,7 @@ from tests.community.factories import create_comment, create_post
 from tests.crews.factories import create_crew, insert_messages
 from tests.exports.requests import create_link
 from tests.garage.factories import create_vehicle
+from tests.maintenance.factories import save_fuel, save_service
 from tests.market.factories import create_listing
 from tests.photos.factories import attach_to_ride, upload_photo
 from tests.rides.factories import build_points, put_crop, upload_ride
@@ -96,7 +97,10 @@ def test_only_the_riders_own_content_is_included(session, rider, other_rider, cl
     post_id = create_post(rider)
     create_post(other_rider)
     for author in (rider, other_rider):
-        upload_ride(author, create_vehicle(session, author))
+        vehicle = create_vehicle(session, author)
+        upload_ride(author, vehicle)
+        save_service(author, vehicle)
+        save_fuel(author, vehicle)
         create_comment(author, post_id)
         create_listing(author)
         insert_messages(session, crew_id, author, 1)
@@ -104,6 +108,7 @@ def test_only_the_riders_own_content_is_included(session, rider, other_rider, cl
     zip_file = download_archive(rider, client)
 
     names = ["users", "vehicles", "rides", "posts", "comments", "listings", "crew_messages"]
+    names += ["service_entries", "fuel_entries"]
     assert {name: len(read_table(zip_file, name)) for name in names} == dict.fromkeys(names, 1)
     assert str(other_rider.id) not in read_all_text(zip_file)
 
