@@ -49,7 +49,7 @@ test("the account downloads as a zip until the rider signs out", async ({ phone,
   const vehicle = await createVehicle(rider);
   const rideId = await uploadRide(rider, { vehicle, startedAt: STARTED_AT, durationSeconds: 100 });
   await phone.launch(rider);
-  await phone.pressButton("My");
+  await phone.pressButton("My profile and settings");
   await phone.pressButton("Export my data");
   await phone.pressButton("Download zip");
   const url = await waitForBrowserUrl(phone);

@@ -13,7 +13,8 @@ test("a crop changes the ride, the mileage and the statistics, and can be undone
   const id = await uploadRide(rider, { vehicle, startedAt: new Date(), title: "Forgot to finish" });
   const params = { path: { id } };
   const fetchRide = () => readData(rider.api.GET("/rides/{id}", { params }));
-  const fetchMileageKm = async () => (await readData(rider.api.GET("/vehicles")))[0]?.mileageKm;
+  const fetchMileageKm = async () =>
+    (await readData(rider.api.GET("/vehicles"))).items[0]?.mileageKm;
   const original = await readData(rider.api.POST("/rides/{id}/mileage", { params }));
   await phone.launch(rider);
   await phone.pressButton(/Forgot to finish/);

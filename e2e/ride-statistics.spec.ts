@@ -1,3 +1,4 @@
+import { OVERLAID_ROUTE_STROKES } from "@/theme/routeStyle";
 import { formatDistanceKm } from "@/utils/formatNumber";
 
 import { expect, test } from "./support/fixtures";
@@ -16,7 +17,9 @@ test("periods follow the phone's time zone, overall and per bike", async ({ phon
     durationSeconds: 200,
     title: "Last errand",
   });
-  const [januaryM = 0, decemberM = 0] = (await listServerRides(rider)).map((ride) => ride.distanceM);
+  const [januaryM = 0, decemberM = 0] = (await listServerRides(rider)).map(
+    (ride) => ride.distanceM,
+  );
   const expectDistance = (distanceM: number) =>
     expect(phone.page.getByTestId("statistics-distance")).toContainText(
       `${formatDistanceKm(distanceM)} km`,
@@ -33,8 +36,10 @@ test("periods follow the phone's time zone, overall and per bike", async ({ phon
   await phone.openTab("All time");
   await expectDistance(januaryM + decemberM);
   await expect(phone.getText("First sunrise")).toBeVisible();
+  const [{ color }] = OVERLAID_ROUTE_STROKES;
+  const lines = phone.page.getByTestId("statistics-map").locator(`path[stroke="${color}"]`);
   // Each ride has two segments.
-  await expect(phone.page.getByTestId("statistics-map").locator("g > path")).toHaveCount(4);
+  await expect(lines).toHaveCount(4);
 
   await phone.pressButton("Honda PCX");
   await expectDistance(decemberM);

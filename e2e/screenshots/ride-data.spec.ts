@@ -92,7 +92,7 @@ test("crop and export", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("crop-restore");
 
   await phone.restart();
-  await phone.pressButton(t("profile.title"));
+  await phone.pressButton(t("profile.open"));
   await phone.pressButton(t("exports.title"));
   await saveScreenshot("export");
   await phone.pressButton(t("exports.download"));
@@ -108,7 +108,7 @@ test("crop and export", async ({ phone, rider, t, saveScreenshot }) => {
   await selectAction(t("rides.crop.title"));
   await saveScreenshot("crop-not-uploaded");
   await phone.restart();
-  await phone.pressButton(t("profile.title"));
+  await phone.pressButton(t("profile.open"));
   await phone.pressButton(t("exports.title"));
   await saveScreenshot("export-offline");
 });

@@ -3,6 +3,7 @@ import { LIMITS } from "@/api/generated/limits";
 import { buildOverview } from "@/features/rides/buildOverview";
 
 import { createApiError, type FakeApi, type FakeRequest } from "./FakeApi";
+import { installFakeStatistics } from "./fakeStatistics";
 import { buildVehicle, installFakeVehicles } from "./fakeVehicles";
 
 type RideDetail = Schemas["RideDetailResponse"];
@@ -78,6 +79,7 @@ export class FakeRideServer {
     private readonly authenticate = readAccountId,
   ) {
     this.vehicles = installFakeVehicles(api, [TEST_VEHICLE, SECOND_VEHICLE]);
+    installFakeStatistics(api, () => [...this.rides.values()].map(convertToSummary));
     api.handle("get", "/rides", (request) => this.listRides(request));
     api.handle("get", "/rides/active", (request) => {
       const stored = this.findActiveRide(this.authenticate(request));

@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload, undefer
-from zipstream import ZipStream  # type: ignore[import-untyped]
+from zipstream import ZipStream
 
 from hairpin.exports.file_names import build_ride_file_stem
 from hairpin.exports.gpx import generate_gpx

@@ -39,7 +39,6 @@ def generate_gpx(ride: Ride, batches: Iterable[Track]) -> Iterator[bytes]:
 def _build_empty_document(ride: Ride) -> str:
     name = _remove_non_xml_characters(ride.title or ride.vehicle_name)
     track = GPXTrack(name, _remove_non_xml_characters(ride.story) if ride.story else None)
-    track.type = "motorcycling"
     document = GPX()
     document.creator = "Hairpin"
     document.name = name

@@ -17,7 +17,7 @@ export function useGpxExportItem(rideId: string): MenuItem {
 
   function exportRide(): void {
     if (!isOnline) showToast(t("exports.offline"), "info");
-    else if (!ride?.isUploadComplete) showToast(t("errors.ride_not_uploaded"), "info");
+    else if (!ride?.isUploadComplete) showToast(t("exports.notUploaded"), "info");
     else mutate(undefined, { onError: (error) => showToast(getErrorMessage(error), "error") });
   }
 

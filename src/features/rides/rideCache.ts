@@ -79,7 +79,9 @@ export function createRideCache({
     const detailKey = rideKeys.getDetail(rideId);
     // A response that is already on its way would restore the previous value.
     await Promise.all(
-      [rideKeys.lists, detailKey, derivedCache.queryKey].map((queryKey) => queryClient.cancelQueries({ queryKey })),
+      [rideKeys.lists, detailKey, derivedCache.queryKey].map((queryKey) =>
+        queryClient.cancelQueries({ queryKey }),
+      ),
     );
     if (signal?.aborted) throw new Error("The upload was cancelled before its result was cached");
 

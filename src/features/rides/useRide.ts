@@ -39,6 +39,7 @@ export function useRide(rideId: string): RideResult {
   });
 
   if (isDeletionPending(rideId, items)) return { ride: null, query };
-  const ride = localRide ?? (query.data === undefined ? findListedRide(queryClient, rideId) : query.data);
+  const ride =
+    localRide ?? (query.data === undefined ? findListedRide(queryClient, rideId) : query.data);
   return { ride: ride && applyQueuedChanges(ride, items), query };
 }

@@ -30,7 +30,9 @@ export function RoutesSection({ scope, totalRideCount }: Props): ReactElement {
   function renderShortfall(): ReactElement {
     const counts = { shown: formatNumber(rideCount), total: formatNumber(totalRideCount) };
     if (query.isPaused) {
-      return <Notice plain icon="cloud-off-outline" message={t("statistics.map.offline", counts)} />;
+      return (
+        <Notice plain icon="cloud-off-outline" message={t("statistics.map.offline", counts)} />
+      );
     }
     if (!query.isError) return <Notice plain message={t("statistics.map.limited", counts)} />;
     return (
@@ -55,7 +57,7 @@ export function RoutesSection({ scope, totalRideCount }: Props): ReactElement {
               variant="outlined"
               icon="arrow-expand"
               label={t("rides.detail.openMap")}
-              onPress={() => navigation.navigate("StatisticsMap", scope)}
+              onPress={() => navigation.navigate("StatisticsMap", { scope })}
               style={styles.button}
             />
           )}

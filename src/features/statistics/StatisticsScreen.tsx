@@ -31,15 +31,13 @@ export function StatisticsScreen(): ReactElement {
     <Screen
       title={t("statistics.title")}
       onRefresh={() => queryClient.refetchQueries({ queryKey: rideKeys.all, type: "active" })}
-      header={
+    >
         <SegmentedControl
           accessibilityLabel={t("statistics.period")}
           options={PERIOD_KINDS.map((value) => ({ value, label: t(`statistics.kinds.${value}`) }))}
           value={scope.period.kind}
           onChange={(kind) => setPeriod(getPeriod(kind, new Date()))}
         />
-      }
-    >
       <VehicleFilter
         vehicleId={scope.vehicleId}
         onChange={(vehicleId) => setScope({ ...scope, vehicleId })}

@@ -5,8 +5,8 @@ import type { Scope } from "@/features/statistics/snapshot";
 import { StatisticsMapScreen } from "@/features/statistics/StatisticsMapScreen";
 import { StatisticsScreen } from "@/features/statistics/StatisticsScreen";
 
-function StatisticsMapRoute({ route }: StaticScreenProps<Scope>): ReactElement {
-  return <StatisticsMapScreen scope={route.params} />;
+function StatisticsMapRoute({ route }: StaticScreenProps<{ scope: Scope }>): ReactElement {
+  return <StatisticsMapScreen scope={route.params.scope} />;
 }
 
 export const statisticsScreens = {

@@ -28,7 +28,11 @@ export function CropRideScreen({ rideId }: { rideId: string }): ReactElement {
 
 function TrackLoader({ ride }: { ride: RideDetail }): ReactElement {
   const query = useTrackQuery(ride.id);
-  return query.data ? <CropEditor ride={ride} track={query.data} /> : <PendingScreen query={query} />;
+  return query.data ? (
+    <CropEditor ride={ride} track={query.data} />
+  ) : (
+    <PendingScreen query={query} />
+  );
 }
 
 function PendingScreen({ query }: { query: QueryState }): ReactElement {
