@@ -48,7 +48,11 @@ class ExportedTable:
 
 
 EXPORTED_TABLES = [
-    ExportedTable(User, User.id, "id nickname email phone_number region terms_version created_at"),
+    ExportedTable(
+        User,
+        User.id,
+        "id nickname email phone_number region avatar_photo_id terms_version created_at",
+    ),
     ExportedTable(Photo, Photo.owner_id, "id width height created_at"),
     ExportedTable(
         Vehicle,

@@ -25,6 +25,7 @@ from tests.sharing.factories import share_route, upload_path
 
 # Credentials, secrets, data that is derived or exported as GPX, and data that no rider owns.
 UNEXPORTED_TABLE_NAMES = {
+    "account_tombstones",
     "auth_sessions",
     "verification_codes",
     "rate_limit_counters",

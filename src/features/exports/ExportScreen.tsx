@@ -58,7 +58,7 @@ export function ExportScreen(): ReactElement {
         />
       )}
       <Text>{t("exports.introduction")}</Text>
-      <Card padded={false}>
+      <Card>
         {CONTENTS.map(({ name, icon }, index) => (
           <Fragment key={name}>
             {index > 0 && <Divider />}

@@ -10,7 +10,9 @@ import type { PointRange } from "./indexedTrack";
 
 /** Few enough to redraw during a drag. */
 const MAX_SAMPLE_COUNT = 600;
-const WINDOW_HEIGHT_RATIO = 0.28;
+/** The map leaves this much of the window to the bars, the figures and the handles. */
+const RESERVED_HEIGHT = 540;
+const MIN_HEIGHT = 150;
 
 interface Props {
   points: readonly RidePoint[];
@@ -19,7 +21,7 @@ interface Props {
 
 /** The part that remains as a line, over the whole route in dots. */
 export const CropMap = memo(function CropMap({ points, range }: Props): ReactElement {
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_HEIGHT);
   const samples = useMemo(() => samplePoints(points, MAX_SAMPLE_COUNT), [points]);
   const wholeRoute = useMemo(() => extendRoute(EMPTY_ROUTE, samples).segments, [samples]);
   const { first, last } = range;

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import mysql
 
 revision = "ride_crops"
-down_revision = "maintenance"
+down_revision = "profile"
 
 
 def upgrade() -> None:
