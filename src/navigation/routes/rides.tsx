@@ -2,8 +2,8 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useGpxExportItem } from "@/features/exports/useGpxExportItem";
-import { CropRideScreen } from "@/features/rides/crop/CropRideScreen";
 import { RideReminders } from "@/features/maintenance/reminders/RideReminders";
+import { CropRideScreen } from "@/features/rides/crop/CropRideScreen";
 import { RideDetailScreen } from "@/features/rides/detail/RideDetailScreen";
 import { RidePhotos } from "@/features/rides/detail/RidePhotos";
 import { EditRideScreen } from "@/features/rides/EditRideScreen";
