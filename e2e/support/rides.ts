@@ -84,13 +84,20 @@ export async function selectRideAction(phone: Phone, label: string, more = "More
 export async function dragHandle({ page }: Phone, name: string, offsetX: number): Promise<void> {
   const handle = page.getByRole("slider", { name, exact: true });
   await handle.hover();
-  const { x, y, width, height } = (await handle.boundingBox())!;
+  const box = await handle.boundingBox();
+  if (!box) throw new Error(`The handle "${name}" has no bounding box`);
+  const { x, y, width, height } = box;
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2, { steps: 8 });
   await page.mouse.up();
 }
 
-export async function failRequests(page: Page, url: RegExp, status: number, code: string) {
+export async function failRequests(
+  page: Page,
+  url: RegExp,
+  status: number,
+  code: string,
+): Promise<void> {
   await page.route(url, (route) =>
     route.fulfill({ status, json: { code }, headers: { "Access-Control-Allow-Origin": "*" } }),
   );
