@@ -5,6 +5,7 @@ import { ApiContext } from "@/api/ApiContext";
 import { CompareContext } from "@/features/catalog/compare/CompareContext";
 import { CrewChatContext } from "@/features/crews/CrewChatContext";
 import { RecorderContext } from "@/features/recording/RecorderContext";
+import { RideCacheContext } from "@/features/rides/RideCacheContext";
 import { UploadQueueContext } from "@/features/uploads/UploadQueueContext";
 import { ServicesContext } from "@/services/ServicesContext";
 
@@ -23,7 +24,9 @@ export function RuntimeProvider({ runtime, children }: Props): ReactElement {
           <UploadQueueContext value={runtime.uploadQueue}>
             <RecorderContext value={runtime.recorder}>
               <CompareContext value={runtime.compareStore}>
-                <CrewChatContext value={runtime.crewChat}>{children}</CrewChatContext>
+                <CrewChatContext value={runtime.crewChat}>
+                  <RideCacheContext value={runtime.rideCache}>{children}</RideCacheContext>
+                </CrewChatContext>
               </CompareContext>
             </RecorderContext>
           </UploadQueueContext>

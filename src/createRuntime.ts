@@ -17,10 +17,11 @@ import { applyStoredLanguage } from "@/features/profile/language";
 import { startSignOutCleanup } from "@/features/profile/startSignOutCleanup";
 import { connectRecorder, getRecorder } from "@/features/recording/connectRecorder";
 import type { Recorder } from "@/features/recording/Recorder";
-import { createRideCache } from "@/features/rides/rideCache";
+import { createRideCache, type RideCache } from "@/features/rides/rideCache";
 import { ridePhotoList } from "@/features/rides/ridePhotoList";
 import { createRideEventHooks } from "@/features/rides/upload/createRideEventHooks";
 import { createRideHandlers } from "@/features/rides/upload/createRideHandlers";
+import { createStatisticsCache } from "@/features/statistics/statisticsCache";
 import { startUploadQueue } from "@/features/uploads/startUploadQueue";
 import type { UploadQueue } from "@/features/uploads/UploadQueue";
 import type { Services } from "@/services/Services";
@@ -32,6 +33,7 @@ export interface Runtime {
   connection: ApiConnection;
   queryClient: QueryClient;
   uploadQueue: UploadQueue;
+  rideCache: RideCache;
   recorder: Recorder;
   compareStore: CompareStore;
   crewChat: CrewChat;
@@ -76,6 +78,7 @@ async function startParts(
   const rideCache = createRideCache({
     queryClient,
     saveQueryCache: persistence.saveCache,
+    derivedCache: createStatisticsCache(queryClient),
     dependentKeys: [vehicleKeys.all, postKeys.all],
   });
   const uploadQueue = await startUploadQueue(connection.session, {
@@ -104,6 +107,7 @@ async function startParts(
     connection,
     queryClient,
     uploadQueue,
+    rideCache,
     recorder: getRecorder(services),
     compareStore: await openCompareStore(connection.session, services),
     crewChat: { socket, outbox },

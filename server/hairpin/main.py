@@ -22,6 +22,7 @@ from hairpin.crews.schedule_router import router as schedules_router
 from hairpin.crews.socket_server import SocketServer
 from hairpin.database import Database
 from hairpin.error_handlers import register_error_handlers
+from hairpin.exports.router import router as exports_router
 from hairpin.garage.router import router as garage_router
 from hairpin.limits.catalog import MAX_CATALOG_IMPORT_BYTES
 from hairpin.limits.photos import MAX_PHOTO_BYTES
@@ -42,6 +43,7 @@ from hairpin.rides.photos import router as ride_photos_router
 from hairpin.rides.router import router as rides_router
 from hairpin.sharing.publishing import republish_stale_posts
 from hairpin.sharing.router import router as sharing_router
+from hairpin.statistics.router import router as statistics_router
 from hairpin.use_cases import delete_account, delete_ride, delete_vehicle, list_albums
 
 ROUTERS = [
@@ -55,6 +57,7 @@ ROUTERS = [
     community_router,
     crews_router,
     schedules_router,
+    exports_router,
     garage_router,
     maintenance_router,
     market_router,
@@ -64,6 +67,7 @@ ROUTERS = [
     rides_router,
     ride_photos_router,
     sharing_router,
+    statistics_router,
     delete_account.router,
     delete_ride.router,
     delete_vehicle.router,

@@ -10,6 +10,7 @@ import { authScreens, signedOutScreens } from "./routes/auth";
 import { catalogScreens } from "./routes/catalog";
 import { communityScreens } from "./routes/community";
 import { crewsScreens } from "./routes/crews";
+import { exportsScreens } from "./routes/exports";
 import { garageScreens } from "./routes/garage";
 import { maintenanceScreens } from "./routes/maintenance";
 import { marketScreens } from "./routes/market";
@@ -17,6 +18,7 @@ import { moderationScreens } from "./routes/moderation";
 import { profileScreens } from "./routes/profile";
 import { recordingScreens } from "./routes/recording";
 import { ridesScreens } from "./routes/rides";
+import { statisticsScreens } from "./routes/statistics";
 
 function useIsSignedOut(): boolean {
   return useAccountId() === null;
@@ -35,6 +37,7 @@ export const RootStack = createNativeStackNavigator({
     ...catalogScreens,
     ...communityScreens,
     ...crewsScreens,
+    ...exportsScreens,
     ...garageScreens,
     ...maintenanceScreens,
     ...marketScreens,
@@ -42,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
     ...profileScreens,
     ...recordingScreens,
     ...ridesScreens,
+    ...statisticsScreens,
   },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutScreens },

@@ -49,6 +49,8 @@ export async function startTestApp(options: RenderOptions = {}): Promise<TestApp
 
   const { session } = runtime.connection;
   if (!options.isGuest && !session.getAccountId()) await session.signIn(createCredentials());
+  // The queue loads the account's items after sign-in, which would update a screen outside act().
+  await runtime.uploadQueue.runTransaction(async () => undefined);
   const { queries, mutations } = runtime.queryClient.getDefaultOptions();
   runtime.queryClient.setDefaultOptions({
     // A finite gcTime starts timers that outlive the test.

@@ -17,6 +17,7 @@ const LOCALES = { en: enGB, ko };
 
 const PATTERNS = {
   time: { en: "HH:mm", ko: "HH:mm" },
+  timeWithSeconds: { en: "HH:mm:ss", ko: "HH:mm:ss" },
   weekday: { en: "EEE", ko: "EEE" },
   weekdayLong: { en: "EEE", ko: "EEEE" },
   weekdayFull: { en: "EEEE", ko: "EEEE" },

@@ -54,6 +54,11 @@ export function MyScreen(): ReactElement {
             onPress={() => navigation.navigate("MyRides")}
           />
           <ListRow
+            icon="chart-bar"
+            title={t("statistics.title")}
+            onPress={() => navigation.navigate("Statistics")}
+          />
+          <ListRow
             icon="bookmark-outline"
             title={t("profile.savedPosts")}
             onPress={() => navigation.navigate("SavedPosts")}
@@ -109,6 +114,11 @@ export function MyScreen(): ReactElement {
               onPress={() => navigation.navigate("ChangePassword")}
             />
           ) : null}
+          <ListRow
+            icon="tray-arrow-down"
+            title={t("exports.title")}
+            onPress={() => navigation.navigate("Export")}
+          />
           <ListRow
             icon="logout"
             title={t("profile.signOut.action")}

@@ -32,12 +32,12 @@ export function StatisticsScreen(): ReactElement {
       title={t("statistics.title")}
       onRefresh={() => queryClient.refetchQueries({ queryKey: rideKeys.all, type: "active" })}
     >
-        <SegmentedControl
-          accessibilityLabel={t("statistics.period")}
-          options={PERIOD_KINDS.map((value) => ({ value, label: t(`statistics.kinds.${value}`) }))}
-          value={scope.period.kind}
-          onChange={(kind) => setPeriod(getPeriod(kind, new Date()))}
-        />
+      <SegmentedControl
+        accessibilityLabel={t("statistics.period")}
+        options={PERIOD_KINDS.map((value) => ({ value, label: t(`statistics.kinds.${value}`) }))}
+        value={scope.period.kind}
+        onChange={(kind) => setPeriod(getPeriod(kind, new Date()))}
+      />
       <VehicleFilter
         vehicleId={scope.vehicleId}
         onChange={(vehicleId) => setScope({ ...scope, vehicleId })}

@@ -5,6 +5,7 @@ import common from "./common.json";
 import community from "./community.json";
 import crews from "./crews.json";
 import errors from "./errors.json";
+import dataExports from "./exports.json";
 import garage from "./garage.json";
 import home from "./home.json";
 import maintenance from "./maintenance.json";
@@ -15,6 +16,7 @@ import profile from "./profile.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
 import sharing from "./sharing.json";
+import statistics from "./statistics.json";
 import uploads from "./uploads.json";
 import widget from "./widget.json";
 
@@ -24,6 +26,7 @@ export const ko = mergeFiles(errors, {
   common,
   community,
   crews,
+  exports: dataExports,
   garage,
   home,
   maintenance,
@@ -34,6 +37,7 @@ export const ko = mergeFiles(errors, {
   recording,
   rides,
   sharing,
+  statistics,
   uploads,
   widget,
 });

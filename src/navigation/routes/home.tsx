@@ -12,6 +12,7 @@ import { StartRideButton } from "@/features/recording/StartRideButton";
 import { RecentRides } from "@/features/rides/RecentRides";
 import { RemoteRideNotice } from "@/features/rides/RemoteRideNotice";
 import { useStartConfirmation } from "@/features/rides/useStartConfirmation";
+import { MonthCard } from "@/features/statistics/MonthCard";
 
 export function HomeRoute(): ReactElement {
   const isSignedIn = useAccountId() !== null;
@@ -33,6 +34,7 @@ export function HomeRoute(): ReactElement {
           <StartRideButton vehicle={vehicle} confirmStart={confirmStart} />
         )}
       />
+      {isSignedIn && <MonthCard />}
       {isSignedIn && <NextCrewRide />}
       {isSignedIn && <RecentRides />}
       {isSignedIn && <SavedPostsSection />}
