@@ -44,4 +44,6 @@ export const photoService: PhotoService = {
   },
   takePendingImages: async () => [],
   compressImage: realPhotoService.compressImage,
+  // A browser keeps no temporary files.
+  deleteImages: () => undefined,
 };

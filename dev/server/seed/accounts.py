@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
+from dev.server.seed.photos import seed_photo
 from hairpin.accounts.models import User
 from hairpin.accounts.service import create_email_user, create_phone_user
 from hairpin.clock import get_current_time
@@ -33,6 +34,13 @@ DEMO_RIDERS = [
     DemoRider("taeyang", "임도탐험가", Region.DAEJEON, 410),
     DemoRider("yuna", "바린이유나", Region.INCHEON, 400, phone_number="+821020000008"),
 ]
+AVATAR_NAMES = {
+    "minjun": "naked-blue-dusk",
+    "seoyeon": "classic-white-dusk",
+    "jiho": "adventure-orange-forest",
+    "haeun": "scooter-teal-morning",
+    "sua": "landscape-sunset",
+}
 
 
 def seed_riders(session: Session, settings: Settings) -> dict[str, User]:
@@ -49,5 +57,7 @@ def _create_user(session: Session, settings: Settings, rider: DemoRider) -> User
             session, settings, email=email, password=PASSWORD, nickname=rider.nickname
         )
     user.region = rider.region
+    if avatar_name := AVATAR_NAMES.get(rider.name):
+        user.avatar = seed_photo(session, settings, owner_id=user.id, name=avatar_name)
     user.created_at = get_current_time() - timedelta(days=rider.account_age_days)
     return user

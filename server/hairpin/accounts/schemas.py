@@ -101,6 +101,11 @@ class DeleteAccountRequest(ApiModel):
     deletes_posts: bool = Field(description="Delete posts and comments instead of anonymizing.")
 
 
+class OperatorDeletionRequest(ApiModel):
+    email: Email
+    deletes_posts: bool
+
+
 class AccountStatusResponse(ApiModel):
     is_deleted: bool
 

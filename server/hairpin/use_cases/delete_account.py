@@ -1,17 +1,19 @@
-"""Account deletion from the app. `hairpin.pages.deletion` offers it without the app."""
+"""Account deletion from the app and by the operator. See also `hairpin.pages.deletion`."""
 
 from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from hairpin.accounts import codes, profile, schemas
+from hairpin.accounts import codes, profile, schemas, service
 from hairpin.accounts.dependencies import CurrentClaims, CurrentUser
 from hairpin.accounts.errors import MethodUnavailableError
 from hairpin.accounts.models import CodePurpose
 from hairpin.accounts.sessions import authenticate_user
 from hairpin.accounts.sms_codes import SmsCodeSenderDep
+from hairpin.admin import AdminKeyRequired
 from hairpin.config import SettingsDep
 from hairpin.database import DatabaseDep, SessionDep
+from hairpin.errors import NotFoundError
 from hairpin.rate_limiter import RateLimiterDep
 from hairpin.use_cases.erase_account import erase_account
 
@@ -52,4 +54,17 @@ def delete_account(
             recipient=user.phone_number,
             code=body.code or "",
         )
+    erase_account(session, settings, user_id=user.id, deletes_posts=body.deletes_posts)
+
+
+@router.post(
+    "/admin/account-deletions", status_code=HTTPStatus.NO_CONTENT, dependencies=[AdminKeyRequired]
+)
+def delete_account_by_email(
+    body: schemas.OperatorDeletionRequest, session: SessionDep, settings: SettingsDep
+) -> None:
+    """For a rider without the app or their password. Confirm first that they own the address."""
+    user = service.find_user_by_email(session, email=body.email)
+    if user is None:
+        raise NotFoundError("email has no account.")
     erase_account(session, settings, user_id=user.id, deletes_posts=body.deletes_posts)

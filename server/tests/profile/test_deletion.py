@@ -7,7 +7,7 @@ from sqlalchemy import select
 from hairpin.photos import processor
 from hairpin.rides.models import Ride
 from hairpin.use_cases import erase_account
-from tests.accounts.requests import get_incorrect_code, post_sign_up
+from tests.accounts.requests import EMAIL, get_incorrect_code, post_sign_up
 from tests.community.factories import create_comment, create_post, get_post, list_ids
 from tests.crews.factories import create_crew, create_schedule, insert_messages, list_messages
 from tests.photos.factories import post_photo, upload_photo
@@ -52,6 +52,14 @@ def test_sign_in_code_does_not_delete(phone_rider, client, sms_outbox):
     response = post_deletion(phone_rider, code=sms_outbox.messages[-1].code)
 
     assert response.json()["code"] == "expired_code"
+
+
+def test_only_the_operator_deletes_by_email(rider, client, admin_client):
+    body = {"email": EMAIL, "deletesPosts": False}
+
+    assert client.post("/admin/account-deletions", json=body).status_code == 401
+    assert admin_client.post("/admin/account-deletions", json=body).status_code == 204
+    assert is_deleted(client, rider)
 
 
 def test_deletion_revokes_both_tokens(rider, client):

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { z } from "zod";
 
 import { LIMITS } from "@/api/generated/limits";
@@ -42,13 +42,20 @@ export function ProfileFields(): ReactElement {
           label={t("auth.acceptTerms")}
           hint={t("auth.locationSummary")}
         />
-        <Button
-          variant="text"
-          size="small"
-          label={t("auth.readTerms")}
-          onPress={() => navigation.navigate("Terms")}
-          style={styles.termsButton}
-        />
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            size="small"
+            label={t("auth.readTerms")}
+            onPress={() => navigation.navigate("Terms")}
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t("profile.privacy.title")}
+            onPress={() => navigation.navigate("PrivacyNotice")}
+          />
+        </View>
       </Card>
     </>
   );
@@ -56,5 +63,5 @@ export function ProfileFields(): ReactElement {
 
 const styles = StyleSheet.create({
   consent: { gap: 0, marginVertical: spacing.xs, paddingBottom: spacing.xs },
-  termsButton: { alignSelf: "flex-start" },
+  links: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xl },
 });

@@ -15,19 +15,25 @@ const IS_NOT_QUEUED = `NOT EXISTS (
 
 /** Compresses a picked image and stores both sizes under a new id. */
 export async function importPhoto(
-  { database, photos }: Pick<Services, "database" | "photos">,
+  { database, photos, reportError }: Pick<Services, "database" | "photos" | "reportError">,
   ownerId: string,
   uri: string,
 ): Promise<PhotoReference> {
-  const { jpeg, width, height } = await photos.compressImage(uri, LIMITS.MAX_PHOTO_SIDE_PX);
+  const full = await photos.compressImage(uri, LIMITS.MAX_PHOTO_SIDE_PX);
   const thumbnail = await photos.compressImage(uri, LIMITS.MAX_PHOTO_THUMBNAIL_SIDE_PX);
   const id = randomUUID();
   await database.execute(
     `INSERT INTO local_photos (id, owner_id, created_at_ms, thumbnail_jpeg, full_jpeg)
      VALUES (?, ?, ?, ?, ?)`,
-    [id, ownerId, Date.now(), thumbnail.jpeg, jpeg],
+    [id, ownerId, Date.now(), thumbnail.jpeg, full.jpeg],
   );
-  return { id, width, height };
+  try {
+    // The picked copy still has its EXIF location, and would outlast sign-out and account deletion.
+    photos.deleteImages([uri, full.uri, thumbnail.uri]);
+  } catch (error) {
+    reportError(error);
+  }
+  return { id, width: full.width, height: full.height };
 }
 
 export async function readLocalJpeg(
@@ -60,9 +66,4 @@ export async function deleteUnusedPhotos(database: SqlExecutor, nowMs: number): 
   await database.execute(`DELETE FROM local_photos WHERE created_at_ms < ? AND ${IS_NOT_QUEUED}`, [
     cutoffMs,
   ]);
-}
-
-/** For account deletion. */
-export async function deleteOwnerPhotos(database: SqlExecutor, ownerId: string): Promise<void> {
-  await database.execute("DELETE FROM local_photos WHERE owner_id = ?", [ownerId]);
 }

@@ -14,7 +14,7 @@ import { MyScreen } from "./MyScreen";
 async function renderMyScreen() {
   const app = await renderScreen(<MyScreen />);
   await screen.findByText(TEST_USER.nickname);
-  await screen.findByText("Same as phone");
+  await screen.findByText("System");
   return app;
 }
 
@@ -27,7 +27,7 @@ async function confirmSignOut(label: string) {
 it("offers a guest sign-in and the settings that need no account", async () => {
   await renderScreen(<MyScreen />, { isGuest: true });
 
-  expect(await screen.findByText("Same as phone")).toBeOnTheScreen();
+  expect(await screen.findByText("System")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   expect(screen.queryByText("Sign out")).toBeNull();
 });

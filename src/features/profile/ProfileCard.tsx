@@ -24,7 +24,9 @@ export function ProfileCard({ user }: { user: CurrentUser }): ReactElement {
         <View style={styles.text}>
           <Text variant="title">{nickname}</Text>
           {region && <Text variant="label">{t(`common.regions.${region}`)}</Text>}
-          <Text variant="caption">{phoneNumber ? formatPhoneNumber(phoneNumber) : email}</Text>
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {phoneNumber ? formatPhoneNumber(phoneNumber) : email}
+          </Text>
         </View>
       </View>
       <Button

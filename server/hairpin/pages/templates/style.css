@@ -1,7 +1,7 @@
 /* The values are those of LOOK.md. */
 :root { color-scheme: dark; --background: #161826; --card: #232532; --outline: #3f424d; --text: #e9e9ed; --secondary: #9397ab; --accent: #9184d9; --danger: #e0786e; }
 * { box-sizing: border-box; margin: 0; }
-body { max-width: 40rem; margin: auto; padding: 16px; background: var(--background); color: var(--text); font: 1rem/1.55 system-ui, sans-serif; word-break: keep-all; overflow-wrap: anywhere; }
+body { max-width: 40rem; margin: auto; padding: 16px; background: var(--background); color: var(--text); font: 1rem/1.55 -apple-system, Roboto, system-ui, sans-serif; word-break: keep-all; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 24px; }
 header strong { flex: 1; font-size: 1.25rem; }
 h1, h2, strong { color: var(--text); font-weight: 500; }
@@ -14,6 +14,7 @@ footer { margin-top: 32px; padding-top: 8px; border-top: 1px solid var(--outline
 footer nav { display: flex; flex-wrap: wrap; column-gap: 20px; }
 form { display: grid; gap: 12px; }
 input:not([type="checkbox"]), button { width: 100%; min-height: 48px; padding: 8px 12px; border: 1px solid var(--outline); border-radius: 8px; background: var(--background); color: var(--text); font: inherit; }
+form strong { white-space: nowrap; }
 label input { margin-top: 4px; }
 button { border-color: transparent; background: var(--accent); color: #12131e; font-weight: 500; cursor: pointer; }
 button:active { opacity: 0.65; }
