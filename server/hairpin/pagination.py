@@ -52,9 +52,17 @@ def fetch_page(
     order_by: Sequence[SortColumn],
     query: PageQuery,
     descending: bool = True,
+    index_name: str | None = None,
 ) -> PageResult[ItemT]:
     """Fetch one page of a statement that selects one entity. See `fetch_row_page`."""
-    page = fetch_row_page(session, statement, order_by=order_by, query=query, descending=descending)
+    page = fetch_row_page(
+        session,
+        statement,
+        order_by=order_by,
+        query=query,
+        descending=descending,
+        index_name=index_name,
+    )
     return PageResult([row[0] for row in page.items], page.next_cursor)
 
 
@@ -65,20 +73,36 @@ def fetch_row_page(
     order_by: Sequence[SortColumn],
     query: PageQuery,
     descending: bool = True,
+    index_name: str | None = None,
 ) -> PageResult[AnyRow]:
     """Fetch one page of rows, each with the `order_by` values appended.
 
     The `order_by` columns must be non-null and unique together, such as `(created_at, id)`.
+
+    A list that can grow long passes `index_name`: the index of its equality filters followed by
+    `order_by`. Left to choose, MariaDB reads such a list from its start to the cursor, and MySQL
+    sorts all of it for the first page.
     """
-    return Paginator(statement, order_by=order_by, descending=descending).fetch_page(session, query)
+    paginator = Paginator(
+        statement, order_by=order_by, descending=descending, index_name=index_name
+    )
+    return paginator.fetch_page(session, query)
 
 
 class Paginator:
     """The page statements of one list. A frequent list keeps an instance, to build them once."""
 
     def __init__(
-        self, statement: RowSelect, *, order_by: Sequence[SortColumn], descending: bool = True
+        self,
+        statement: RowSelect,
+        *,
+        order_by: Sequence[SortColumn],
+        descending: bool = True,
+        index_name: str | None = None,
     ) -> None:
+        if index_name is not None:
+            table = order_by[0].expression.table
+            statement = statement.with_hint(table, f"FORCE INDEX ({index_name})")
         self._order_by = order_by
         self._descending = descending
         self._cursor_keys = [f"cursor_{index}" for index in range(len(order_by))]

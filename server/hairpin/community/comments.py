@@ -43,7 +43,13 @@ def list_comments(
     statement = select(Comment).where(
         Comment.post_id == post_id, Comment.build_visible_condition(viewer_id)
     )
-    page = fetch_page(session, statement, order_by=[Comment.created_at, Comment.id], query=query)
+    page = fetch_page(
+        session,
+        statement,
+        order_by=[Comment.created_at, Comment.id],
+        query=query,
+        index_name="ix_comments_post_id_created_at",
+    )
     return Page(items=_build_responses(session, page.items), next_cursor=page.next_cursor)
 
 

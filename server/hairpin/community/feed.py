@@ -17,7 +17,6 @@ from hairpin.pagination import AnyRow, Page, PageQuery, PageResult, Paginator, R
 from hairpin.photos.links import load_photo_responses
 from hairpin.sharing.post_rides import build_post_ride, join_post_ride
 
-NEWEST_FIRST = [Post.created_at, Post.id]
 VIEWER_ID = bindparam("viewer_id", type_=Post.author_id.type)
 
 POST_COLUMNS = [
@@ -56,16 +55,16 @@ SELECT_FOR_RIDER: RowSelect = SELECT_POSTS.add_columns(
     select(func.count())
     .join_from(Block, Comment, Comment.author_id == Block.blocked_id)
     .where(Block.blocker_id == VIEWER_ID, Comment.post_id == Post.id)
-    .where(Comment.build_public_condition())
+    .where(Post.comment_count > 0, Comment.build_public_condition())
     .label("blocked_comment_count"),
 ).where(Post.build_visible_condition(VIEWER_ID))
 
 SAVED_POSTS = Paginator(
-    SELECT_FOR_RIDER.join(SavedPost, Post.id == SavedPost.post_id)
-    .where(SavedPost.user_id == VIEWER_ID)
-    # MySQL otherwise reads all of the rider's saves by primary key and sorts them.
-    .with_hint(SavedPost, "FORCE INDEX (ix_saved_posts_user_id_saved_at)"),
+    SELECT_FOR_RIDER.join(SavedPost, Post.id == SavedPost.post_id).where(
+        SavedPost.user_id == VIEWER_ID
+    ),
     order_by=[SavedPost.saved_at, SavedPost.post_id],
+    index_name="ix_saved_posts_user_id_saved_at",
 )
 
 
@@ -74,11 +73,10 @@ def select_visible_posts(*, is_guest: bool) -> RowSelect:
     return SELECT_FOR_GUEST if is_guest else SELECT_FOR_RIDER
 
 
-def filter_posts(statement: RowSelect, *, by_category: bool, by_author: bool = False) -> RowSelect:
-    """Filter by the parameters category and author_id.
-
-    Names the index, because MariaDB otherwise reads a category from its top to the cursor.
-    """
+def create_post_paginator(
+    statement: RowSelect, *, by_category: bool, by_author: bool = False
+) -> Paginator:
+    """Newest first, filtered by the parameters category and author_id."""
     index_name = "ix_posts_created_at"
     if by_category:
         statement = statement.where(Post.category == bindparam("category"))
@@ -86,7 +84,7 @@ def filter_posts(statement: RowSelect, *, by_category: bool, by_author: bool = F
     if by_author:
         statement = statement.where(Post.author_id == bindparam("author_id"))
         index_name = "ix_posts_author_id_created_at"
-    return statement.with_hint(Post, f"FORCE INDEX ({index_name})")
+    return Paginator(statement, order_by=[Post.created_at, Post.id], index_name=index_name)
 
 
 @cache
@@ -96,10 +94,9 @@ def _select_post(*, is_guest: bool) -> RowSelect:
 
 @cache
 def _get_feed_paginator(*, is_guest: bool, by_category: bool, by_author: bool) -> Paginator:
-    statement = filter_posts(
+    return create_post_paginator(
         select_visible_posts(is_guest=is_guest), by_category=by_category, by_author=by_author
     )
-    return Paginator(statement, order_by=NEWEST_FIRST)
 
 
 def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> PostResponse:

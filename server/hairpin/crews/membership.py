@@ -116,7 +116,9 @@ def list_removals(
     access.require_leader(access.get_crew(session, crew_id=crew_id), user_id=leader_id)
     statement = select(CrewRemoval).where(CrewRemoval.crew_id == crew_id)
     order_by = [CrewRemoval.removed_at, CrewRemoval.user_id]
-    page = fetch_page(session, statement, order_by=order_by, query=query)
+    page = fetch_page(
+        session, statement, order_by=order_by, query=query, index_name="ix_crew_removals_order"
+    )
     riders = load_authors(session, user_ids=(removal.user_id for removal in page.items))
     items = [
         RemovalResponse(rider=riders[removal.user_id], removed_at=removal.removed_at)

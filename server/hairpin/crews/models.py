@@ -72,6 +72,7 @@ class CrewRemoval(Base):
     """Keeps a removed member from rejoining."""
 
     __tablename__ = "crew_removals"
+    __table_args__ = (Index("ix_crew_removals_order", "crew_id", "removed_at", "user_id"),)
 
     crew_id: Mapped[UUID] = mapped_column(
         ForeignKey("crews.id", ondelete="CASCADE"), primary_key=True

@@ -105,6 +105,7 @@ def list_schedules(
         order_by=[Schedule.starts_at, Schedule.id],
         query=query,
         descending=lists_past,
+        index_name="ix_schedules_crew_id_starts_at",
     )
     items = _build_responses(session, page.items, viewer_id=viewer_id)
     return Page(items=items, next_cursor=page.next_cursor)

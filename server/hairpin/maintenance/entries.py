@@ -46,6 +46,7 @@ def list_entries(
         select(model).where(model.vehicle_id == vehicle_id),
         order_by=[model.occurred_on, model.mileage_km, model.created_at, model.id],
         query=query,
+        index_name=f"ix_{model.__tablename__}_order",
     )
 
 

@@ -44,11 +44,14 @@ def list_rides(session: Session, *, owner_id: UUID, query: RideListQuery) -> Pag
     statement = select(Ride).where(Ride.state == RideState.FINISHED).options(*RIDE_LIST_OPTIONS)
     if query.vehicle_id is None:
         statement = statement.where(Ride.owner_id == owner_id)
+        index_name = "ix_rides_owner_id_state_started_at_id"
     else:
         # A ride only links its owner's vehicle. Without owner_id, only the vehicle's index applies.
         vehicle = get_vehicle(session, owner_id=owner_id, vehicle_id=query.vehicle_id)
         statement = statement.where(Ride.vehicle == vehicle)
-    return fetch_page(session, statement, order_by=[Ride.started_at, Ride.id], query=query)
+        index_name = "ix_rides_vehicle_id_state_started_at_id"
+    order_by = [Ride.started_at, Ride.id]
+    return fetch_page(session, statement, order_by=order_by, query=query, index_name=index_name)
 
 
 def build_ride_detail(session: Session, ride: Ride) -> RideDetailResponse:
