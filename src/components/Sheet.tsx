@@ -10,6 +10,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -30,6 +31,8 @@ interface SheetProps {
   title?: string;
   /** Asks before closing, and disables the swipe down. */
   isDirty?: boolean;
+  /** Actions that stay in view while the content scrolls. */
+  footer?: ReactNode;
   /**
    * Mounted only while the sheet is open. It sees UiProvider's contexts, not the screen's. Keep an
    * input's text in state inside the children, or use FormInput: props from outside arrive one
@@ -49,11 +52,14 @@ function OpenSheet({
   onClose,
   title,
   isDirty = false,
+  footer,
   children,
 }: Omit<SheetProps, "isOpen">): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.lg;
   const modalRef = useRef<BottomSheetModal>(null);
   // Null after unmounting, so that a closing sheet's late events cannot close a reopened one.
   const handlersRef = useRef<{ close: () => void; requestClose: () => void } | null>(null);
@@ -121,25 +127,41 @@ function OpenSheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={requestClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {title ? (
-            <View style={styles.titleRow}>
-              <Text variant="title" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t("common.close")} onPress={requestClose} />
-            </View>
-          ) : null}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={styles.dialog}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: footer ? footerHeight + spacing.md : bottomPadding },
+            ]}
+          >
+            {title ? (
+              <View style={styles.titleRow}>
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t("common.close")} onPress={requestClose} />
+              </View>
+            ) : null}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {/* The sheet takes its height from the scroll content, so the footer overlaps its padding. */}
+        {footer ? (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 }
@@ -170,6 +192,14 @@ const styles = StyleSheet.create({
     marginBottom: 6,
     borderRadius: 2,
     backgroundColor: colors.outline,
+  },
+  dialog: { flex: 1 },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   titleRow: {

@@ -79,6 +79,21 @@ export function FilterSheet({
       onClose={onClose}
       title={t(`catalog.filters.names.${scope}`)}
       isDirty={RANGE_FILTER_NAMES.some((name) => name in formState.dirtyFields)}
+      footer={
+        <View style={styles.actions}>
+          <Button variant="neutral" label={t("common.reset")} onPress={resetFields} />
+          <Button
+            variant="filled"
+            label={
+              count === undefined
+                ? t("catalog.filters.apply")
+                : t("catalog.filters.applyCount", { count, total: formatNumber(count) })
+            }
+            onPress={() => void handleSubmit(onApply)()}
+            style={styles.applyButton}
+          />
+        </View>
+      }
     >
       {names.map((name) => (
         <View key={name} style={styles.section}>
@@ -87,19 +102,6 @@ export function FilterSheet({
           {name === "priceKrw" && <Notice plain message={t("catalog.filters.budgetNotice")} />}
         </View>
       ))}
-      <View style={styles.actions}>
-        <Button variant="neutral" label={t("common.reset")} onPress={resetFields} />
-        <Button
-          variant="filled"
-          label={
-            count === undefined
-              ? t("catalog.filters.apply")
-              : t("catalog.filters.applyCount", { count, total: formatNumber(count) })
-          }
-          onPress={() => void handleSubmit(onApply)()}
-          style={styles.applyButton}
-        />
-      </View>
     </Sheet>
   );
 }
