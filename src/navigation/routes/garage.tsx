@@ -49,8 +49,8 @@ function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>)
           menuItems={[widget.menuItem, sellAction]}
           cards={
             <>
-              {widget.card}
               <MaintenanceCards vehicle={vehicle} />
+              {widget.card}
             </>
           }
           rides={<RecentRides vehicleId={vehicle.id} />}

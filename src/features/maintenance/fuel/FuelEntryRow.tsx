@@ -9,7 +9,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 
-import { formatKm } from "../formatMaintenance";
+import { formatCost, formatKm } from "../formatMaintenance";
 import { MILLILITRES_PER_LITRE } from "../forms/schemas";
 import type { FuelEntry } from "../types";
 
@@ -19,14 +19,14 @@ export function FuelEntryRow({ entry }: { entry: FuelEntry }): ReactElement {
   const litres = entry.volumeMl / MILLILITRES_PER_LITRE;
   const details = [
     `${formatNumber(litres, 2)}\u00a0${t("maintenance.fuel.litresUnit")}`,
-    t("maintenance.fuel.unitPrice", { price: format.price(entry.costKrw / litres) }),
+    t("maintenance.fuel.unitPrice", { price: formatCost(entry.costKrw / litres, t) }),
   ];
 
   return (
     <View style={styles.content}>
       <View style={styles.row}>
         <Text variant="heading" tabular>
-          {format.price(entry.costKrw)}
+          {formatCost(entry.costKrw, t)}
         </Text>
         {entry.economy && (
           <Figure

@@ -11,6 +11,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 
+import { formatCost } from "../formatMaintenance";
 import type { RunningCosts } from "../types";
 
 const CHART_HEIGHT = 110;
@@ -29,8 +30,8 @@ export function RunningCostsCard({ costs }: { costs: RunningCosts }): ReactEleme
   const breakdowns = costs.months.map(({ month, fuelKrw, serviceKrw }) =>
     t("maintenance.costs.breakdown", {
       month: format.dateAs(month, "monthShort"),
-      fuel: format.price(fuelKrw),
-      service: format.price(serviceKrw),
+      fuel: formatCost(fuelKrw, t),
+      service: formatCost(serviceKrw, t),
     }),
   );
 
@@ -48,7 +49,7 @@ export function RunningCostsCard({ costs }: { costs: RunningCosts }): ReactEleme
           <Figure
             size="medium"
             label={t("maintenance.costs.costPerKm")}
-            value={format.price(economy.costPerKmKrw)}
+            value={formatCost(economy.costPerKmKrw, t)}
             style={styles.figure}
           />
         </View>

@@ -81,20 +81,22 @@ function ReminderDetails({ reminder }: { reminder: Reminder }): ReactElement {
           })}
         </Text>
       </View>
-      <IconButton
-        icon="pencil-outline"
-        label={t("maintenance.reminders.editNamed", { name })}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate("ReminderForm", { vehicleId, reminder })}
-      />
-      <Button
-        variant="neutral"
-        size="small"
-        label={t("maintenance.reminders.log")}
-        accessibilityLabel={t("maintenance.reminders.logNamed", { name })}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate("ServiceEntryForm", { vehicleId, kind: reminder })}
-      />
+      <View style={styles.actions}>
+        <IconButton
+          icon="pencil-outline"
+          label={t("maintenance.reminders.editNamed", { name })}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("ReminderForm", { vehicleId, reminder })}
+        />
+        <Button
+          variant="neutral"
+          size="small"
+          label={t("maintenance.reminders.log")}
+          accessibilityLabel={t("maintenance.reminders.logNamed", { name })}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("ServiceEntryForm", { vehicleId, kind: reminder })}
+        />
+      </View>
     </View>
   );
 }
@@ -138,7 +140,14 @@ function Suggestions({ vehicle, reminders }: SuggestionsProps): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  text: { flex: 1 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexBasis: 200 },
+  actions: { flexDirection: "row", gap: spacing.xs },
   suggestions: { gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import type { Vehicle } from "@/features/garage/queries";
+import { isCoveredByReading } from "@/features/rides/isCoveredByReading";
 import type { Ride } from "@/features/rides/types";
 
 import type { Reminder } from "../types";
@@ -8,11 +9,10 @@ function sumDistancesKm(rides: readonly Ride[]): number {
   return rides.reduce((totalKm, ride) => totalKm + ride.distanceM / 1000, 0);
 }
 
-/** True when the ride's distance is in the vehicle's mileage, or will be after the upload. */
-function isCounted(ride: Ride, { mileageSetAt }: Vehicle): boolean {
-  const isCovered =
-    mileageSetAt !== null && Date.parse(mileageSetAt) >= Date.parse(ride.endedAt ?? ride.startedAt);
-  return !isCovered && (ride.mileageStatus === "added" || ride.isMileagePending);
+/** True when the ride's distance is in the vehicle's mileage, which includes queued additions. */
+function isCounted(ride: Ride, vehicle: Vehicle): boolean {
+  const isConfirmed = ride.mileageStatus === "added" || ride.isMileagePending;
+  return isConfirmed && !isCoveredByReading(ride, vehicle);
 }
 
 /** The reminders whose due mileage the ride passed. `rides` are the vehicle's, newest first. */
@@ -26,10 +26,8 @@ export function findRideReminders(
   const index = countedRides.findIndex((ride) => ride.id === rideId);
   if (index === -1) return [];
 
-  const pendingRides = countedRides.filter((ride) => ride.mileageStatus !== "added");
-  const currentKm = vehicle.mileageKm + sumDistancesKm(pendingRides);
-  const endKm = Math.round(currentKm - sumDistancesKm(countedRides.slice(0, index)));
-  const startKm = Math.round(currentKm - sumDistancesKm(countedRides.slice(0, index + 1)));
+  const endKm = Math.round(vehicle.mileageKm - sumDistancesKm(countedRides.slice(0, index)));
+  const startKm = Math.round(vehicle.mileageKm - sumDistancesKm(countedRides.slice(0, index + 1)));
   return reminders.filter((reminder) => {
     const dueKm = getDueMileageKm(reminder);
     return dueKm !== null && startKm < dueKm && dueKm <= endKm;

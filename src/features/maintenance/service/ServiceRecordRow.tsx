@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 
-import { formatKm, formatServiceName } from "../formatMaintenance";
+import { formatCost, formatKm, formatServiceName } from "../formatMaintenance";
 import { SERVICE_ICONS } from "../serviceKinds";
 import type { ServiceEntry, ServiceRecord } from "../types";
 
@@ -28,7 +28,7 @@ export function ServiceRecordRow({ record }: ServiceRecordRowProps): ReactElemen
             {formatServiceName(record, t)}
           </Text>
           {typeof record.costKrw === "number" && (
-            <Text tabular>{format.price(record.costKrw)}</Text>
+            <Text tabular>{formatCost(record.costKrw, t)}</Text>
           )}
         </View>
         <Text variant="caption">
@@ -47,11 +47,6 @@ export function ServiceRecordRow({ record }: ServiceRecordRowProps): ReactElemen
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   text: { flex: 1, gap: 2 },
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
-  name: { maxWidth: "100%" },
+  header: { flexDirection: "row", columnGap: spacing.sm },
+  name: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import type { Vehicle } from "@/features/garage/queries";
 import { useServices } from "@/services/ServicesContext";
 import { DEVICE_OWNER_ID, readValue, writeValue } from "@/storage/keyValues";
 
+import { isCoveredByReading } from "../isCoveredByReading";
 import { rideKeys } from "../rideKeys";
 import type { Ride } from "../types";
 import { useRideCommands } from "../useRideCommands";
@@ -20,11 +21,8 @@ export interface MileageOffer {
 
 /** Decided from the vehicle, because the server has not seen a local ride or a queued edit. */
 function canAddMileage(ride: Ride, vehicle: Vehicle): boolean {
-  const isCoveredByReading =
-    vehicle.mileageSetAt !== null &&
-    Date.parse(vehicle.mileageSetAt) >= Date.parse(ride.endedAt ?? ride.startedAt);
   const isConfirmed = ride.mileageStatus === "added" || ride.isMileagePending;
-  return vehicle.kind === "owned" && !isConfirmed && !isCoveredByReading;
+  return vehicle.kind === "owned" && !isConfirmed && !isCoveredByReading(ride, vehicle);
 }
 
 /** Null when the ride's distance cannot be added to an odometer. */
