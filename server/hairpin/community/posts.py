@@ -13,7 +13,7 @@ from hairpin.community.schemas import CreatePostRequest, UpdatePostRequest
 from hairpin.errors import NotFoundError
 from hairpin.limits.community import MAX_POST_PHOTOS
 from hairpin.moderation.reports import require_unmoderated
-from hairpin.photos.links import list_photos, replace_photos
+from hairpin.photos.links import list_photo_ids, replace_public_photos
 from hairpin.sharing.service import attach_ride, detach_ride
 
 
@@ -60,7 +60,7 @@ def update_post(
     post.title = request.title
     post.body = request.body
     is_text_changed = session.is_modified(post)
-    photo_ids = [photo.id for photo in list_photos(session, PostPhoto, parent_id=post.id)]
+    photo_ids = list_photo_ids(session, PostPhoto, parent_id=post.id)
     if is_text_changed or photo_ids != request.photo_ids:
         post.edited_at = get_current_time()
         _set_photos(session, post_id=post.id, author_id=author_id, photo_ids=request.photo_ids)
@@ -68,17 +68,17 @@ def update_post(
 
 
 def delete_post(session: Session, *, author_id: UUID, post_id: UUID) -> None:
-    lock_user(session, user_id=author_id)
     post = lock_own_post(session, author_id=author_id, post_id=post_id)
     detach_ride(session, post_id=post.id)
     post.deleted_at = get_current_time()
     post.title = ""
     post.body = ""
-    session.execute(delete(PostPhoto).where(PostPhoto.parent_id == post.id))
+    _set_photos(session, post_id=post.id, author_id=author_id, photo_ids=[])
     session.execute(delete(SavedPost).where(SavedPost.post_id == post.id))
 
 
 def lock_own_post(session: Session, *, author_id: UUID, post_id: UUID) -> Post:
+    lock_user(session, user_id=author_id)
     statement = select(Post).filter_by(id=post_id, author_id=author_id, deleted_at=None)
     post = session.scalar(statement.with_for_update().execution_options(populate_existing=True))
     if post is None:
@@ -87,7 +87,7 @@ def lock_own_post(session: Session, *, author_id: UUID, post_id: UUID) -> Post:
 
 
 def _set_photos(session: Session, *, post_id: UUID, author_id: UUID, photo_ids: list[UUID]) -> None:
-    replace_photos(
+    replace_public_photos(
         session,
         PostPhoto,
         parent_id=post_id,

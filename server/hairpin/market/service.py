@@ -20,8 +20,7 @@ from hairpin.market.errors import ListingIdConflictError, TooManyListingsError
 from hairpin.market.models import AccidentDeclaration, Listing, ListingPhoto
 from hairpin.market.schemas import CreateListingRequest, UpdateListingRequest
 from hairpin.moderation.reports import require_unmoderated
-from hairpin.photos.links import list_photos, replace_photos
-from hairpin.photos.service import revoke_photo_urls
+from hairpin.photos.links import list_photo_ids, replace_public_photos
 
 
 def create_listing(session: Session, *, seller_id: UUID, request: CreateListingRequest) -> None:
@@ -53,7 +52,8 @@ def update_listing(
     with session.no_autoflush:
         _apply_fields(session, listing, seller_id=seller_id, request=request)
     has_changed_fields = session.is_modified(listing)
-    if has_changed_fields or _list_photo_ids(session, listing) != request.photo_ids:
+    photo_ids = list_photo_ids(session, ListingPhoto, parent_id=listing.id)
+    if has_changed_fields or photo_ids != request.photo_ids:
         listing.updated_at = get_current_time()
         _set_photos(session, listing, seller_id=seller_id, photo_ids=request.photo_ids)
 
@@ -145,16 +145,10 @@ def _find_owned_vehicle_id(
     return vehicle.id if vehicle and vehicle.kind is VehicleKind.OWNED else None
 
 
-def _list_photo_ids(session: Session, listing: Listing) -> list[UUID]:
-    return [photo.id for photo in list_photos(session, ListingPhoto, parent_id=listing.id)]
-
-
 def _set_photos(
     session: Session, listing: Listing, *, seller_id: UUID, photo_ids: list[UUID]
 ) -> None:
-    removed_ids = set(_list_photo_ids(session, listing)) - set(photo_ids)
-    revoke_photo_urls(session, photo_ids=removed_ids)
-    replace_photos(
+    replace_public_photos(
         session,
         ListingPhoto,
         parent_id=listing.id,

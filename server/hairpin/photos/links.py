@@ -11,6 +11,7 @@ from hairpin.database import fetch_rows
 from hairpin.photos.errors import PhotoMissingError, TooManyPhotosError
 from hairpin.photos.models import Photo, PhotoLink
 from hairpin.photos.schemas import PhotoResponse, build_photo_response
+from hairpin.photos.service import revoke_photo_urls
 
 
 def lock_owned_photos(
@@ -48,6 +49,28 @@ def replace_photos(
     return photos
 
 
+def replace_public_photos(
+    session: Session,
+    link_model: type[PhotoLink],
+    *,
+    parent_id: UUID,
+    owner_id: UUID,
+    photo_ids: Sequence[UUID],
+    max_count: int,
+) -> None:
+    """As `replace_photos`, and revokes the URLs that other riders hold for the removed photos."""
+    current_ids = list_photo_ids(session, link_model, parent_id=parent_id)
+    revoke_photo_urls(session, photo_ids=set(current_ids) - set(photo_ids))
+    replace_photos(
+        session,
+        link_model,
+        parent_id=parent_id,
+        owner_id=owner_id,
+        photo_ids=photo_ids,
+        max_count=max_count,
+    )
+
+
 def append_photos(
     session: Session,
     link_model: type[PhotoLink],
@@ -58,7 +81,7 @@ def append_photos(
     max_count: int,
 ) -> list[Photo]:
     """Add the ids that the list lacks to its end, and return the whole list."""
-    current_ids = [photo.id for photo in list_photos(session, link_model, parent_id=parent_id)]
+    current_ids = list_photo_ids(session, link_model, parent_id=parent_id)
     return replace_photos(
         session,
         link_model,
@@ -78,6 +101,10 @@ def remove_photo(
 
 def list_photos(session: Session, link_model: type[PhotoLink], *, parent_id: UUID) -> list[Photo]:
     return load_photos_by_parent(session, link_model, parent_ids=[parent_id])[parent_id]
+
+
+def list_photo_ids(session: Session, link_model: type[PhotoLink], *, parent_id: UUID) -> list[UUID]:
+    return [photo.id for photo in list_photos(session, link_model, parent_id=parent_id)]
 
 
 def load_photos_by_parent(

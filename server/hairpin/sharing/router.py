@@ -5,7 +5,6 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from hairpin.accounts.dependencies import CurrentUser
-from hairpin.accounts.locking import lock_user
 from hairpin.community.posts import lock_own_post
 from hairpin.community.router import ViewerId
 from hairpin.database import SessionDep
@@ -48,6 +47,5 @@ def get_post_route(post_id: PathId, viewer_id: ViewerId, session: SessionDep) ->
 @router.delete("/posts/{id}/route", status_code=HTTPStatus.NO_CONTENT)
 def withdraw_post_route(post_id: PathId, user: CurrentUser, session: SessionDep) -> None:
     """Leaves the figures. Also succeeds for the user's post that has no route."""
-    lock_user(session, user_id=user.id)
     lock_own_post(session, author_id=user.id, post_id=post_id)
     service.withdraw_route(session, post_id=post_id)

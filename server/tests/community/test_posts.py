@@ -126,6 +126,26 @@ def test_deleted_post_is_gone_for_its_author_too(rider):
     assert list_ids(rider.client, "/posts") == []
 
 
+def test_deletion_revokes_the_photo_urls(rider, client):
+    post_id = create_post(rider, photoIds=[upload_photo(rider)["id"]])
+    [photo] = get_post(client, post_id)["photos"]
+
+    rider.client.delete(f"/posts/{post_id}").raise_for_status()
+
+    assert client.get(photo["url"]).is_client_error
+
+
+def test_edit_revokes_the_urls_of_removed_photos_only(rider, client):
+    post_id = create_post(rider, photoIds=[upload_photo(rider)["id"] for _ in range(2)])
+    kept_photo, removed_photo = get_post(client, post_id)["photos"]
+
+    body = build_post_body(photoIds=[kept_photo["id"]])
+    rider.client.put(f"/posts/{post_id}", json=body).raise_for_status()
+
+    assert client.get(kept_photo["url"]).is_success
+    assert client.get(removed_photo["url"]).is_client_error
+
+
 def test_post_of_a_deleted_account_stays_without_an_author(rider, other_rider, session):
     post_id = create_post(rider)
 
