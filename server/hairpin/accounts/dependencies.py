@@ -1,6 +1,7 @@
-"""Who is calling: declare `user: CurrentUser`, or `viewer: OptionalUser` to admit guests."""
+"""Who is calling: declare `user: CurrentUser`, or `viewer_id: OptionalUserId` for guests too."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
@@ -40,11 +41,12 @@ def get_current_user(claims: CurrentClaims, session: SessionDep) -> User:
     return authenticate_user(session, claims=claims)
 
 
-async def get_optional_user(claims: OptionalClaims, session: SessionDep) -> User | None:
+async def get_optional_user_id(claims: OptionalClaims, session: SessionDep) -> UUID | None:
+    """Return None for a guest."""
     if claims is None:
         return None
-    return await run_in_threadpool(authenticate_user, session, claims=claims)
+    return (await run_in_threadpool(authenticate_user, session, claims=claims)).id
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
-OptionalUser = Annotated[User | None, Depends(get_optional_user)]
+OptionalUserId = Annotated[UUID | None, Depends(get_optional_user_id)]

@@ -1,11 +1,10 @@
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query
 from sqlalchemy.orm import Session
 
-from hairpin.accounts.dependencies import CurrentUser, OptionalClaims, OptionalUser
+from hairpin.accounts.dependencies import CurrentUser, OptionalClaims, OptionalUserId
 from hairpin.accounts.sessions import authenticate_viewer
 from hairpin.community import comments, feed, marks, posts, search
 from hairpin.community.models import ReactionType
@@ -32,15 +31,10 @@ from hairpin.rate_limiter import ClientAddress, RateLimiterDep
 router = APIRouter(tags=["community"])
 
 
-async def get_viewer_id(viewer: OptionalUser) -> UUID | None:
-    return None if viewer is None else viewer.id
-
-
 def limit_mark_rate(user: CurrentUser, rate_limiter: RateLimiterDep) -> None:
     rate_limiter.consume(POST_MARK_RATE, user.id)
 
 
-ViewerId = Annotated[UUID | None, Depends(get_viewer_id)]
 PathReactionType = Annotated[ReactionType, Path(alias="type")]
 mark_router = APIRouter(prefix="/posts/{id}", dependencies=[Depends(limit_mark_rate)])
 
@@ -61,7 +55,7 @@ async def list_posts(
 
 @router.get("/posts/search")
 def search_posts(
-    viewer_id: ViewerId,
+    viewer_id: OptionalUserId,
     session: SessionDep,
     query: Annotated[PostSearchQuery, Query()],
     rate_limiter: RateLimiterDep,
@@ -81,7 +75,7 @@ def list_saved_posts(
 
 
 @router.get("/posts/{id}")
-def get_post(post_id: PathId, viewer_id: ViewerId, session: SessionDep) -> PostResponse:
+def get_post(post_id: PathId, viewer_id: OptionalUserId, session: SessionDep) -> PostResponse:
     return feed.get_post(session, viewer_id=viewer_id, post_id=post_id)
 
 
@@ -115,7 +109,10 @@ def delete_post(post_id: PathId, user: CurrentUser, session: SessionDep) -> None
 
 @router.get("/posts/{id}/comments")
 def list_comments(
-    post_id: PathId, viewer_id: ViewerId, session: SessionDep, query: Annotated[PageQuery, Query()]
+    post_id: PathId,
+    viewer_id: OptionalUserId,
+    session: SessionDep,
+    query: Annotated[PageQuery, Query()],
 ) -> Page[CommentResponse]:
     """Newest first."""
     return comments.list_comments(session, viewer_id=viewer_id, post_id=post_id, query=query)

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from hairpin.accounts.dependencies import CurrentUser, OptionalUser
+from hairpin.accounts.dependencies import CurrentUser, OptionalUserId
 from hairpin.database import SessionDep
 from hairpin.limits.market import LISTING_CREATE_RATE, LISTING_SEARCH_RATE, LISTING_UPDATE_RATE
 from hairpin.market import brands, reading, search, service
@@ -24,7 +24,7 @@ router = APIRouter(tags=["market"])
 
 @router.get("/listings")
 def list_listings(
-    viewer: OptionalUser,
+    viewer_id: OptionalUserId,
     session: SessionDep,
     query: Annotated[ListingListQuery, Query()],
     rate_limiter: RateLimiterDep,
@@ -33,7 +33,7 @@ def list_listings(
     """A short or empty page can have a `nextCursor`."""
     if query.q:
         rate_limiter.consume_for_address(LISTING_SEARCH_RATE, client_address)
-    return search.search_listings(session, viewer_id=viewer.id if viewer else None, query=query)
+    return search.search_listings(session, viewer_id=viewer_id, query=query)
 
 
 @router.get("/listings/brands")
@@ -51,8 +51,9 @@ def list_own_listings(
 
 
 @router.get("/listings/{id}")
-def get_listing(listing_id: PathId, viewer: OptionalUser, session: SessionDep) -> ListingResponse:
-    viewer_id = viewer.id if viewer else None
+def get_listing(
+    listing_id: PathId, viewer_id: OptionalUserId, session: SessionDep
+) -> ListingResponse:
     return reading.get_listing(session, viewer_id=viewer_id, listing_id=listing_id)
 
 

@@ -4,9 +4,8 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from hairpin.accounts.dependencies import CurrentUser
+from hairpin.accounts.dependencies import CurrentUser, OptionalUserId
 from hairpin.community.posts import lock_own_post
-from hairpin.community.router import ViewerId
 from hairpin.database import SessionDep
 from hairpin.limits.sharing import SHARE_PREVIEW_RATE
 from hairpin.path_parameters import PathId
@@ -39,7 +38,9 @@ def get_share_preview(
 
 
 @router.get("/posts/{id}/route")
-def get_post_route(post_id: PathId, viewer_id: ViewerId, session: SessionDep) -> PostRouteResponse:
+def get_post_route(
+    post_id: PathId, viewer_id: OptionalUserId, session: SessionDep
+) -> PostRouteResponse:
     route = service.get_post_route(session, viewer_id=viewer_id, post_id=post_id)
     return PostRouteResponse(route=route)
 

@@ -6,7 +6,7 @@ from fastapi.testclient import TestClient
 from pydantic import Field
 from sqlalchemy import select
 
-from hairpin.accounts.dependencies import OptionalUser
+from hairpin.accounts.dependencies import OptionalUserId
 from hairpin.accounts.models import User
 from hairpin.admin import AdminKeyRequired
 from hairpin.database import SessionDep
@@ -45,8 +45,8 @@ def list_users(session: SessionDep, query: Annotated[PageQuery, Query()]) -> Pag
 
 
 @sample_router.get("/viewer")
-def get_viewer(viewer: OptionalUser) -> str | None:
-    return viewer and viewer.nickname
+def get_viewer(viewer_id: OptionalUserId) -> str | None:
+    return viewer_id and str(viewer_id)
 
 
 @sample_router.get("/admin", dependencies=[AdminKeyRequired])
