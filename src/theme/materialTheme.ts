@@ -1,13 +1,15 @@
-import { MD3DarkTheme, type MD3Theme } from "react-native-paper";
+import type { ProviderProps } from "react-native-paper";
 
 import { colors } from "./tokens";
 
-/** The tokens in the form that react-native-paper takes. */
-export const materialTheme: MD3Theme = {
-  ...MD3DarkTheme,
+/**
+ * The tokens in the form that react-native-paper takes. It does not extend MD3DarkTheme, because
+ * Paper's Babel plugin cannot rewrite that import and then bundles every component.
+ */
+export const materialTheme: ProviderProps["theme"] = {
+  dark: true,
   roundness: 2,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     primaryContainer: colors.accentSurface,
