@@ -2,8 +2,6 @@ import { readFileSync, statSync } from "node:fs";
 
 import { runExpo } from "./runExpo";
 
-export const MAX_ANDROID_BUNDLE_BYTES = 6_500_000;
-
 export interface Bundle {
   sizeBytes: number;
   /** The path of every module in the bundle, from the project's root, with a leading slash. */
