@@ -67,6 +67,8 @@ def _load_intervals(
         .where(FuelEntry.mileage_km < min(mileages_km))
         .order_by(FuelEntry.mileage_km.desc())
         .limit(1)
+        # MariaDB otherwise reads the log from its highest mileage down to the page.
+        .with_hint(FuelEntry, "FORCE INDEX (ix_fuel_entries_vehicle_id_mileage_km)")
     )
     start_km = min(mileages_km) if previous_full_tank_km is None else previous_full_tank_km
     statement = select(FuelEntry).where(
