@@ -14,6 +14,7 @@ test("catalogue search and filters", async ({ phone, t, saveScreenshot }) => {
 
   await phone.pressButton(t("catalog.filters.names.all"));
   await phone.pressButton(/^(Kawasaki|가와사키)$/);
+  await expect(phone.getButton(t("common.reset"))).toBeInViewport();
   await saveScreenshot("catalog-filters");
   await phone.getInput(t("catalog.filters.bounds.priceKrw.max")).fill("1500만");
   await phone.getInput(t("catalog.filters.bounds.displacementCc.min")).fill("500");

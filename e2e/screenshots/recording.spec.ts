@@ -47,3 +47,19 @@ test("recording", async ({ phone, rider, t, saveScreenshot }) => {
   await expect(phone.getText(t("recording.gps.weak"))).toBeVisible();
   await saveScreenshot("ride-gap");
 });
+
+test("session that ends during a ride", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider);
+  await phone.launch(rider);
+  await phone.pressButton(t("recording.start"));
+  await expect(phone.getButton(t("recording.pause"))).toBeVisible();
+
+  await rider.api.POST("/auth/logout", { body: rider.credentials });
+  // Any request finds the session ended, and a pause sends one.
+  await phone.pressButton(t("recording.pause"));
+  await expect(phone.getText(t("auth.sessionExpired"))).toBeVisible();
+  await saveScreenshot("ride-session-ended");
+
+  await phone.pressButton(t("recording.returnToRide"));
+  await expect(phone.getButton(t("recording.resume"))).toBeVisible();
+});
