@@ -15,6 +15,7 @@ from tests.maintenance.factories import save_record
 from tests.market.factories import create_listing
 from tests.photos.factories import attach_to_ride, upload_photo
 from tests.profile.factories import NICKNAME, delete_account, list_media_files, put_profile
+from tests.rides.factories import put_crop
 from tests.sharing.factories import upload_path
 
 # No rider's action adds a row to these before the deletion.
@@ -46,6 +47,7 @@ def fill_account(session, rider, *, other_rider, post_id, crew_id):
     for collection in ("service-entries", "fuel-entries", "reminders"):
         save_record(rider, vehicle, collection)
     ride_id = upload_path(rider)
+    put_crop(rider, ride_id, 10, 150).raise_for_status()
     attach_to_ride(rider, ride_id, photo_id).raise_for_status()
     rider.client.delete(f"/rides/{uuid4()}").raise_for_status()
 

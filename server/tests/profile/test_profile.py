@@ -50,7 +50,9 @@ def test_authors_and_avatars_take_one_query(session, rider, other_rider):
     for author in (rider, other_rider):
         put_profile(author, avatarPhotoId=upload_photo(author)["id"]).raise_for_status()
     statements = []
-    event.listen(session, "do_orm_execute", statements.append)
+    event.listen(
+        session.connection(), "before_cursor_execute", lambda *call: statements.append(call)
+    )
 
     authors = load_authors(session, user_ids=[rider.id, other_rider.id])
 

@@ -16,8 +16,13 @@ export async function eraseAccount(
   session: Session,
   accountId: string,
 ): Promise<void> {
-  // Waits for the recorder, which stores a pause when a recording account signs out.
-  await getRecorder(services).setOwner(session.getAccountId()).catch(services.reportError);
+  const recorder = getRecorder(services);
+  const { ride } = recorder.store.getState();
+  // Stops this account's ride, and waits for the pause that the recorder stores on sign-out.
+  // Another account's ride goes on, even if that account's session has expired.
+  if (!ride || ride.ownerId === accountId) {
+    await recorder.setOwner(session.getAccountId()).catch(services.reportError);
+  }
   await deleteLocalAccount(services.database, accountId);
 }
 
