@@ -156,13 +156,16 @@ test("due after a ride, offline and failed", async ({ phone, rider, t, saveScree
     startedAt: new Date(Date.now() - 3_600_000),
     title: "북한강",
   });
-  await phone.page.route(/fuel-entries|running-costs/, (route) =>
-    route.fulfill({
+  let releaseFuelLog = (): void => undefined;
+  const isReleased = new Promise<void>((resolve) => (releaseFuelLog = resolve));
+  await phone.page.route(/fuel-entries|running-costs/, async (route) => {
+    if (route.request().url().includes("fuel-entries")) await isReleased;
+    await route.fulfill({
       status: 500,
       json: { code: "internal_error" },
       headers: { "Access-Control-Allow-Origin": "*" },
-    }),
-  );
+    });
+  });
   await phone.launch(rider);
   await pressRow(phone, "북한강");
   await phone.pressButton(t("rides.mileage.confirm"));
@@ -174,6 +177,7 @@ test("due after a ride, offline and failed", async ({ phone, rider, t, saveScree
   await saveScreenshot("maintenance-vehicle-overdue");
   await pressRow(phone, t("maintenance.fuel.title"));
   await saveScreenshot("maintenance-fuel-loading");
+  releaseFuelLog();
   await expect(phone.getText(t("maintenance.fuel.loadFailed"))).toBeVisible();
   await saveScreenshot("maintenance-fuel-failed");
   await phone.pressButton(t("common.back"));
