@@ -37,7 +37,14 @@ def list_reminders(session: Session, *, owner_id: UUID) -> list[ReminderResponse
             ServiceEntry.service_type == Reminder.service_type,
             ServiceEntry.custom_name == Reminder.custom_name,
         )
-        .order_by(ServiceEntry.occurred_on.desc(), ServiceEntry.mileage_km.desc())
+        # MySQL reads a correlated subquery in index order only when all columns are named.
+        .order_by(
+            ServiceEntry.vehicle_id.desc(),
+            ServiceEntry.service_type.desc(),
+            ServiceEntry.custom_name.desc(),
+            ServiceEntry.occurred_on.desc(),
+            ServiceEntry.mileage_km.desc(),
+        )
         .limit(1)
         .scalar_subquery()
     )
