@@ -2,46 +2,23 @@
 
 import os
 import socket
-import subprocess
-import sys
-from contextlib import ExitStack, contextmanager
 
 import httpx
 import pytest
 
 from tests.crews.factories import build_schedule_fields, create_crew, list_messages
 from tests.crews.sockets import connect_socket, wait_until  # noqa: F401 - a fixture
-
-STARTUP_TIMEOUT_SECONDS = 90
-
-
-@contextmanager
-def run_worker(settings, redis_url):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "ADMIN_KEY": settings.admin_key.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "OPERATOR_NAME": settings.operator_name,
-        "OPERATOR_CONTACT": settings.operator_contact,
-        "REDIS_URL": redis_url,
-    }
-    with socket.create_server(("127.0.0.1", 0)) as listener, ExitStack() as stack:
-        command = [sys.executable, "-m", "uvicorn", "--fd", str(listener.fileno()), "--factory"]
-        command.append("hairpin.production:create_production_app")
-        process = subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()])
-        stack.callback(process.wait)
-        stack.callback(process.terminate)
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        httpx.get(f"{url}/health", timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False)
-        yield url
+from tests.worker_process import WorkerProcess
 
 
 @pytest.fixture(scope="module")
 def worker_urls(settings):
     redis_url = os.environ.get("REDIS_URL") or pytest.fail("REDIS_URL must be set", pytrace=False)
-    with run_worker(settings, redis_url) as first, run_worker(settings, redis_url) as second:
-        yield first, second
+    with (
+        WorkerProcess(settings, REDIS_URL=redis_url) as first,
+        WorkerProcess(settings, REDIS_URL=redis_url) as second,
+    ):
+        yield first.url, second.url
 
 
 @pytest.fixture
@@ -125,8 +102,9 @@ def test_worker_without_redis_stores_and_delivers_locally(
     # Bound but not listening, so every connection is refused.
     with socket.socket() as closed_port:
         closed_port.bind(("127.0.0.1", 0))
-        with run_worker(settings, f"redis://127.0.0.1:{closed_port.getsockname()[1]}") as url:
-            sender, receiver = join_board(url, rider), join_board(url, other_rider)
+        redis_url = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
+        with WorkerProcess(settings, REDIS_URL=redis_url) as worker:
+            sender, receiver = join_board(worker.url, rider), join_board(worker.url, other_rider)
 
             message = sender.send(crew_id, "hello")
 
