@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { act } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 
@@ -7,6 +8,9 @@ import { TEST_USER } from "./accounts";
 import { createServerRide, FakeRideServer, TEST_VEHICLE } from "./FakeRideServer";
 import { finishLocalRide } from "./localRides";
 import { createFakeApi, renderScreen } from "./render";
+
+// A query notifies its screens from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 /** Renders a screen against a fake ride server with two vehicles and `serverRides`. */
 export async function renderWithRides(

@@ -24,9 +24,6 @@ from hairpin.rides.schemas import (
 from hairpin.rides.track_storage import get_visible_seqs
 from hairpin.rides.vehicle_figures import lock_ride_vehicle, synchronize_vehicle, update_ride_totals
 
-# What a RideResponse reads beyond the row.
-RIDE_LIST_OPTIONS = (selectinload(Ride.vehicle), selectinload(Ride.photo_links))
-
 
 def get_ride(session: Session, *, owner_id: UUID, ride_id: UUID) -> Ride:
     ride = session.scalar(_select_ride(owner_id, ride_id))
@@ -41,7 +38,11 @@ def find_active_ride(session: Session, *, owner_id: UUID) -> Ride | None:
 
 def list_rides(session: Session, *, owner_id: UUID, query: RideListQuery) -> PageResult[Ride]:
     """Finished rides, newest first."""
-    statement = select(Ride).where(Ride.state == RideState.FINISHED).options(*RIDE_LIST_OPTIONS)
+    statement = (
+        select(Ride)
+        .where(Ride.state == RideState.FINISHED)
+        .options(selectinload(Ride.vehicle), selectinload(Ride.photo_links))
+    )
     if query.vehicle_id is None:
         statement = statement.where(Ride.owner_id == owner_id)
         index_name = "ix_rides_owner_id_state_started_at_id"

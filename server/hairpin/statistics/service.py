@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, select, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from hairpin.limits.statistics import (
     MAX_STATISTICS_LONGEST_RIDES,
@@ -14,7 +14,6 @@ from hairpin.limits.statistics import (
 )
 from hairpin.rides.models import Ride, RideState
 from hairpin.rides.schemas import RideResponse
-from hairpin.rides.service import RIDE_LIST_OPTIONS
 from hairpin.statistics.periods import (
     Period,
     calculate_day_start,
@@ -120,7 +119,8 @@ def _list_rides(
         )
     ).all()
     statement = select(Ride).where(Ride.id.in_(ride_ids)).order_by(Ride.started_at.desc())
-    return list(session.scalars(statement.options(*RIDE_LIST_OPTIONS)))
+    statement = statement.options(joinedload(Ride.vehicle), joinedload(Ride.photo_links))
+    return list(session.scalars(statement).unique())
 
 
 def _select_top_ids(condition: ColumnElement[bool], column: Any, count: int) -> Select[UUID]:

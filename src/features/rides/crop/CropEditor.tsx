@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { useErrorMessage } from "@/api/useErrorMessage";
@@ -23,6 +23,9 @@ import { CropRangeCard } from "./CropRangeCard";
 import { calculateRangeFigures, type IndexedTrack, type PointRange } from "./indexedTrack";
 import { useCropMutation } from "./queries";
 
+/** At the default text size, the width that a long ride's three figures need in one row. */
+const MIN_MEDIUM_FIGURES_WIDTH = 340;
+
 interface Props {
   ride: RideDetail;
   track: IndexedTrack;
@@ -38,6 +41,8 @@ export function CropEditor({ ride, track }: Props): ReactElement {
   const getTitle = useRideTitle();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const figureSize = width / fontScale < MIN_MEDIUM_FIGURES_WIDTH ? "small" : "medium";
   const mutation = useCropMutation(ride.id);
 
   const wholeRange = { first: 0, last: track.points.length - 1 };
@@ -95,16 +100,19 @@ export function CropEditor({ ride, track }: Props): ReactElement {
       <View style={styles.content}>
         <View style={styles.figures}>
           <Figure
+            size={figureSize}
             label={t("rides.crop.distance")}
             value={formatDistanceKm(figures.distanceM)}
             unit={t("common.units.km")}
             testID="crop-distance"
           />
           <Figure
+            size={figureSize}
             label={t("rides.detail.movingTime")}
             value={formatStopwatch(figures.movingSeconds)}
           />
           <Figure
+            size={figureSize}
             label={t("rides.detail.maxSpeed")}
             value={formatSpeedKmh(figures.maxSpeedKmh)}
             unit={t("common.units.kmh")}

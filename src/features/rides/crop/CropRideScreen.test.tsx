@@ -31,8 +31,6 @@ async function renderEditor(crop: ServerRideDetail["crop"] = null) {
   api.handle("delete", "/rides/{id}/crop", () => ({ ...ride, crop: null }));
   const app = await renderScreen(SCREEN, { api });
   const chart = await screen.findByLabelText(/^Speed over the ride/);
-  // The discard prompt registers itself in an effect that may still be pending.
-  await act(async () => undefined);
   const layout = { width: 300, height: 80 };
   fireEvent(chart.parent!.parent!.parent!, "layout", { nativeEvent: { layout } });
   return app;
