@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { Text } from "@/components/Text";
 import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
 import type { Author } from "@/features/moderation/queries";
 import { useBlockRider } from "@/features/moderation/useBlockRider";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
 import { removeAuthorContent } from "./postCache";
@@ -21,12 +21,12 @@ import { useRiderPostsQuery } from "./queries";
 /** Another rider's public posts. */
 export function RiderPostsScreen({ rider }: { rider: Author }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const query = useRiderPostsQuery(rider.id);
   const blockRider = useBlockRider(() => {
     removeAuthorContent(queryClient, rider.id);
-    navigation.goBack();
+    goBackIfFocused();
   });
   const blockItem: MenuItem = {
     label: t("moderation.block.action"),

@@ -17,6 +17,7 @@ import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useRegionOptions } from "@/hooks/useRegionOptions";
 
 import { crewSchema } from "./crewSchema";
@@ -28,6 +29,7 @@ import type { Crew, CrewFields } from "./types";
 export function CrewFormScreen({ crew }: { crew?: Crew }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
   const regionOptions = useRegionOptions();
   const styleOptions = useCrewStyleOptions();
@@ -46,8 +48,9 @@ export function CrewFormScreen({ crew }: { crew?: Crew }): ReactElement {
     await (crew ? updateCrew : createCrew).mutateAsync(fields);
     showToast(t(crew ? "crews.saved" : "crews.created"));
     allowLeave();
-    if (crew) navigation.goBack();
-    else navigation.dispatch(StackActions.replace("Crew", { crewId: id }));
+    if (crew) goBackIfFocused();
+    else if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace("Crew", { crewId: id }));
   });
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useIsOnline } from "@/api/connectivity";
 import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useExitCrewMutation } from "./mutations";
 import type { Crew } from "./types";
@@ -18,6 +19,7 @@ interface CrewMenuProps {
 export function CrewMenu({ crew, onShowMembers }: CrewMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
   const runConfirmedAction = useConfirmedAction();
@@ -30,7 +32,7 @@ export function CrewMenu({ crew, onShowMembers }: CrewMenuProps): ReactElement {
       message: t(`crews.${action}.message`),
       confirmLabel: t(action === "leave" ? "crews.leave.confirm" : "common.delete"),
       destructive: true,
-      run: () => exitCrew.mutateAsync(action).then(() => navigation.goBack()),
+      run: () => exitCrew.mutateAsync(action).then(goBackIfFocused),
       successMessage: t(`crews.${action}.done`),
     });
   }

@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useUpdatePostMutation } from "../mutations";
 import type { Post } from "../types";
@@ -18,7 +18,7 @@ function getFormValues({ category, title, body, photos }: Post): PostFormValues 
 
 export function EditPostScreen({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const { mutateAsync: updatePost } = useUpdatePostMutation(post.id);
   const form = useForm<PostFormValues>({
     resolver: zodResolver(postSchema),
@@ -36,7 +36,7 @@ export function EditPostScreen({ post }: { post: Post }): ReactElement {
   function handleSaved(): void {
     showToast(t("community.edit.done"));
     allowLeave();
-    navigation.goBack();
+    goBackIfFocused();
   }
 
   return (

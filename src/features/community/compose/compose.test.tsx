@@ -1,5 +1,7 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { Button } from "@/components/Button";
 import { OTHER_ACCOUNT_ID, TEST_USER } from "@/testing/accounts";
 import { createApiError } from "@/testing/FakeApi";
 import { buildPost, installFakePosts, TEST_AUTHOR } from "@/testing/fakePosts";
@@ -151,6 +153,32 @@ describe("editing", () => {
 
     await screen.findByText("Changes saved");
     expect(posts.get(post.id)).toMatchObject({ title: "Sunset instead", body: post.body });
+  });
+
+  it("closes no other screen when the save ends after the rider has left", async () => {
+    const api = createFakeApi();
+    const post = buildPost({ author: TEST_AUTHOR });
+    let sendResponse = () => {};
+    const response = new Promise<void>((resolve) => (sendResponse = resolve));
+    api.handle("put", "/posts/{id}", () => response.then(() => post));
+    const Stack = createNativeStackNavigator();
+    const { onNavigate } = await renderScreen(
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Detail">
+          {({ navigation }) => <Button label="Edit" onPress={() => navigation.navigate("Edit")} />}
+        </Stack.Screen>
+        <Stack.Screen name="Edit">{() => <EditPostScreen post={post} />}</Stack.Screen>
+      </Stack.Navigator>,
+      { api },
+    );
+    pressButton("Edit");
+    pressButton("Save");
+    pressButton("Close");
+
+    sendResponse();
+
+    await screen.findByText("Changes saved");
+    expect(onNavigate).not.toHaveBeenCalled();
   });
 
   it("shows a newer version in an untouched form", async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { PagedList, type PagedListHandle } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/SkeletonList";
 import { Text } from "@/components/Text";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { SaveButton } from "../PostActions";
 import { postKeys } from "../postKeys";
@@ -21,7 +21,7 @@ import { PostContent } from "./PostContent";
 
 export function PostDetailScreen({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const listRef = useRef<PagedListHandle>(null);
   const query = useCommentsQuery(post.id);
@@ -41,7 +41,7 @@ export function PostDetailScreen({ post }: { post: Post }): ReactElement {
       actions={
         <>
           <SaveButton post={post} />
-          <PostMenu post={post} onRemoved={() => navigation.goBack()} />
+          <PostMenu post={post} onRemoved={goBackIfFocused} />
         </>
       }
       footer={

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { startOfToday } from "date-fns/startOfToday";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
@@ -16,6 +15,7 @@ import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import type { Schedule, ScheduleFields } from "../types";
 import { useCreateScheduleMutation, useUpdateScheduleMutation } from "./queries";
@@ -33,7 +33,7 @@ interface ScheduleFormScreenProps {
 
 export function ScheduleFormScreen({ crewId, schedule }: ScheduleFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
   const [id] = useState(() => schedule?.id ?? randomUUID());
   const createSchedule = useCreateScheduleMutation(crewId, id);
@@ -48,7 +48,7 @@ export function ScheduleFormScreen({ crewId, schedule }: ScheduleFormScreenProps
     await (schedule ? updateSchedule : createSchedule).mutateAsync(fields);
     showToast(t(schedule ? "crews.saved" : "crews.schedule.created"));
     allowLeave();
-    navigation.goBack();
+    goBackIfFocused();
   });
 
   return (

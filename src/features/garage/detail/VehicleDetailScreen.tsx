@@ -14,6 +14,7 @@ import { ModelLinks } from "@/features/catalog/ModelLinks";
 import { PriceCard } from "@/features/catalog/PriceCard";
 import { SpecsCard } from "@/features/catalog/SpecsCard";
 import { useOpenModel } from "@/features/catalog/useOpenModel";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
 import { AlbumSection } from "../album/AlbumSection";
@@ -42,6 +43,7 @@ export function VehicleDetailScreen({
 }: VehicleDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const deleteVehicle = useConfirmedDeletion();
@@ -51,7 +53,7 @@ export function VehicleDetailScreen({
 
   async function handleDelete(): Promise<void> {
     const isDeleted = await deleteVehicle(vehicle);
-    if (isDeleted && navigation.isFocused()) navigation.goBack();
+    if (isDeleted) goBackIfFocused();
   }
 
   const editItem: MenuItem = {

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
 import type { CatalogModel } from "@/features/catalog/queries";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useCreateVehicleMutation } from "../mutations";
 import type { Vehicle, VehicleKind } from "../queries";
@@ -21,14 +21,14 @@ interface AddVehicleScreenProps {
 
 export function AddVehicleScreen({ kind, model, modelName }: AddVehicleScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const createVehicle = useCreateVehicleMutation();
   // One id for every attempt, so that a retry after a lost response adds no second vehicle.
   const [id] = useState(randomUUID);
 
   function handleSaved({ name }: Vehicle): void {
     showToast(t(`garage.added.${kind}`, { name }));
-    navigation.goBack();
+    goBackIfFocused();
   }
 
   return (

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useUpdateVehicleMutation } from "../mutations";
 import type { Vehicle } from "../queries";
@@ -20,7 +20,7 @@ export function EditVehicleScreen({
   movesToOwned = false,
 }: EditVehicleScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const updateVehicle = useUpdateVehicleMutation(vehicle.id);
   const [initialMileageKm] = useState(vehicle.mileageKm);
 
@@ -35,7 +35,7 @@ export function EditVehicleScreen({
 
   function handleSaved({ name }: Vehicle): void {
     showToast(movesToOwned ? t("garage.added.owned", { name }) : t("garage.saved"));
-    navigation.goBack();
+    goBackIfFocused();
   }
 
   return (

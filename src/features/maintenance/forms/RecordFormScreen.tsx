@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,6 +12,7 @@ import { showToast } from "@/components/showToast";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 interface Deletion {
   /** The button's name. `title` and `message` are the question's. */
@@ -44,7 +44,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
   children,
 }: RecordFormScreenProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
   const getErrorMessage = useErrorMessage();
@@ -52,7 +52,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
 
   function closeScreen(): void {
     allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused();
   }
 
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {

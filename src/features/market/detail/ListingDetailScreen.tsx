@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +10,7 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Text } from "@/components/Text";
 import { ContentMenu } from "@/features/moderation/ContentMenu";
 import { ModerationNotice } from "@/features/moderation/ModerationNotice";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
 import { listingKeys } from "../queries";
@@ -23,7 +23,7 @@ import { SellerActions } from "./SellerActions";
 
 export function ListingDetailScreen({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const isSeller = useAccountId() === listing.sellerId;
 
@@ -40,7 +40,7 @@ export function ListingDetailScreen({ listing }: { listing: Listing }): ReactEle
             author={listing.seller}
             label={t("market.detail.menu")}
             ownItems={[]}
-            onBlocked={() => navigation.goBack()}
+            onBlocked={goBackIfFocused}
           />
         )
       }

@@ -8,6 +8,7 @@ import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
 import { showToast } from "@/components/showToast";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
 import { useDeleteListingMutation } from "../mutations";
@@ -16,6 +17,7 @@ import type { Listing } from "../types";
 export function SellerActions({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const requestConfirmation = useConfirmation();
@@ -32,7 +34,7 @@ export function SellerActions({ listing }: { listing: Listing }): ReactElement {
     try {
       await deletion.mutateAsync();
       showToast(t("market.deletion.done"));
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused();
     } catch (error) {
       showToast(getErrorMessage(error), "error");
     }

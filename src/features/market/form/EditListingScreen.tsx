@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useUpdateListingMutation } from "../mutations";
 import type { Listing } from "../types";
@@ -19,7 +19,7 @@ import {
 
 export function EditListingScreen({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const { mutateAsync: updateListing } = useUpdateListingMutation(listing.id);
   const form = useForm<ListingFormValues, unknown, ListingFormOutput>({
     resolver: zodResolver(listingSchema),
@@ -30,7 +30,7 @@ export function EditListingScreen({ listing }: { listing: Listing }): ReactEleme
   function handleSaved(): void {
     showToast(t("market.form.saved"));
     allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused();
   }
 
   return (

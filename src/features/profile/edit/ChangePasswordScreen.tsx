@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,13 +12,14 @@ import { NEXT_INPUT_PROPS } from "@/features/auth/inputProps";
 import { SubmitButton } from "@/features/auth/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useChangePasswordMutation } from "../mutations";
 import { changePasswordFormSchema } from "../schemas";
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const form = useForm({
     resolver: zodResolver(changePasswordFormSchema),
     defaultValues: { password: "", newPassword: "" },
@@ -31,7 +31,7 @@ export function ChangePasswordScreen(): ReactElement {
     await changePassword.mutateAsync(values);
     showToast(t("auth.passwordChanged"));
     allowLeave();
-    navigation.goBack();
+    goBackIfFocused();
   });
 
   return (

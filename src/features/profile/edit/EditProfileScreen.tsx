@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,6 +13,7 @@ import { SubmitButton } from "@/features/auth/SubmitButton";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useRegionOptions } from "@/hooks/useRegionOptions";
 
 import { useUpdateProfileMutation } from "../mutations";
@@ -22,7 +22,7 @@ import { AvatarField } from "./AvatarField";
 
 export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const regionOptions = useRegionOptions();
   const form = useForm({
     resolver: zodResolver(editProfileFormSchema),
@@ -39,7 +39,7 @@ export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement
     );
     showToast(t("profile.edit.saved"));
     allowLeave();
-    navigation.goBack();
+    goBackIfFocused();
   });
 
   return (
