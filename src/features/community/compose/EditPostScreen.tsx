@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useEffectEvent, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
+import { useLatestFormValues } from "@/hooks/useLatestFormValues";
 
 import { useUpdatePostMutation } from "../mutations";
 import type { Post } from "../types";
@@ -24,14 +25,8 @@ export function EditPostScreen({ post }: { post: Post }): ReactElement {
     resolver: zodResolver(postSchema),
     defaultValues: getFormValues(post),
   });
-  const { isDirty } = form.formState;
-  const { allowLeave } = useDiscardPrompt(isDirty);
-
-  // The screen opens with a cached post, which the fresh one replaces until the rider edits.
-  const showPost = useEffectEvent((latestPost: Post) => {
-    if (!isDirty) form.reset(getFormValues(latestPost));
-  });
-  useEffect(() => showPost(post), [post]);
+  useLatestFormValues(form, post, getFormValues);
+  const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
 
   function handleSaved(): void {
     showToast(t("community.edit.done"));

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
+import { useLatestFormValues } from "@/hooks/useLatestFormValues";
 
 import { useUpdateListingMutation } from "../mutations";
 import type { Listing } from "../types";
@@ -25,6 +26,7 @@ export function EditListingScreen({ listing }: { listing: Listing }): ReactEleme
     resolver: zodResolver(listingSchema),
     defaultValues: convertListingToValues(listing),
   });
+  useLatestFormValues(form, listing, convertListingToValues);
   const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
 
   function handleSaved(): void {

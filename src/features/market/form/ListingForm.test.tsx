@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readValue, writeValue } from "@/storage/keyValues";
 import { TEST_USER } from "@/testing/accounts";
@@ -9,6 +9,7 @@ import { buildVehicle } from "@/testing/fakeVehicles";
 import { fillInput, pressButton } from "@/testing/interactions";
 import { createFakeApi, renderScreen } from "@/testing/render";
 
+import { ListingLoader } from "../ListingLoader";
 import { CreateListingScreen } from "./CreateListingScreen";
 import { EditListingScreen } from "./EditListingScreen";
 import { convertListingToValues } from "./listingSchema";
@@ -98,4 +99,22 @@ it("keeps the vehicle link through an edit", async () => {
       vehicleId: "vehicle-id",
     }),
   );
+});
+
+it("replaces a cached listing with the server's in an untouched form", async () => {
+  const listing = buildListing(OWN_LISTING_FIELDS);
+  const api = createFakeApi();
+  const listings = installFakeListings(api, [listing]);
+  const { runtime } = await renderScreen(
+    <ListingLoader listingId={listing.id}>
+      {(loaded) => <EditListingScreen listing={loaded} />}
+    </ListingLoader>,
+    { api },
+  );
+  await screen.findByDisplayValue("7,400,000");
+
+  listings.set(listing.id, { ...listing, priceKrw: 6_900_000 });
+  await act(() => runtime.queryClient.refetchQueries());
+
+  expect(await screen.findByDisplayValue("6,900,000")).toBeOnTheScreen();
 });
