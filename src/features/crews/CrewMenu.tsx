@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useIsOnline } from "@/api/connectivity";
 import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
 import { useExitCrewMutation } from "./mutations";
 import type { Crew } from "./types";
-import { useConfirmedAction } from "./useConfirmedAction";
 
 interface CrewMenuProps {
   crew: Crew;
@@ -32,7 +32,8 @@ export function CrewMenu({ crew, onShowMembers }: CrewMenuProps): ReactElement {
       message: t(`crews.${action}.message`),
       confirmLabel: t(action === "leave" ? "crews.leave.confirm" : "common.delete"),
       destructive: true,
-      run: () => exitCrew.mutateAsync(action).then(goBackIfFocused),
+      run: () => exitCrew.mutateAsync(action),
+      onSuccess: goBackIfFocused,
       successMessage: t(`crews.${action}.done`),
     });
   }

@@ -12,12 +12,12 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { toSinglePageQuery } from "@/components/toSinglePageQuery";
 import type { Author } from "@/features/moderation/queries";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFormat } from "@/hooks/useFormat";
 
 import { useRemoveMemberMutation, useTransferLeadershipMutation } from "../mutations";
 import { useMembersQuery } from "../queries";
 import type { Crew } from "../types";
-import { useConfirmedAction } from "../useConfirmedAction";
 import { RiderRow } from "./RiderRow";
 
 export function MembersTab({ crew }: { crew: Crew }): ReactElement {

@@ -10,10 +10,10 @@ import { OverflowMenu } from "@/components/OverflowMenu";
 import { QueryFallback } from "@/components/QueryFallback";
 import { Screen } from "@/components/Screen";
 import { SectionHeading } from "@/components/SectionHeading";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 
 import { useMyCrewsQuery } from "../queries";
 import type { Schedule } from "../types";
-import { useConfirmedAction } from "../useConfirmedAction";
 import { useCrewEvents } from "../useCrewEvents";
 import { AttendancePicker } from "./AttendancePicker";
 import { AttendeeList } from "./AttendeeList";

@@ -46,15 +46,10 @@ export function VehicleDetailScreen({
   const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const deleteVehicle = useConfirmedDeletion();
+  const deleteVehicle = useConfirmedDeletion(goBackIfFocused);
   const openModel = useOpenModel();
   const model = vehicle.catalogModel;
   const isOwned = vehicle.kind === "owned";
-
-  async function handleDelete(): Promise<void> {
-    const isDeleted = await deleteVehicle(vehicle);
-    if (isDeleted) goBackIfFocused();
-  }
 
   const editItem: MenuItem = {
     label: t("garage.edit"),
@@ -67,7 +62,7 @@ export function VehicleDetailScreen({
     icon: "trash-can-outline",
     destructive: true,
     disabled: !isOnline,
-    onPress: () => void handleDelete(),
+    onPress: () => deleteVehicle(vehicle),
   };
 
   return (

@@ -31,7 +31,7 @@ export function InterestedToggle({ model }: { model: CatalogModel }): ReactEleme
       requireAccount(() => void addModel(model));
     } else if (vehicle.signaturePhoto) {
       // Removing the model would also delete its album.
-      void confirmAndDelete(vehicle);
+      confirmAndDelete(vehicle);
     } else {
       deleteVehicle.mutate(vehicle.id, {
         onError: (error) => showToast(getErrorMessage(error), "error"),

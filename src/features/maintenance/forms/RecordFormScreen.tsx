@@ -3,13 +3,12 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
-import { useConfirmation } from "@/hooks/useConfirmation";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
@@ -46,8 +45,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
-  const requestConfirmation = useConfirmation();
-  const getErrorMessage = useErrorMessage();
+  const runConfirmedAction = useConfirmedAction();
   const { allowLeave } = useDiscardPrompt(useFormState({ control: form.control }).isDirty);
 
   function closeScreen(): void {
@@ -62,16 +60,16 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
     closeScreen();
   });
 
-  async function confirmAndDelete({ title, message, deleteRecord }: Deletion): Promise<void> {
-    const question = { title, message, confirmLabel: t("common.delete"), destructive: true };
-    if (!(await requestConfirmation(question))) return;
-    try {
-      await deleteRecord();
-      showToast(t("maintenance.entry.deleted"));
-      closeScreen();
-    } catch (error) {
-      showToast(getErrorMessage(error), "error");
-    }
+  function confirmAndDelete({ title, message, deleteRecord }: Deletion): void {
+    runConfirmedAction({
+      title,
+      message,
+      confirmLabel: t("common.delete"),
+      destructive: true,
+      run: deleteRecord,
+      successMessage: t("maintenance.entry.deleted"),
+      onSuccess: closeScreen,
+    });
   }
 
   return (
@@ -85,7 +83,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
             icon="trash-can-outline"
             label={deletion.label}
             disabled={!isOnline}
-            onPress={() => void confirmAndDelete(deletion)}
+            onPress={() => confirmAndDelete(deletion)}
           />
         )
       }

@@ -4,10 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
-import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
-import { showToast } from "@/components/showToast";
-import { useConfirmation } from "@/hooks/useConfirmation";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
@@ -19,25 +17,19 @@ export function SellerActions({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
   const goBackIfFocused = useGoBackIfFocused();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
-  const requestConfirmation = useConfirmation();
+  const runConfirmedAction = useConfirmedAction();
   const deletion = useDeleteListingMutation(listing.id);
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmAndDelete(): void {
+    runConfirmedAction({
       title: t("market.deletion.title"),
       message: t("market.deletion.message"),
       confirmLabel: t("common.delete"),
       destructive: true,
+      run: deletion.mutateAsync,
+      successMessage: t("market.deletion.done"),
+      onSuccess: goBackIfFocused,
     });
-    if (!isConfirmed) return;
-    try {
-      await deletion.mutateAsync();
-      showToast(t("market.deletion.done"));
-      goBackIfFocused();
-    } catch (error) {
-      showToast(getErrorMessage(error), "error");
-    }
   }
 
   return (
@@ -47,7 +39,7 @@ export function SellerActions({ listing }: { listing: Listing }): ReactElement {
         label={t("common.delete")}
         loading={deletion.isPending}
         disabled={!isOnline}
-        onPress={() => void confirmAndDelete()}
+        onPress={confirmAndDelete}
         style={styles.button}
       />
       <Button

@@ -1,10 +1,12 @@
 import { useErrorMessage } from "@/api/useErrorMessage";
 import { showToast } from "@/components/showToast";
-import { useConfirmation, type ConfirmationOptions } from "@/hooks/useConfirmation";
+
+import { useConfirmation, type ConfirmationOptions } from "./useConfirmation";
 
 interface ConfirmedAction extends ConfirmationOptions {
   run: () => Promise<unknown>;
   successMessage: string;
+  onSuccess?: () => void;
 }
 
 /** Returns a function that asks for confirmation, runs the action and shows its outcome. */
@@ -15,12 +17,14 @@ export function useConfirmedAction(): (action: ConfirmedAction) => void {
   async function confirmAndRun({
     run,
     successMessage,
+    onSuccess,
     ...options
   }: ConfirmedAction): Promise<void> {
     if (!(await requestConfirmation(options))) return;
     try {
       await run();
       showToast(successMessage);
+      onSuccess?.();
     } catch (error) {
       showToast(getErrorMessage(error), "error");
     }
