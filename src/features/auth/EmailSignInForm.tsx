@@ -7,13 +7,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { FormInput } from "@/components/FormInput";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { spacing } from "@/theme/tokens";
 
 import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from "./inputProps";
 import { useSignInMutation } from "./queries";
 import { signInFormSchema } from "./schemas";
-import { SubmitButton } from "./SubmitButton";
 
 export function EmailSignInForm({ canResetPassword }: { canResetPassword: boolean }): ReactElement {
   const { t } = useTranslation();

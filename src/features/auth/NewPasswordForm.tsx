@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/api/generated/limits";
 import { FormInput } from "@/components/FormInput";
 import { showToast } from "@/components/showToast";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
@@ -14,7 +15,6 @@ import { usePasswordResetMutation, useSendResetCodeMutation } from "./queries";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { passwordResetFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
-import { SubmitButton } from "./SubmitButton";
 
 export function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormInput } from "@/components/FormInput";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
 import { useSendPhoneCodeMutation } from "./queries";
 import { phoneNumberFormSchema } from "./schemas";
-import { SubmitButton } from "./SubmitButton";
 
 export function PhoneNumberForm(): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/api/errors";
 import { Screen } from "@/components/Screen";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
@@ -14,7 +15,6 @@ import { usePhoneSignInMutation, useSendPhoneCodeMutation } from "./queries";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { codeFormSchema, profileFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
-import { SubmitButton } from "./SubmitButton";
 
 function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;

@@ -4,13 +4,13 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormInput } from "@/components/FormInput";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
 import { EMAIL_INPUT_PROPS } from "./inputProps";
 import { useSendResetCodeMutation } from "./queries";
 import { emailFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
-import { SubmitButton } from "./SubmitButton";
 
 interface ResetEmailFormProps {
   initialEmail: string;

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/api/generated/limits";
 import { FormInput } from "@/components/FormInput";
 import { Screen } from "@/components/Screen";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
@@ -14,7 +15,6 @@ import { ProfileFields } from "./ProfileFields";
 import { useSignUpMutation } from "./queries";
 import { signUpFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();

@@ -8,13 +8,12 @@ import { useTranslation } from "react-i18next";
 import { useIsOnline } from "@/api/connectivity";
 import { useCurrentUserQuery } from "@/api/currentUser";
 import { LIMITS } from "@/api/generated/limits";
-import { Button } from "@/components/Button";
 import { FormChips } from "@/components/FormChips";
 import { FormInput } from "@/components/FormInput";
 import { FormSelect } from "@/components/FormSelect";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
@@ -44,7 +43,7 @@ export function CrewFormScreen({ crew }: { crew?: Crew }): ReactElement {
   });
   const { control, formState } = form;
   const { allowLeave } = useDiscardPrompt(formState.isDirty);
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     await (crew ? updateCrew : createCrew).mutateAsync(fields);
     showToast(t(crew ? "crews.saved" : "crews.created"));
     allowLeave();
@@ -58,16 +57,11 @@ export function CrewFormScreen({ crew }: { crew?: Crew }): ReactElement {
       title={t(crew ? "crews.edit" : "crews.create")}
       backIcon="close"
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant="filled"
-            label={t(crew ? "common.save" : "crews.create")}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t(crew ? "common.save" : "crews.create")}
+          submission={submission}
+          disabled={!isOnline}
+        />
       }
     >
       <FormInput

@@ -5,11 +5,10 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "@/api/client";
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
-import { Button } from "@/components/Button";
 import { FormChips } from "@/components/FormChips";
 import { FormInput } from "@/components/FormInput";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import { SubmitButton } from "@/components/SubmitButton";
 import { FormPhotoField } from "@/features/photos/form/FormPhotoField";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -43,28 +42,15 @@ export function PostForm({
   const { control } = form;
   const [selectedCategory, photos] = useWatch({ control, name: ["category", "photos"] });
   const { submitPhotos } = useFormPhotos(photos);
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async ({ category, title, body }) =>
-      onSaved(await submitPhotos((photoIds) => onSave({ category, title, body, photoIds }))),
+  const submission = useFormSubmit(form, async ({ category, title, body }) =>
+    onSaved(await submitPhotos((photoIds) => onSave({ category, title, body, photoIds }))),
   );
 
   return (
     <Screen
       {...screenProps}
       backIcon="close"
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant="filled"
-            label={submitLabel}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SubmitButton label={submitLabel} submission={submission} disabled={!isOnline} />}
     >
       <FormChips
         control={control}

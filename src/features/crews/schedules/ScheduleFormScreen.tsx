@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
-import { Button } from "@/components/Button";
 import { FormDateTime } from "@/components/FormDateTime";
 import { FormInput } from "@/components/FormInput";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
@@ -44,7 +44,7 @@ export function ScheduleFormScreen({ crewId, schedule }: ScheduleFormScreenProps
   });
   const { control, formState } = form;
   const { allowLeave } = useDiscardPrompt(formState.isDirty);
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     await (schedule ? updateSchedule : createSchedule).mutateAsync(fields);
     showToast(t(schedule ? "crews.saved" : "crews.schedule.created"));
     allowLeave();
@@ -56,16 +56,7 @@ export function ScheduleFormScreen({ crewId, schedule }: ScheduleFormScreenProps
       title={t(schedule ? "crews.schedule.edit" : "crews.schedule.create")}
       backIcon="close"
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant="filled"
-            label={t("common.save")}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton label={t("common.save")} submission={submission} disabled={!isOnline} />
       }
     >
       <FormInput

@@ -4,10 +4,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { Button } from "@/components/Button";
 import { FormNumberInput } from "@/components/FormNumberInput";
-import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
 import { useUpdateVehicleMutation } from "../mutations";
@@ -29,7 +28,7 @@ export function MileageSheet({ vehicle, onClose }: MileageSheetProps): ReactElem
     defaultValues: { mileageKm: String(vehicle.mileageKm) },
   });
   const { isDirty } = form.formState;
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     if (isDirty) await updateVehicle.mutateAsync(fields);
     onClose();
   });
@@ -43,16 +42,9 @@ export function MileageSheet({ vehicle, onClose }: MileageSheetProps): ReactElem
         hint={t("garage.mileage.hint")}
         unit={t("common.units.km")}
         selectTextOnFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button
-        variant="filled"
-        label={t("common.save")}
-        loading={isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
-      />
+      <SubmitButton label={t("common.save")} submission={submission} disabled={!isOnline} />
     </Sheet>
   );
 }

@@ -4,10 +4,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { Button } from "@/components/Button";
 import { FormNumberInput } from "@/components/FormNumberInput";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import { SubmitButton } from "@/components/SubmitButton";
 import type { CatalogModel } from "@/features/catalog/queries";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -52,7 +51,7 @@ export function VehicleForm({
   });
   const { control } = form;
   const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     const { year, mileageKm } = fields;
     const vehicle = await onSave(catalogModel ? { year, mileageKm } : fields);
     allowLeave();
@@ -63,18 +62,7 @@ export function VehicleForm({
     <Screen
       title={title}
       backIcon="close"
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant="filled"
-            label={submitLabel}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SubmitButton label={submitLabel} submission={submission} disabled={!isOnline} />}
     >
       {catalogModel ? <LinkedModelCard model={catalogModel} /> : <ManualModelFields form={form} />}
       <FormNumberInput control={control} name="year" label={t("garage.form.year")} />

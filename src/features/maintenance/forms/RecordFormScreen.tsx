@@ -3,11 +3,10 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -53,7 +52,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
     goBackIfFocused();
   }
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await onSave(values);
     showToast(t("maintenance.entry.saved"));
     await onSaved?.(values);
@@ -88,16 +87,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
         )
       }
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant="filled"
-            label={t("common.save")}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton label={t("common.save")} submission={submission} disabled={!isOnline} />
       }
     >
       <FormProvider {...form}>{children}</FormProvider>

@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
-import { Button } from "@/components/Button";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import { FormSelect } from "@/components/FormSelect";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SectionHeading } from "@/components/SectionHeading";
+import { SubmitButton } from "@/components/SubmitButton";
 import { FormPhotoField } from "@/features/photos/form/FormPhotoField";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -53,7 +53,7 @@ export function ListingForm({
   const { errors } = useFormState({ control });
   const photos = useWatch({ control, name: "photos" });
   const { submitPhotos } = useFormPhotos(photos);
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (output) =>
+  const submission = useFormSubmit(form, async (output) =>
     onSaved(await submitPhotos((photoIds) => onSave(buildListingRequest(output, photoIds)))),
   );
   // The form is long, and an invalid field that takes no focus can be out of view.
@@ -65,15 +65,8 @@ export function ListingForm({
       backIcon="close"
       footer={
         <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
           {hasFieldErrors && <Notice plain tone="danger" message={t("market.form.checkFields")} />}
-          <Button
-            variant="filled"
-            label={submitLabel}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
+          <SubmitButton label={submitLabel} submission={submission} disabled={!isOnline} />
         </>
       }
     >

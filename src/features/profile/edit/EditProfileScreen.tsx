@@ -9,7 +9,7 @@ import { FormInput } from "@/components/FormInput";
 import { FormSelect } from "@/components/FormSelect";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
-import { SubmitButton } from "@/features/auth/SubmitButton";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";

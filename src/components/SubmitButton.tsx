@@ -1,20 +1,28 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { Notice } from "@/components/Notice";
 import type { FormSubmit } from "@/hooks/useFormSubmit";
+
+import { Button } from "./Button";
+import { Notice } from "./Notice";
 
 interface SubmitButtonProps {
   label: string;
   submission: FormSubmit;
+  disabled?: boolean;
 }
 
-export function SubmitButton({ label, submission }: SubmitButtonProps): ReactElement {
+export function SubmitButton({ label, submission, disabled }: SubmitButtonProps): ReactElement {
   const { submit, isSubmitting, errorMessage } = submission;
   return (
     <>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      <Button variant="filled" label={label} loading={isSubmitting} onPress={submit} />
+      <Button
+        variant="filled"
+        label={label}
+        loading={isSubmitting}
+        disabled={disabled}
+        onPress={submit}
+      />
     </>
   );
 }
