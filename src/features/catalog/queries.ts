@@ -10,6 +10,7 @@ import {
 import { useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import type { components, operations } from "@/api/generated/schema";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 export type CatalogModel = components["schemas"]["ModelResponse"];
 export type Brand = components["schemas"]["BrandResponse"];
@@ -34,8 +35,7 @@ export function useModelSearchQuery(
     queryKey: modelKeys.search(search),
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/models", { params: { query: { ...search, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     placeholderData: keepPreviousData,
     meta: { persistence: search.q ? "never" : "recent" },
   });

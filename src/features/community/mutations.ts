@@ -1,20 +1,14 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import { useMutation, useQueryClient, type QueryClient } from "@tanstack/react-query";
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
 import { ignoreNotFound } from "@/api/errors";
 import { prependListItem, removeListItem } from "@/api/listCache";
+import type { Mutation } from "@/api/queryOptions";
 
 import { applyWrite, cacheCreatedPost, cacheEditedPost } from "./postCache";
 import { commentKeys, postKeys } from "./postKeys";
 import type { Comment, Post } from "./types";
-
-type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
 
 export function useCreatePostMutation(): Mutation<Post, Schemas["CreatePostRequest"]> {
   const api = useApi();

@@ -10,6 +10,7 @@ import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import { isNotFoundError } from "@/api/errors";
 import { removeListItem } from "@/api/listCache";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 import { findListedPost, updateListedPost } from "./postCache";
 import { commentKeys, postKeys } from "./postKeys";
@@ -18,11 +19,6 @@ import type { CommentPages, Post, PostCategory, PostPages } from "./types";
 export type PostListQuery = UseInfiniteQueryResult<PostPages>;
 
 const SEARCH_RESULT_LIFETIME_MS = 5 * 60_000;
-
-const CURSOR_OPTIONS = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
 
 export function useFeedQuery(category: PostCategory): PostListQuery {
   const api = useApi();

@@ -1,17 +1,11 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import { useMutation, useQueryClient, type QueryClient } from "@tanstack/react-query";
 
 import { useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
+import type { Mutation } from "@/api/queryOptions";
 
 import { crewKeys } from "./crewKeys";
 import type { Crew, CrewFields, MyCrew } from "./types";
-
-type Mutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
 
 function invalidateCrews(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: crewKeys.joined });

@@ -9,6 +9,7 @@ import {
 
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 import type { Region } from "@/hooks/useRegionOptions";
 
 import { crewKeys } from "./crewKeys";
@@ -43,8 +44,7 @@ export function useCrewSearchQuery(
     queryKey: [...crewKeys.searches, filters],
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/crews", { params: { query: { ...filters, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     meta: { persistence: hasActiveFilter(filters) ? "never" : "recent" },
   });
 }
@@ -81,7 +81,6 @@ export function useRemovalsQuery(
       readData(
         api.GET("/crews/{id}/removals", { params: { path: { id }, query: { cursor } }, signal }),
       ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
   });
 }

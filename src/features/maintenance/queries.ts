@@ -8,6 +8,7 @@ import {
 
 import { useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 import { toLocalDate } from "@/utils/localDateTime";
 
 import type { FuelEntry, Reminder, RunningCosts, ServiceEntry } from "./types";
@@ -44,8 +45,7 @@ export function useServiceLogQuery(id: string): LogQuery<ServiceEntry> {
           signal,
         }),
       ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
   });
 }
 
@@ -60,8 +60,7 @@ export function useFuelLogQuery(id: string): LogQuery<FuelEntry> {
           signal,
         }),
       ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
   });
 }
 

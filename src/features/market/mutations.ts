@@ -1,19 +1,13 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import { useMutation, useQueryClient, type QueryClient } from "@tanstack/react-query";
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
 import { ignoreNotFound } from "@/api/errors";
 import { removeListItem } from "@/api/listCache";
+import type { Mutation } from "@/api/queryOptions";
 
 import { listingKeys } from "./queries";
 import type { Listing, ListingRequest } from "./types";
-
-type Mutation<Result, Variables> = UseMutationResult<Result, Error, Variables>;
 
 function refreshLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: listingKeys.lists });

@@ -11,6 +11,7 @@ import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import { isNotFoundError } from "@/api/errors";
 import { removeListItem } from "@/api/listCache";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 import type { Listing, ListingBrand, ListingPages, ListingSearch } from "./types";
 
@@ -29,8 +30,7 @@ export function useListingsQuery(search: ListingSearch): UseInfiniteQueryResult<
     queryKey: listingKeys.search(search),
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/listings", { params: { query: { ...search, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     placeholderData: keepPreviousData,
     meta: { persistence: search.q ? "never" : "recent" },
   });
@@ -42,8 +42,7 @@ export function useOwnListingsQuery(): UseInfiniteQueryResult<ListingPages> {
     queryKey: listingKeys.mine,
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/listings/mine", { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     enabled: useAccountId() !== null,
   });
 }

@@ -9,6 +9,7 @@ import {
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 /** A rider's public identity. Content has null instead once the account is deleted. */
 export type Author = Schemas["AuthorResponse"];
@@ -23,8 +24,7 @@ export function useBlocksQuery(): UseInfiniteQueryResult<BlockPages> {
     queryKey: ["blocks"],
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/blocks", { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
   });
 }
 

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 import { useUploadItems } from "@/features/uploads/UploadQueueContext";
 
 import { mergeRides } from "./mergeRides";
@@ -25,8 +26,7 @@ function useRideListQuery(vehicleId?: string): UseInfiniteQueryResult<RidePages>
     queryKey: rideKeys.getList(vehicleId),
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/rides", { params: { query: { vehicleId, cursor } }, signal })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     enabled: useAccountId() !== null,
     meta: { persistence: vehicleId ? "recent" : "always" },
   });

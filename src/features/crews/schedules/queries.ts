@@ -11,6 +11,7 @@ import {
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 import { crewKeys } from "../crewKeys";
 import type { AttendanceStatus, ScheduleDetail, ScheduleFields } from "../types";
@@ -32,8 +33,7 @@ export function useSchedulesQuery(
           signal,
         }),
       ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
   });
 }
 

@@ -6,6 +6,7 @@ import {
 
 import { useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 import { photoKeys } from "../photoKeys";
 
@@ -19,8 +20,7 @@ export function useAlbumsQuery(): UseInfiniteQueryResult<
     queryKey: photoKeys.albums,
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/albums", { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_OPTIONS,
     // The garage changes albums without invalidating this query.
     staleTime: 0,
   });
