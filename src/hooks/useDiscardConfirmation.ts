@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { useConfirmation } from "./useConfirmation";
+import { useConfirmation, type ConfirmationOptions } from "./useConfirmation";
 
 /** Returns a function that asks whether to discard unsaved input. */
-export function useDiscardConfirmation(): () => Promise<boolean> {
+export function useDiscardConfirmation(
+  texts?: Pick<ConfirmationOptions, "title" | "message">,
+): () => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   return () =>
@@ -13,5 +15,6 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
       confirmLabel: t("common.discard"),
       cancelLabel: t("common.keepEditing"),
       destructive: true,
+      ...texts,
     });
 }

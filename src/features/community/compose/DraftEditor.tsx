@@ -1,17 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { Schemas } from "@/api/client";
-import { ApiError } from "@/api/errors";
 import { IconButton } from "@/components/IconButton";
 import { showToast } from "@/components/showToast";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useWriteDraft, type Draft } from "@/hooks/useDraftStorage";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import type { Draft } from "@/hooks/useDraftStorage";
+import { useFormDraft } from "@/hooks/useFormDraft";
 
 import { useCreatePostMutation } from "../mutations";
 import type { Post, PostCategory } from "../types";
@@ -24,12 +22,13 @@ interface DraftEditorProps {
   storedDraft: Draft<PostFormValues> | null;
 }
 
-/** Stores every change, so that leaving needs no question. */
 export function DraftEditor({ accountId, category, storedDraft }: DraftEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const writeDraft = useWriteDraft<PostFormValues>(accountId, POST_DRAFT_KEY);
+  const confirmDiscard = useDiscardConfirmation({
+    title: t("community.compose.discardTitle"),
+    message: t("community.compose.discardMessage"),
+  });
   const { releasePhotos } = useFormPhotos([]);
   const { mutateAsync: createPost } = useCreatePostMutation();
   const blankValues: PostFormValues = { category, title: "", body: "", photos: [] };
@@ -37,38 +36,17 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
     resolver: zodResolver(postSchema),
     defaultValues: storedDraft?.values ?? blankValues,
   });
-  const draftId = useRef(storedDraft?.id ?? randomUUID());
-  const [hasDraft, setHasDraft] = useState(storedDraft !== null);
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          // What follows a cleared form is another post, which must not replace one already sent.
-          if (isBlank(values)) draftId.current = randomUUID();
-          setHasDraft(!isBlank(values));
-          writeDraft(isBlank(values) ? null : { id: draftId.current, values });
-        },
-      }),
-    [form, writeDraft],
-  );
-
-  async function publish(request: Schemas["UpdatePostRequest"]): Promise<Post> {
-    try {
-      return await createPost({ ...request, id: draftId.current });
-    } catch (error) {
-      if (!(error instanceof ApiError && error.code === "content_id_conflict")) throw error;
-      // An earlier send arrived without an answer, and the rider has deleted that post since.
-      draftId.current = randomUUID();
-      writeDraft({ id: draftId.current, values: form.getValues() });
-      return createPost({ ...request, id: draftId.current });
-    }
-  }
+  const { hasDraft, publishDraft, clearDraft } = useFormDraft(form, {
+    accountId,
+    storageKey: POST_DRAFT_KEY,
+    storedDraft,
+    initialValues: blankValues,
+    idConflictCode: "content_id_conflict",
+    isBlank,
+  });
 
   function handlePublished(post: Post): void {
-    form.reset(blankValues);
-    writeDraft(null);
+    clearDraft();
     showToast(t("community.compose.done"));
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace("PostDetail", { postId: post.id }));
@@ -76,16 +54,9 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
   }
 
   async function confirmAndDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("community.compose.discardTitle"),
-      message: t("community.compose.discardMessage"),
-      confirmLabel: t("common.discard"),
-      cancelLabel: t("common.keepEditing"),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard())) return;
     void releasePhotos(form.getValues("photos"));
-    form.reset(blankValues);
+    clearDraft();
   }
 
   return (
@@ -103,7 +74,7 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
           />
         )
       }
-      onSave={publish}
+      onSave={(request) => publishDraft((id) => createPost({ ...request, id }))}
       onSaved={handlePublished}
     />
   );
