@@ -15,7 +15,7 @@ import type { Session } from "./session";
 const STORAGE_KEY = "queryCache.1";
 export const SAVE_DELAY_MS = 500;
 export const MAX_RECENT_QUERY_COUNT = 100;
-export const MAX_PERSISTED_PAGE_COUNT = 2;
+const MAX_PERSISTED_PAGE_COUNT = 2;
 
 type DehydratedQuery = DehydratedState["queries"][number];
 

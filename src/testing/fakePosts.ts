@@ -10,7 +10,7 @@ type Comment = Schemas["CommentResponse"];
 type Author = Schemas["AuthorResponse"];
 
 export const TEST_AUTHOR: Author = { id: TEST_USER.id, nickname: TEST_USER.nickname, avatar: null };
-export const OTHER_AUTHOR: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon", avatar: null };
+const OTHER_AUTHOR: Author = { id: OTHER_ACCOUNT_ID, nickname: "Seoyeon", avatar: null };
 
 const CONTENT_DEFAULTS = {
   author: OTHER_AUTHOR,

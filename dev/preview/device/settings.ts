@@ -1,6 +1,6 @@
 import { createDeviceStore } from "./createDeviceStore";
 
-export const settingsStore = createDeviceStore("settings", { openCount: 0 });
+const settingsStore = createDeviceStore("settings", { openCount: 0 });
 
 export async function openSettings(): Promise<void> {
   settingsStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));

@@ -1,6 +1,6 @@
 import { ApiError } from "@/api/errors";
 
-export const INITIAL_RETRY_DELAY_MS = 2_000;
+const INITIAL_RETRY_DELAY_MS = 2_000;
 export const MAX_RETRY_DELAY_MS = 300_000;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

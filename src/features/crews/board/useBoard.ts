@@ -12,7 +12,7 @@ import { synchronizeBoard, updateCachedBoard } from "./boardCache";
 import { fetchPageUntil } from "./fetchMessages";
 
 /** Bounds the delay of a message whose broadcast was lost, as while the server's Redis is down. */
-export const BOARD_POLL_INTERVAL_MS = 15_000;
+const BOARD_POLL_INTERVAL_MS = 15_000;
 
 export interface LiveBoard {
   query: UseQueryResult<Board>;

@@ -8,7 +8,7 @@ import {
   MAX_SPEED_MPS,
 } from "./geometry";
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 const MAX_ACCELERATION_MPS2 = 10;
 /** A vehicle that was faster than this cannot be at exactly the same position on the next fix. */
 const MAX_STOPPING_SPEED_MPS = 5;

@@ -60,7 +60,7 @@ export function startSession(nowMs: number): RideSession {
   };
 }
 
-export function advanceSession(session: RideSession, nowMs: number): RideSession {
+function advanceSession(session: RideSession, nowMs: number): RideSession {
   return { ...session, clock: advanceClock(session.clock, nowMs) };
 }
 

@@ -6,7 +6,7 @@ import { colors, radii, sizes } from "@/theme/tokens";
 
 import type { PointRange } from "./indexedTrack";
 
-export const GRIP_WIDTH = 16;
+const GRIP_WIDTH = 16;
 /** How far the target reaches into the kept range. The rest lies outside, so both stay reachable. */
 export const TARGET_OVERLAP = 14;
 
