@@ -82,6 +82,8 @@ def _delete_posts_and_comments(session: Session, *, author_id: UUID) -> None:
     commented_post_ids = session.scalars(
         select(Comment.post_id).where(Comment.author_id == author_id).distinct()
     ).all()
+    # Comments are locked before posts, as a report and a review lock them.
+    session.execute(update(Comment).filter_by(author_id=author_id).values(deleted_at=now, body=""))
     # One lock order, so that two deletions with comments on each other's posts do not deadlock.
     affected_posts = select(Post.id).where(Post.id.in_([*post_ids, *commented_post_ids]))
     session.execute(affected_posts.order_by(Post.id).with_for_update())
@@ -90,7 +92,6 @@ def _delete_posts_and_comments(session: Session, *, author_id: UUID) -> None:
         update(Post).where(Post.id.in_(post_ids)).values(deleted_at=now, title="", body="")
     )
     session.execute(delete(SavedPost).where(SavedPost.post_id.in_(post_ids)))
-    session.execute(update(Comment).filter_by(author_id=author_id).values(deleted_at=now, body=""))
     for post_id in commented_post_ids:
         update_comment_count(session, post_id=post_id)
 

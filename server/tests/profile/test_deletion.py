@@ -1,9 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor, wait
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select
 
+from hairpin.community.models import Comment, update_comment_count
 from hairpin.photos import processor
 from hairpin.rides.models import Ride
 from hairpin.use_cases import erase_account
@@ -175,3 +176,18 @@ def test_upload_that_waits_for_the_deletion_stores_nothing(session, settings, ri
     assert response.result().status_code == 401
     assert session.scalars(select(Ride.id)).all() == []
     assert list_media_files(settings) == initial_files
+
+
+def test_deletion_does_not_deadlock_with_the_hiding_of_a_comment(session, rider, other_rider):
+    post_id = create_post(other_rider)
+    comment_id = create_comment(rider, post_id)
+    # A fifth report locks the comment, and then its post to update the count.
+    Comment.lock_visible(session, viewer_id=other_rider.id, content_id=UUID(comment_id))
+
+    with ThreadPoolExecutor(1) as executor:
+        response = executor.submit(post_deletion, rider, deletesPosts=True)
+        wait([response], timeout=1)
+        update_comment_count(session, post_id=UUID(post_id))
+        session.commit()
+
+    assert response.result().status_code == 204
