@@ -1,10 +1,19 @@
 """Column types that `Base` selects for `Mapped[UUID]` and `Mapped[datetime]`."""
 
 from datetime import UTC, datetime
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import BINARY, Dialect, TypeDecorator
 from sqlalchemy.dialects.mysql import DATETIME
+
+PARSED_UUID_CACHE_SIZE = 4096
+
+
+@lru_cache(maxsize=PARSED_UUID_CACHE_SIZE)
+def _parse_uuid(value: bytes) -> UUID:
+    """Cached, because UUID's constructor is slow and a page's queries repeat the same ids."""
+    return UUID(bytes=value)
 
 
 class BinaryUuid(TypeDecorator[UUID]):
@@ -19,7 +28,7 @@ class BinaryUuid(TypeDecorator[UUID]):
         return None if value is None else value.bytes
 
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> UUID | None:
-        return None if value is None else UUID(bytes=value)
+        return None if value is None else _parse_uuid(value)
 
 
 class UtcDateTime(TypeDecorator[datetime]):

@@ -10,6 +10,8 @@ from uuid import UUID, uuid4
 import anyio
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from sqlalchemy import Double, Engine, Enum, MetaData, Row, Select, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
@@ -26,6 +28,8 @@ QUERY_TIMEOUT_SECONDS = 60
 POOL_TIMEOUT_SECONDS = 15
 # For sessions from `create_session`, which do not queue with the requests.
 MAX_POOL_OVERFLOW = 10
+# PyMySQL's own DATETIME parser is a regular expression, many times slower.
+CONVERSIONS = {**conversions, FIELD_TYPE.DATETIME: datetime.fromisoformat}
 
 ResultT = TypeVar("ResultT")
 RowTs = TypeVarTuple("RowTs")
@@ -71,6 +75,7 @@ def create_pooled_engine(database_url: str, *, pool_size: int, max_overflow: int
         connect_args={
             "charset": CHARSET,
             "collation": COLLATION,
+            "conv": CONVERSIONS,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "read_timeout": QUERY_TIMEOUT_SECONDS,
             "write_timeout": QUERY_TIMEOUT_SECONDS,
