@@ -4,6 +4,16 @@ const typescriptEslint = require("typescript-eslint");
 
 const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "src/testing/**"];
 
+// Metro keeps unused exports, so each of these entry points adds unused code to the bundle.
+const HEAVY_IMPORTS = [
+  { regex: "^zod(?!/v3$)", message: "Import zod/v3: Zod 4 bundles all of its locales." },
+  {
+    regex: "^@hookform/resolvers/",
+    message: "Use @/utils/createFormResolver: these adapters bundle react-hook-form twice.",
+  },
+  { regex: "^date-fns(/locale)?$", message: "Import by subpath, such as date-fns/format." },
+];
+
 /** Forbids files under the `target` directories of src/ to import the `from` directories. */
 function forbidImports(target, from) {
   return { target: target.map((name) => `src/${name}`), from: from.map((name) => `src/${name}`) };
@@ -45,6 +55,7 @@ module.exports = defineConfig([
     files: ["src/**"],
     ignores: TEST_FILES,
     rules: {
+      "no-restricted-imports": ["error", { patterns: HEAVY_IMPORTS }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
@@ -72,7 +83,10 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { name: "react-native-paper", message: "Use the UI kit in @/components." },
+        {
+          paths: [{ name: "react-native-paper", message: "Use the UI kit in @/components." }],
+          patterns: HEAVY_IMPORTS,
+        },
       ],
     },
   },

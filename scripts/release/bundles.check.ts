@@ -4,7 +4,7 @@ import { before, describe, it } from "node:test";
 import { exportBundle, type Bundle } from "./exportBundle";
 
 const DEVELOPMENT_PATH = /^\/(dev|e2e|benchmarks|scripts|src\/testing)\/|\.test\.tsx?$/;
-const UNUSED_INDEX_PATH = /\/(react-native-paper\/lib\/module|zod\/v4\/locales)\/index\.js$/;
+const UNUSED_INDEX_PATH = /\/(react-native-paper\/lib\/module|zod\/v4\/core)\/index\.js$/;
 const WIDGET_LIBRARIES = {
   android: "/node_modules/react-native-android-widget/",
   ios: "/node_modules/expo-widgets/",
@@ -32,7 +32,7 @@ for (const platform of ["android", "ios"] as const) {
       );
     });
 
-    it("holds neither all of Paper's components nor all of zod's locales", () => {
+    it("holds neither all of Paper's components nor Zod 4", () => {
       assert.deepEqual(
         bundle.sourcePaths.filter((path) => UNUSED_INDEX_PATH.test(path)),
         [],

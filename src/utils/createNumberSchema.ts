@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { parseNumber } from "./parseNumber";
 
@@ -10,28 +10,29 @@ interface NumberRule {
   rangeMessage?: string;
 }
 
-/** Converts a number field's text to its value, and empty text to null. */
+/**
+ * Converts a number field's text to its value, and empty text to null. The rules are refinements
+ * because a failed `z.number` makes Zod skip the rules of the enclosing object.
+ */
 export function createOptionalNumberSchema({
   min,
   max,
   allowsFraction = false,
   rangeMessage = "out_of_range",
-}: NumberRule): z.ZodType<number | null, string> {
+}: NumberRule): z.ZodType<number | null, z.ZodTypeDef, string> {
   return z
     .string()
     .trim()
     .transform((text) => (text === "" ? null : (parseNumber(text) ?? NaN)))
-    .pipe(
-      z
-        .number("not_a_number")
-        .min(min, rangeMessage)
-        .max(max, rangeMessage)
-        .refine((value) => allowsFraction || Number.isInteger(value), "not_an_integer")
-        .nullable(),
+    .refine((value) => value === null || Number.isFinite(value), "not_a_number")
+    .refine((value) => value === null || (value >= min && value <= max), rangeMessage)
+    .refine(
+      (value) => value === null || allowsFraction || Number.isInteger(value),
+      "not_an_integer",
     );
 }
 
 /** Converts a required number field's text to its value. */
-export function createNumberSchema(rule: NumberRule): z.ZodType<number, string> {
-  return createOptionalNumberSchema(rule).pipe(z.number("required"));
+export function createNumberSchema(rule: NumberRule): z.ZodType<number, z.ZodTypeDef, string> {
+  return createOptionalNumberSchema(rule).refine((value) => value !== null, "required");
 }

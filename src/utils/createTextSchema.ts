@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 interface LengthLimits {
   min?: number;
@@ -14,7 +14,7 @@ export function countCharacters(text: string): number {
 export function createTextSchema(
   { min = 0, max }: LengthLimits,
   base: z.ZodString = z.string().trim(),
-): z.ZodString {
+): z.ZodType<string> {
   return base
     .refine((text) => min === 0 || text !== "", "required")
     .refine((text) => countCharacters(text) >= min, "too_short")

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -10,6 +9,7 @@ import { FormInput } from "@/components/FormInput";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { spacing } from "@/theme/tokens";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from "./inputProps";
 import { useSignInMutation } from "./queries";
@@ -19,7 +19,7 @@ export function EmailSignInForm({ canResetPassword }: { canResetPassword: boolea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: createFormResolver(signInFormSchema),
     defaultValues: { email: "", password: "" },
   });
   const signIn = useSignInMutation();

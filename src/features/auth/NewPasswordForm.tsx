@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { showToast } from "@/components/showToast";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { CodeInput } from "./CodeInput";
 import { usePasswordResetMutation, useSendResetCodeMutation } from "./queries";
@@ -19,7 +19,7 @@ import { StepHeading } from "./StepHeading";
 export function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(passwordResetFormSchema),
+    resolver: createFormResolver(passwordResetFormSchema),
     defaultValues: { code: "", newPassword: "" },
   });
   const sendCode = useSendResetCodeMutation();

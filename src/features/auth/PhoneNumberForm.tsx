@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -7,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormInput } from "@/components/FormInput";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useSendPhoneCodeMutation } from "./queries";
 import { phoneNumberFormSchema } from "./schemas";
@@ -15,7 +15,7 @@ export function PhoneNumberForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({
-    resolver: zodResolver(phoneNumberFormSchema),
+    resolver: createFormResolver(phoneNumberFormSchema),
     defaultValues: { phoneNumber: "" },
   });
   const sendCode = useSendPhoneCodeMutation();

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { CodeInput } from "./CodeInput";
 import { ProfileFields } from "./ProfileFields";
@@ -26,9 +26,12 @@ export function PhoneSignInScreen({ phoneNumber }: { phoneNumber: string }): Rea
   const [verifiedCode, setVerifiedCode] = useState<string | null>(null);
   const signIn = usePhoneSignInMutation();
   const sendCode = useSendPhoneCodeMutation();
-  const codeForm = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
+  const codeForm = useForm({
+    resolver: createFormResolver(codeFormSchema),
+    defaultValues: { code: "" },
+  });
   const profileForm = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createFormResolver(profileFormSchema),
     defaultValues: { nickname: "", acceptsTerms: false },
   });
   useDiscardPrompt(profileForm.formState.isDirty);

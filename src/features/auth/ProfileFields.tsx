@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { Button } from "@/components/Button";

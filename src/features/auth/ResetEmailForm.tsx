@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FormInput } from "@/components/FormInput";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { EMAIL_INPUT_PROPS } from "./inputProps";
 import { useSendResetCodeMutation } from "./queries";
@@ -20,7 +20,7 @@ interface ResetEmailFormProps {
 export function ResetEmailForm({ initialEmail, onCodeSent }: ResetEmailFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: createFormResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const sendCode = useSendResetCodeMutation();

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from "./inputProps";
 import { ProfileFields } from "./ProfileFields";
@@ -19,7 +19,7 @@ import { StepHeading } from "./StepHeading";
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(signUpFormSchema),
+    resolver: createFormResolver(signUpFormSchema),
     defaultValues: { email: initialEmail, password: "", nickname: "", acceptsTerms: false },
   });
   const signUp = useSignUpMutation();

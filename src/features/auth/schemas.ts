@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { createTextSchema } from "@/utils/createTextSchema";
@@ -19,12 +19,14 @@ export const newPasswordSchema = createTextSchema(
 /** Keeps only the digits, so that a pasted "123 456" is accepted. */
 export const codeSchema = z
   .string()
-  .overwrite((text) => text.replace(/\D/g, ""))
-  .length(LIMITS.VERIFICATION_CODE_LENGTH, "incomplete_code");
+  .transform((text) => text.replace(/\D/g, ""))
+  .refine((digits) => digits.length === LIMITS.VERIFICATION_CODE_LENGTH, "incomplete_code");
 
 export const profileFormSchema = z.object({
   nickname: nicknameSchema,
-  acceptsTerms: z.boolean().pipe(z.literal(true, "terms_required")),
+  acceptsTerms: z
+    .boolean()
+    .refine((isAccepted): isAccepted is true => isAccepted, "terms_required"),
 });
 export const signUpFormSchema = z.object({
   email,

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
@@ -18,6 +17,7 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useRegionOptions } from "@/hooks/useRegionOptions";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { crewSchema } from "./crewSchema";
 import { useCrewStyleOptions } from "./crewStyles";
@@ -38,7 +38,7 @@ export function CrewFormScreen({ crew }: { crew?: Crew }): ReactElement {
   const updateCrew = useUpdateCrewMutation(id);
   const { name = "", region = ownRegion, style, description = "" } = crew ?? {};
   const form = useForm<CrewFields>({
-    resolver: zodResolver(crewSchema),
+    resolver: createFormResolver(crewSchema),
     defaultValues: { name, region, style, description },
   });
   const { control, formState } = form;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { newPasswordSchema, nicknameSchema, signInFormSchema } from "@/features/auth/schemas";
 import type { Photo } from "@/features/photos/types";

@@ -1,9 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { Button } from "@/components/Button";
@@ -11,6 +10,7 @@ import { FormInput } from "@/components/FormInput";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { RideFallbackScreen } from "./RideFallbackScreen";
 import type { RideDetail } from "./types";
@@ -20,7 +20,7 @@ import { useRideCommands } from "./useRideCommands";
 import { useRideTitle } from "./useRideTitle";
 
 /** The server counts code points, where a string's length counts UTF-16 units. */
-function createTextSchema(maxLength: number): z.ZodString {
+function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -43,7 +43,7 @@ function RideTextForm({ ride }: { ride: RideDetail }): ReactElement {
   const getTitle = useRideTitle();
   const runCommand = useRideCommands(ride.id);
   const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(RIDE_TEXT_SCHEMA),
+    resolver: createFormResolver(RIDE_TEXT_SCHEMA),
     values: { title: ride.title ?? "", story: ride.story ?? "" },
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import type { RideDetail } from "@/features/rides/types";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { createTextSchema } from "@/utils/createTextSchema";
 
 const SHARE_SCHEMA = z.object({
@@ -29,7 +29,7 @@ export function useShareForm({
     : t("sharing.defaultTitleWithoutVehicle");
 
   return useForm<ShareValues>({
-    resolver: zodResolver(SHARE_SCHEMA),
+    resolver: createFormResolver(SHARE_SCHEMA),
     values: {
       title: title ?? defaultTitle,
       body: story ?? "",

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Sheet } from "@/components/Sheet";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { spacing } from "@/theme/tokens";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { formatNumber } from "@/utils/formatNumber";
 
 import { useModelCountQuery } from "../queries";
@@ -47,7 +47,10 @@ export function FilterSheet({
     FilterFormValues,
     unknown,
     ModelFilters
-  >({ resolver: zodResolver(filterFormSchema), defaultValues: convertFiltersToForm(filters) });
+  >({
+    resolver: createFormResolver(filterFormSchema),
+    defaultValues: convertFiltersToForm(filters),
+  });
   const values = useWatch({ control });
   const draft = filterFormSchema.safeParse(useDebouncedValue(values)).data;
   const { data: count } = useModelCountQuery(draft ? buildModelSearch(searchText, draft) : null);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { formatNumber } from "@/utils/formatNumber";
@@ -25,14 +25,14 @@ export function getMaxModelYear(): number {
 function createRangeSchema(
   isValid: (value: number) => boolean,
   errorKey: string,
-): z.ZodType<Range, RangeText> {
+): z.ZodType<Range, z.ZodTypeDef, RangeText> {
   const bound = z
     .string()
     .transform((text) => (text.trim() === "" ? undefined : parseNumber(text)))
-    .pipe(z.int(errorKey).refine(isValid, errorKey).optional());
+    .pipe(z.number({ message: errorKey }).int(errorKey).refine(isValid, errorKey).optional());
   return z.object({ min: bound, max: bound }).refine(({ min = 0, max = Infinity }) => min <= max, {
     path: ["max"],
-    error: "catalog.filters.errors.order",
+    message: "catalog.filters.errors.order",
   });
 }
 

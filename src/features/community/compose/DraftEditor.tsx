@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -10,6 +9,7 @@ import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import type { Draft } from "@/hooks/useDraftStorage";
 import { useFormDraft } from "@/hooks/useFormDraft";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useCreatePostMutation } from "../mutations";
 import type { Post, PostCategory } from "../types";
@@ -33,7 +33,7 @@ export function DraftEditor({ accountId, category, storedDraft }: DraftEditorPro
   const { mutateAsync: createPost } = useCreatePostMutation();
   const blankValues: PostFormValues = { category, title: "", body: "", photos: [] };
   const form = useForm<PostFormValues>({
-    resolver: zodResolver(postSchema),
+    resolver: createFormResolver(postSchema),
     defaultValues: storedDraft?.values ?? blankValues,
   });
   const { hasDraft, publishDraft, clearDraft } = useFormDraft(form, {

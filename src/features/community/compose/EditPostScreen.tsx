@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useLatestFormValues } from "@/hooks/useLatestFormValues";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useUpdatePostMutation } from "../mutations";
 import type { Post } from "../types";
@@ -22,7 +22,7 @@ export function EditPostScreen({ post }: { post: Post }): ReactElement {
   const goBackIfFocused = useGoBackIfFocused();
   const { mutateAsync: updatePost } = useUpdatePostMutation(post.id);
   const form = useForm<PostFormValues>({
-    resolver: zodResolver(postSchema),
+    resolver: createFormResolver(postSchema),
     defaultValues: getFormValues(post),
   });
   useLatestFormValues(form, post, getFormValues);

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { startOfToday } from "date-fns/startOfToday";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
@@ -16,6 +15,7 @@ import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import type { Schedule, ScheduleFields } from "../types";
 import { useCreateScheduleMutation, useUpdateScheduleMutation } from "./queries";
@@ -39,7 +39,7 @@ export function ScheduleFormScreen({ crewId, schedule }: ScheduleFormScreenProps
   const createSchedule = useCreateScheduleMutation(crewId, id);
   const updateSchedule = useUpdateScheduleMutation(id);
   const form = useForm<ScheduleFormValues, unknown, ScheduleFields>({
-    resolver: zodResolver(createScheduleSchema(schedule)),
+    resolver: createFormResolver(createScheduleSchema(schedule)),
     defaultValues: createScheduleFormValues(schedule),
   });
   const { control, formState } = form;

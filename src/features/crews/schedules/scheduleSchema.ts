@@ -1,5 +1,5 @@
 import { nextSaturday } from "date-fns/nextSaturday";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { createTextSchema } from "@/utils/createTextSchema";
@@ -27,7 +27,7 @@ export function createScheduleFormValues(schedule?: Schedule): ScheduleFormValue
 /** An unedited start of `schedule` is sent as it was stored, and may already have passed. */
 export function createScheduleSchema(
   schedule?: Schedule,
-): z.ZodType<ScheduleFields, ScheduleFormValues> {
+): z.ZodType<ScheduleFields, z.ZodTypeDef, ScheduleFormValues> {
   const initial = createScheduleFormValues(schedule);
 
   function getStartsAt({ date, time }: ScheduleFormValues): string {

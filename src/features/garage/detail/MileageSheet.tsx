@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { FormNumberInput } from "@/components/FormNumberInput";
 import { Sheet } from "@/components/Sheet";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useUpdateVehicleMutation } from "../mutations";
 import type { Vehicle } from "../queries";
@@ -24,7 +24,7 @@ export function MileageSheet({ vehicle, onClose }: MileageSheetProps): ReactElem
   const isOnline = useIsOnline();
   const updateVehicle = useUpdateVehicleMutation(vehicle.id);
   const form = useForm({
-    resolver: zodResolver(mileageSchema),
+    resolver: createFormResolver(mileageSchema),
     defaultValues: { mileageKm: String(vehicle.mileageKm) },
   });
   const { isDirty } = form.formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import { SubmitButton } from "@/components/SubmitButton";
 import type { CatalogModel } from "@/features/catalog/queries";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import type { Vehicle, VehicleKind } from "../queries";
 import { LinkedModelCard } from "./LinkedModelCard";
@@ -46,7 +46,7 @@ export function VehicleForm({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const form = useForm<VehicleFormValues, unknown, VehicleFormOutput>({
-    resolver: zodResolver(vehicleSchema),
+    resolver: createFormResolver(vehicleSchema),
     defaultValues,
   });
   const { control } = form;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";

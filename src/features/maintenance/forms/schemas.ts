@@ -1,12 +1,12 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
+import { createChoiceSchema } from "@/utils/createChoiceSchema";
 import { createNumberSchema, createOptionalNumberSchema } from "@/utils/createNumberSchema";
-import { countCharacters, createTextSchema } from "@/utils/createTextSchema";
+import { createTextSchema } from "@/utils/createTextSchema";
 import { formatNumber } from "@/utils/formatNumber";
 
 import { SERVICE_TYPES } from "../serviceKinds";
-import type { ServiceType } from "../types";
 
 export const MILLILITRES_PER_LITRE = 1000;
 
@@ -22,35 +22,27 @@ const mileageSchema = createNumberSchema({
   rangeMessage: "mileage_out_of_range",
 });
 
-// By default Zod skips an object's rules while one of its fields is invalid.
-const when = (): boolean => true;
-
-const serviceKindSchema = z
-  .object({
-    serviceType: z
-      .custom<ServiceType | null>()
-      .pipe(z.enum(SERVICE_TYPES, "maintenance.formErrors.type")),
-    customName: z.string().trim(),
-  })
-  .refine((values) => values.serviceType !== "custom" || values.customName !== "", {
-    path: ["customName"],
-    error: "required",
-    when,
-  })
-  .refine((values) => countCharacters(values.customName) <= LIMITS.MAX_SERVICE_NAME_LENGTH, {
-    path: ["customName"],
-    error: "too_long",
-    when,
-  });
+const serviceKindSchema = z.object({
+  serviceType: createChoiceSchema(SERVICE_TYPES, "maintenance.formErrors.type"),
+  customName: createTextSchema({ max: LIMITS.MAX_SERVICE_NAME_LENGTH }),
+});
 
 export type ServiceKindValues = z.input<typeof serviceKindSchema>;
 
-export const serviceEntrySchema = serviceKindSchema.safeExtend({
-  occurredOn: z.string(),
-  mileageKm: mileageSchema,
-  costKrw: createOptionalNumberSchema(COST_RULE),
-  note: createTextSchema({ max: LIMITS.MAX_SERVICE_NOTE_LENGTH }),
-});
+const MISSING_NAME_ERROR = { path: ["customName"], message: "required" };
+
+function hasServiceName({ serviceType, customName }: ServiceKindValues): boolean {
+  return serviceType !== "custom" || customName !== "";
+}
+
+export const serviceEntrySchema = serviceKindSchema
+  .extend({
+    occurredOn: z.string(),
+    mileageKm: mileageSchema,
+    costKrw: createOptionalNumberSchema(COST_RULE),
+    note: createTextSchema({ max: LIMITS.MAX_SERVICE_NOTE_LENGTH }),
+  })
+  .refine(hasServiceName, MISSING_NAME_ERROR);
 
 export const fuelEntrySchema = z
   .object({
@@ -72,7 +64,7 @@ export const fuelEntrySchema = z
   }));
 
 export const reminderSchema = serviceKindSchema
-  .safeExtend({
+  .extend({
     intervalKm: createOptionalNumberSchema({
       min: 1,
       max: LIMITS.MAX_REMINDER_INTERVAL_KM,
@@ -86,10 +78,10 @@ export const reminderSchema = serviceKindSchema
     startOn: z.string(),
     startMileageKm: mileageSchema,
   })
+  .refine(hasServiceName, MISSING_NAME_ERROR)
   .refine((values) => values.intervalKm !== null || values.intervalMonths !== null, {
     path: ["intervalKm"],
-    error: "maintenance.formErrors.interval",
-    when,
+    message: "maintenance.formErrors.interval",
   });
 
 /** A number field's initial text. A pump shows litres to three decimal places. */

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import { FormToggle } from "@/components/FormToggle";
 import type { Vehicle } from "@/features/garage/queries";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { toLocalDate } from "@/utils/localDateTime";
 
 import { formatKm } from "../formatMaintenance";
@@ -28,7 +28,7 @@ export function FuelEntryFormScreen({ vehicle, entry }: FuelEntryFormScreenProps
   const { saveRecord, deleteRecord } = useRecordMutations("fuel", vehicle.id, entry?.id);
   const { saveWithJumpPrompt, offerMileageUpdate } = useMileagePrompts(vehicle);
   const form = useForm({
-    resolver: zodResolver(fuelEntrySchema),
+    resolver: createFormResolver(fuelEntrySchema),
     defaultValues: {
       occurredOn: entry?.occurredOn ?? toLocalDate(new Date()),
       // Not prefilled: the vehicle's mileage lacks unrecorded rides, which would skew the economy.

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Notice } from "@/components/Notice";
 import { SectionHeading } from "@/components/SectionHeading";
 import type { Vehicle } from "@/features/garage/queries";
 import { useFormat } from "@/hooks/useFormat";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { toLocalDate } from "@/utils/localDateTime";
 
 import { formatKm, formatServiceName } from "../formatMaintenance";
@@ -38,7 +38,7 @@ export function ReminderFormScreen({
   const { saveRecord, deleteRecord } = useRecordMutations("reminder", vehicle.id, reminder?.id);
   const interval = reminder ?? (serviceType && suggestInterval(serviceType, vehicle.category));
   const form = useForm({
-    resolver: zodResolver(reminderSchema),
+    resolver: createFormResolver(reminderSchema),
     defaultValues: {
       serviceType: reminder?.serviceType ?? serviceType ?? null,
       customName: reminder?.customName ?? "",

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { LIMITS } from "@/api/generated/limits";
 import { FormInput } from "@/components/FormInput";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import type { Vehicle } from "@/features/garage/queries";
+import { createFormResolver } from "@/utils/createFormResolver";
 import { toLocalDate } from "@/utils/localDateTime";
 
 import { ReadingFields } from "../forms/ReadingFields";
@@ -36,7 +36,7 @@ export function ServiceEntryFormScreen({
   const { saveWithJumpPrompt, offerMileageUpdate } = useMileagePrompts(vehicle);
   const { data: reminders = [] } = useRemindersQuery(vehicle.id);
   const form = useForm({
-    resolver: zodResolver(serviceEntrySchema),
+    resolver: createFormResolver(serviceEntrySchema),
     defaultValues: {
       serviceType: kind?.serviceType ?? null,
       customName: kind?.customName ?? "",

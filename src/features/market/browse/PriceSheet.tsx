@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,6 +16,7 @@ import {
 import { NO_FILTERS, type ModelFilters, type Range } from "@/features/catalog/search/filters";
 import { useFormatRange } from "@/features/catalog/search/useFormatRange";
 import { spacing } from "@/theme/tokens";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 const PRESET_RANGES: readonly Range[] = [
   { max: 3_000_000 },
@@ -36,7 +36,7 @@ export function PriceSheet({ value, onApply, onClose }: PriceSheetProps): ReactE
   const { t } = useTranslation();
   const formatRange = useFormatRange();
   const { control, formState, handleSubmit } = useForm<FilterFormValues, unknown, ModelFilters>({
-    resolver: zodResolver(filterFormSchema),
+    resolver: createFormResolver(filterFormSchema),
     defaultValues: convertFiltersToForm({ ...NO_FILTERS, priceKrw: value }),
   });
 

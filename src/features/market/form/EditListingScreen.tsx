@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { showToast } from "@/components/showToast";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useLatestFormValues } from "@/hooks/useLatestFormValues";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useUpdateListingMutation } from "../mutations";
 import type { Listing } from "../types";
@@ -23,7 +23,7 @@ export function EditListingScreen({ listing }: { listing: Listing }): ReactEleme
   const goBackIfFocused = useGoBackIfFocused();
   const { mutateAsync: updateListing } = useUpdateListingMutation(listing.id);
   const form = useForm<ListingFormValues, unknown, ListingFormOutput>({
-    resolver: zodResolver(listingSchema),
+    resolver: createFormResolver(listingSchema),
     defaultValues: convertListingToValues(listing),
   });
   useLatestFormValues(form, listing, convertListingToValues);

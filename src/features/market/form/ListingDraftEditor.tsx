@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -10,6 +9,7 @@ import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import type { Draft } from "@/hooks/useDraftStorage";
 import { useFormDraft } from "@/hooks/useFormDraft";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useCreateListingMutation } from "../mutations";
 import type { Listing } from "../types";
@@ -39,7 +39,7 @@ export function ListingDraftEditor({
   const { releasePhotos } = useFormPhotos([]);
   const { mutateAsync: createListing } = useCreateListingMutation();
   const form = useForm<ListingFormValues, unknown, ListingFormOutput>({
-    resolver: zodResolver(listingSchema),
+    resolver: createFormResolver(listingSchema),
     defaultValues: storedDraft?.values ?? initialValues,
   });
   const { hasDraft, publishDraft, clearDraft } = useFormDraft(form, {

@@ -1,11 +1,12 @@
 import type { UseFormReturn } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import type { CatalogModel } from "@/features/catalog/queries";
 import type { Vehicle } from "@/features/garage/queries";
 import type { Photo } from "@/features/photos/types";
 import { REGIONS, type Region } from "@/hooks/useRegionOptions";
+import { createChoiceSchema } from "@/utils/createChoiceSchema";
 import { createNumberSchema } from "@/utils/createNumberSchema";
 import { createTextSchema } from "@/utils/createTextSchema";
 import { formatNumber } from "@/utils/formatNumber";
@@ -19,13 +20,6 @@ export const ACCIDENT_DECLARATIONS = ["none", "repaired"] as const;
 const PRICE_UNIT_KRW = 10_000;
 
 const historySchema = createTextSchema({ max: LIMITS.MAX_LISTING_HISTORY_LENGTH });
-
-function createChoiceSchema<Value extends string>(
-  values: readonly Value[],
-  message: string,
-): z.ZodType<Value, Value | null> {
-  return z.custom<Value | null>().pipe(z.enum(values, message));
-}
 
 export const listingSchema = z
   .object({
@@ -62,9 +56,7 @@ export const listingSchema = z
   })
   .refine((values) => values.accidentDeclaration !== "repaired" || values.accidentHistory !== "", {
     path: ["accidentHistory"],
-    error: "required",
-    // By default Zod skips this rule while another field is invalid.
-    when: () => true,
+    message: "required",
   });
 
 export type ListingFormValues = z.input<typeof listingSchema>;

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { CodeInput } from "@/features/auth/CodeInput";
 import { ResendCodeButton } from "@/features/auth/ResendCodeButton";
 import { codeFormSchema } from "@/features/auth/schemas";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { DeleteButton } from "./DeleteButton";
 import { useSendDeletionCodeMutation } from "./useDeleteAccount";
@@ -26,7 +26,10 @@ export function CodeConfirmation({ phoneNumber, onSubmit }: CodeConfirmationProp
   const getErrorMessage = useErrorMessage();
   const sendCode = useSendDeletionCodeMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
-  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
+  const form = useForm({
+    resolver: createFormResolver(codeFormSchema),
+    defaultValues: { code: "" },
+  });
   const submission = useFormSubmit(form, onSubmit);
 
   if (!isCodeSent) {

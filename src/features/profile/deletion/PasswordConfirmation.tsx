@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormInput } from "@/components/FormInput";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { passwordFormSchema } from "../schemas";
 import { DeleteButton } from "./DeleteButton";
@@ -16,7 +16,7 @@ interface PasswordConfirmationProps {
 export function PasswordConfirmation({ onSubmit }: PasswordConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: createFormResolver(passwordFormSchema),
     defaultValues: { password: "" },
   });
   const submission = useFormSubmit(form, onSubmit);

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,6 +12,7 @@ import { NEXT_INPUT_PROPS } from "@/features/auth/inputProps";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useChangePasswordMutation } from "../mutations";
 import { changePasswordFormSchema } from "../schemas";
@@ -21,7 +21,7 @@ export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
   const form = useForm({
-    resolver: zodResolver(changePasswordFormSchema),
+    resolver: createFormResolver(changePasswordFormSchema),
     defaultValues: { password: "", newPassword: "" },
   });
   const changePassword = useChangePasswordMutation();

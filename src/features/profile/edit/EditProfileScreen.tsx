@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,6 +14,7 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useRegionOptions } from "@/hooks/useRegionOptions";
+import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useUpdateProfileMutation } from "../mutations";
 import { editProfileFormSchema } from "../schemas";
@@ -25,7 +25,7 @@ export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement
   const goBackIfFocused = useGoBackIfFocused();
   const regionOptions = useRegionOptions();
   const form = useForm({
-    resolver: zodResolver(editProfileFormSchema),
+    resolver: createFormResolver(editProfileFormSchema),
     defaultValues: { avatar: user.avatar, nickname: user.nickname, region: user.region },
   });
   const { field: avatar } = useController({ control: form.control, name: "avatar" });
