@@ -1,5 +1,4 @@
 import { toByteArray } from "base64-js";
-import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
@@ -28,13 +27,13 @@ async function compressImage(uri: string, maxSidePx: number): Promise<Compressed
       image = await context.renderAsync();
       original.release();
     }
-    const { base64, ...savedFile } = await image.saveAsync({
+    const { base64, width, height } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: JPEG_QUALITY,
       base64: true,
     });
     if (!base64) throw new Error("saveAsync returned no data although base64 is true");
-    return { jpeg: toByteArray(base64), ...savedFile };
+    return { jpeg: toByteArray(base64), width, height };
   } finally {
     image.release();
     context.release();
@@ -59,9 +58,4 @@ export const photoService: PhotoService = {
     return result && "assets" in result ? listUris(result) : [];
   },
   compressImage,
-  deleteImages(uris) {
-    for (const uri of uris) {
-      if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
-    }
-  },
 };

@@ -2,8 +2,6 @@ export type PhotoOrigin = "camera" | "gallery";
 
 export interface CompressedImage {
   jpeg: Uint8Array;
-  /** A temporary file with the same bytes. */
-  uri: string;
   width: number;
   height: number;
 }
@@ -18,6 +16,4 @@ export interface PhotoService {
   takePendingImages(): Promise<string[]>;
   /** Applies the orientation and reduces the long side to at most `maxSidePx`. */
   compressImage(uri: string, maxSidePx: number): Promise<CompressedImage>;
-  /** Deletes the temporary files of a pick or a compression. The gallery keeps its originals. */
-  deleteImages(uris: readonly string[]): void;
 }

@@ -44,6 +44,4 @@ export const photoService: PhotoService = {
   },
   takePendingImages: async () => [],
   compressImage: realPhotoService.compressImage,
-  // A browser keeps no temporary files.
-  deleteImages: () => undefined,
 };

@@ -15,7 +15,7 @@ const IS_NOT_QUEUED = `NOT EXISTS (
 
 /** Compresses a picked image and stores both sizes under a new id. */
 export async function importPhoto(
-  { database, photos, reportError }: Pick<Services, "database" | "photos" | "reportError">,
+  { database, photos }: Pick<Services, "database" | "photos">,
   ownerId: string,
   uri: string,
 ): Promise<PhotoReference> {
@@ -27,12 +27,6 @@ export async function importPhoto(
      VALUES (?, ?, ?, ?, ?)`,
     [id, ownerId, Date.now(), thumbnail.jpeg, full.jpeg],
   );
-  try {
-    // The picked copy still has its EXIF location, and would outlast sign-out and account deletion.
-    photos.deleteImages([uri, full.uri, thumbnail.uri]);
-  } catch (error) {
-    reportError(error);
-  }
   return { id, width: full.width, height: full.height };
 }
 

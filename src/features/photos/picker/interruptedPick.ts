@@ -8,7 +8,7 @@ import type { PhotoReference } from "../types";
 
 const TARGET_KEY = "photos.pickTarget";
 
-type PickServices = Pick<Services, "database" | "photos" | "reportError">;
+type PickServices = Pick<Services, "database" | "photos">;
 
 export interface PickTarget {
   ownerId: string;
