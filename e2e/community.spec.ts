@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/Phone";
-import { setNextPhotos } from "./support/photos";
+import { addGalleryPhotos } from "./support/photos";
 import {
   createPost,
   createUniqueTitle,
@@ -21,9 +21,7 @@ test("a draft with a photo survives a restart and is posted once", async ({ phon
   await phone.openTab("Community");
   await phone.pressButton("Write a post");
   await phone.getInput("Title").fill(title);
-  await setNextPhotos(phone, ["landscape-dusk"]);
-  await phone.pressButton("Add photos");
-  await phone.pressButton("Choose from gallery");
+  await addGalleryPhotos(phone, ["landscape-dusk"]);
   await expect(phone.getText("1 / 10")).toBeVisible();
   await phone.waitForCacheSave();
 

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/Phone";
-import { setNextPhotos } from "./support/photos";
+import { addGalleryPhotos } from "./support/photos";
 import { createVehicle } from "./support/vehicles";
 
 async function pickCatalogModel(phone: Phone, name: string): Promise<void> {
@@ -55,9 +55,7 @@ test("a photo added offline becomes the signature once it uploads", async ({ pho
   await phone.pressButton("Yamaha MT-07, 12,480 km");
   await expect(phone.getButton("Add photos")).toBeVisible();
   await phone.setOffline(true);
-  await setNextPhotos(phone, ["naked-blue-dusk"]);
-  await phone.pressButton("Add photos");
-  await phone.pressButton("Choose from gallery");
+  await addGalleryPhotos(phone, ["naked-blue-dusk"]);
   await expect(phone.getButton("Photo 1, Saved on this phone")).toBeVisible();
 
   await phone.setOffline(false);

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { listOwnListings } from "./support/listings";
-import { setNextPhotos } from "./support/photos";
+import { addGalleryPhotos } from "./support/photos";
 import { addVehiclePhotos, createVehicle } from "./support/vehicles";
 
 test("Sell this bike prefills the form and publishes album photos in the chosen order", async ({
@@ -66,9 +66,7 @@ test("a draft and its photo survive a restart", async ({ phone, rider }) => {
   await phone.launch(rider);
   await phone.openTab("Market");
   await phone.pressButton("Sell a bike");
-  await setNextPhotos(phone, ["classic-red-forest"]);
-  await phone.pressButton("Add photos");
-  await phone.pressButton("Choose from gallery");
+  await addGalleryPhotos(phone, ["classic-red-forest"]);
   await expect(phone.getText("1 / 10")).toBeVisible();
   await phone.getInput("Model").fill("Dream 50");
   await phone.waitForCacheSave();

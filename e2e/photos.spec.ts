@@ -3,7 +3,7 @@ import { readData } from "@/api/client";
 import { expect, test } from "./support/fixtures";
 import { travelDistance } from "./support/location";
 import type { Phone } from "./support/Phone";
-import { fillAlbum, getPhotoImages, setNextPhotos } from "./support/photos";
+import { addGalleryPhotos, fillAlbum, getPhotoImages } from "./support/photos";
 import { startRide } from "./support/recording";
 import type { Rider } from "./support/riders";
 import { finishRide, listServerRides, uploadRide } from "./support/rides";
@@ -38,9 +38,7 @@ test("photos added to an offline ride survive a restart and upload after it", as
   await phone.setOffline(true);
   await travelDistance(phone, 300);
   await finishRide(phone);
-  await setNextPhotos(phone, ["landscape-dusk", "naked-blue-dusk"]);
-  await phone.pressButton("Add photos");
-  await phone.pressButton("Choose from gallery");
+  await addGalleryPhotos(phone, ["landscape-dusk", "naked-blue-dusk"]);
   await expect(phone.getButton("Photo 2, Saved on this phone")).toBeVisible();
 
   await phone.restart();

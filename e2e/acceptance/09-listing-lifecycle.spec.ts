@@ -1,6 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { listOwnListings } from "../support/listings";
-import { setNextPhotos } from "../support/photos";
+import { addGalleryPhotos } from "../support/photos";
 
 test("a listing at price 0 is refused; fixed, it is saved, edited and deleted", async ({
   phone,
@@ -10,9 +10,7 @@ test("a listing at price 0 is refused; fixed, it is saved, edited and deleted", 
   await phone.launch(rider);
   await phone.openTab("Market");
   await phone.pressButton("Sell a bike");
-  await setNextPhotos(phone, ["classic-red-forest"]);
-  await phone.pressButton("Add photos");
-  await phone.pressButton("Choose from gallery");
+  await addGalleryPhotos(phone, ["classic-red-forest"]);
   await expect(phone.getText("1 / 10")).toBeVisible();
   await phone.getInput("Brand").fill("혼다");
   await phone.getInput("Model").fill("Dream 50");

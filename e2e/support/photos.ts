@@ -20,6 +20,12 @@ export async function setNextPhotos(phone: Phone, names: string[]): Promise<void
   await phone.setDeviceState("photos", { nextPhotoNames: names });
 }
 
+export async function addGalleryPhotos(phone: Phone, names: string[]): Promise<void> {
+  await setNextPhotos(phone, names);
+  await phone.pressButton("Add photos");
+  await phone.pressButton("Choose from gallery");
+}
+
 export async function setCameraDenied(phone: Phone, isCameraDenied: boolean): Promise<void> {
   await phone.setDeviceState("photos", { isCameraDenied });
 }

@@ -1,10 +1,11 @@
 import { NavigationContainer, useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { UiProvider } from "@/components/UiProvider";
+import { findAndPressButton } from "@/testing/interactions";
 
 import { useDiscardPrompt } from "./useDiscardPrompt";
 
@@ -39,14 +40,10 @@ function renderForm(isDirty: boolean) {
   );
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 it("leaves an unchanged form without asking", async () => {
   renderForm(false);
 
-  await pressButton("Back");
+  await findAndPressButton("Back");
 
   expect(screen.queryByText("Edit ride")).toBeNull();
 });
@@ -54,8 +51,8 @@ it("leaves an unchanged form without asking", async () => {
 it("stays on a changed form when the rider keeps editing", async () => {
   renderForm(true);
 
-  await pressButton("Back");
-  await pressButton("Keep editing");
+  await findAndPressButton("Back");
+  await findAndPressButton("Keep editing");
 
   expect(screen.getByText("Edit ride")).toBeOnTheScreen();
 });
@@ -63,8 +60,8 @@ it("stays on a changed form when the rider keeps editing", async () => {
 it("leaves a changed form when the rider discards it", async () => {
   renderForm(true);
 
-  await pressButton("Back");
-  await pressButton("Discard");
+  await findAndPressButton("Back");
+  await findAndPressButton("Discard");
 
   expect(screen.queryByText("Edit ride")).toBeNull();
 });
@@ -72,7 +69,7 @@ it("leaves a changed form when the rider discards it", async () => {
 it("leaves without asking after allowLeave", async () => {
   renderForm(true);
 
-  await pressButton("Save");
+  await findAndPressButton("Save");
 
   expect(screen.queryByText("Edit ride")).toBeNull();
 });

@@ -7,15 +7,12 @@ import { createCredentials, OTHER_ACCOUNT_ID } from "@/testing/accounts";
 import { createApiError } from "@/testing/FakeApi";
 import { FakeRideServer, TEST_VEHICLE } from "@/testing/FakeRideServer";
 import { generateFixes } from "@/testing/generateFixes";
+import { findAndPressButton } from "@/testing/interactions";
 import { createFakeApi } from "@/testing/render";
 import { renderApp } from "@/testing/renderApp";
 
 const PRICE_LABEL = /Asking price/;
 const { fixes } = generateFixes({ durationSeconds: 21, speedMps: 20 });
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openTab(name: string) {
   await userEvent.press(await screen.findByRole("tab", { name }));
@@ -42,9 +39,9 @@ it("renders no string outside Text, which only a browser accepts", async () => {
 describe("a guest's action that needs an account", () => {
   async function startSellingAsGuest() {
     const { runtime } = await renderApp({ isGuest: true });
-    await pressButton("Look around without an account");
+    await findAndPressButton("Look around without an account");
     await openTab("Market");
-    await pressButton("Sell a bike");
+    await findAndPressButton("Sell a bike");
     await screen.findByRole("heading", { name: "Hairpin" });
     return () => act(() => runtime.connection.session.signIn(createCredentials()));
   }
@@ -59,7 +56,7 @@ describe("a guest's action that needs an account", () => {
 
   it("is forgotten when the guest closes Sign-in", async () => {
     const signIn = await startSellingAsGuest();
-    await pressButton("Look around without an account");
+    await findAndPressButton("Look around without an account");
 
     await signIn();
     await openTab("Home");
@@ -71,7 +68,7 @@ describe("a guest's action that needs an account", () => {
 it("leaves no screen of a signed-out account for the next one", async () => {
   const { session } = (await renderApp()).runtime.connection;
   await openTab("Market");
-  await pressButton("Sell a bike");
+  await findAndPressButton("Sell a bike");
   await screen.findByLabelText(PRICE_LABEL);
 
   await act(() => session.signOut());
@@ -95,7 +92,7 @@ describe("during a ride", () => {
 
   it("renders only the live figures and the route for a fix", async () => {
     const { services } = await startRecording();
-    await pressButton("Return to your ride");
+    await findAndPressButton("Return to your ride");
     await screen.findByLabelText("Distance 0.40 km");
     const listElements = (root = screen.UNSAFE_root) => root.findAll(() => true);
     // A component that renders gives its children new props objects.
@@ -120,9 +117,9 @@ describe("during a ride", () => {
     });
     await act(() => runtime.connection.session.refresh(createCredentials().accessToken));
 
-    await pressButton("Return to your ride");
-    await pressButton("Finish");
-    await pressButton("Finish ride");
+    await findAndPressButton("Return to your ride");
+    await findAndPressButton("Finish");
+    await findAndPressButton("Finish ride");
 
     expect(await screen.findByText(/rides on this phone are safe/)).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { createAuthApi, TEST_PASSWORD } from "@/testing/authApi";
 import { createTestServices } from "@/testing/createTestServices";
 import { createApiError } from "@/testing/FakeApi";
 import { buildVehicle, installFakeVehicles } from "@/testing/fakeVehicles";
-import { fillInput } from "@/testing/interactions";
+import { fillInput, findAndPressButton } from "@/testing/interactions";
 import { renderApp } from "@/testing/renderApp";
 
 const OLDEST = buildVehicle();
@@ -29,10 +29,6 @@ async function launchApp({ url = "", vehicles = [OLDEST, NEWEST], isGuest = fals
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 describe("a ride link", () => {
   it("selects its vehicle at launch without starting a ride", async () => {
     const { runtime } = await launchApp({ url: createRideUrl(NEWEST.id) });
@@ -53,7 +49,7 @@ describe("a ride link", () => {
     await screen.findByLabelText("Password");
     fillInput("E-mail", TEST_USER.email!);
     fillInput("Password", TEST_PASSWORD);
-    await pressButton("Sign in");
+    await findAndPressButton("Sign in");
 
     expect(await screen.findByRole("heading", { name: READY_TITLE })).toBeOnTheScreen();
   });
@@ -81,7 +77,7 @@ describe("a ride link", () => {
   it("asks before it closes a form with unsaved text", async () => {
     const { sendLink } = await launchApp({ url: createRideUrl(), vehicles: [] });
     await screen.findByText("Add your bike first");
-    await pressButton("Add a bike");
+    await findAndPressButton("Add a bike");
     fillInput("Brand", "Daelim");
 
     sendLink(createRideUrl());
@@ -94,9 +90,9 @@ describe("the widget", () => {
   async function chooseNewestVehicle() {
     const app = await launchApp();
     await userEvent.press(await screen.findByRole("tab", { name: "Garage" }));
-    await pressButton(/Super Cub/);
-    await pressButton("More");
-    await pressButton("Show on widget");
+    await findAndPressButton(/Super Cub/);
+    await findAndPressButton("More");
+    await findAndPressButton("Show on widget");
     await app.expectWidgetTitle(NEWEST.name);
     return app;
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 export function fillInput(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -6,4 +6,9 @@ export function fillInput(label: string, text: string): void {
 
 export function pressButton(name: string): void {
   fireEvent.press(screen.getByRole("button", { name }));
+}
+
+/** Waits for the button, which a navigation or a query has yet to render. */
+export async function findAndPressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole("button", { name }));
 }

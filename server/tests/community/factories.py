@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from hairpin.limits.moderation import REPORTS_TO_HIDE_CONTENT
@@ -51,9 +50,3 @@ def hide_by_reports(create_rider, content_id, content_type="post"):
     for reporter in reporters:
         post_report(reporter, content_id, content_type).raise_for_status()
     return reporters
-
-
-def run_concurrently(send_request, arguments):
-    """Returns the status codes."""
-    with ThreadPoolExecutor(len(arguments)) as executor:
-        return [response.status_code for response in executor.map(send_request, arguments)]

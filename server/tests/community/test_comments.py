@@ -1,13 +1,7 @@
 from functools import partial
 
-from tests.community.factories import (
-    create_comment,
-    create_post,
-    get_post,
-    list_ids,
-    post_comment,
-    run_concurrently,
-)
+from tests.community.factories import create_comment, create_post, get_post, list_ids, post_comment
+from tests.concurrency import collect_status_codes
 
 
 def test_guest_reads_comments_newest_first(rider, other_rider, client):
@@ -41,7 +35,7 @@ def test_comment_count_is_exact_under_concurrent_creates_and_deletes(rider, crea
         for author in authors[:5]
     ]
 
-    statuses = run_concurrently(lambda send_request: send_request(), requests)
+    statuses = collect_status_codes(lambda send_request: send_request(), requests)
 
     assert statuses == [201] * 8 + [204] * 5
     assert get_post(rider.client, post_id)["commentCount"] == 8

@@ -1,5 +1,6 @@
 from hairpin.limits.community import POST_MARK_RATE
-from tests.community.factories import create_post, get_post, list_ids, run_concurrently
+from tests.community.factories import create_post, get_post, list_ids
+from tests.concurrency import collect_status_codes
 
 
 def test_reactions_of_different_types_are_independent(rider, other_rider):
@@ -28,8 +29,8 @@ def test_concurrent_repeated_reactions_count_once_each(rider, create_rider):
     path = f"/posts/{post_id}/reactions/helpful"
     riders = [create_rider() for _ in range(8)]
 
-    statuses = run_concurrently(lambda item: item.client.put(path), riders * 2)
-    statuses += run_concurrently(lambda item: item.client.delete(path), riders[:3] * 2)
+    statuses = collect_status_codes(lambda item: item.client.put(path), riders * 2)
+    statuses += collect_status_codes(lambda item: item.client.delete(path), riders[:3] * 2)
 
     assert set(statuses) == {204}
     assert get_post(rider.client, post_id)["reactionCounts"]["helpful"] == 5

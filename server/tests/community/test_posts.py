@@ -3,13 +3,8 @@ from sqlalchemy import delete
 
 from hairpin.accounts.models import User
 from hairpin.limits.community import POST_WRITE_RATE
-from tests.community.factories import (
-    build_post_body,
-    create_post,
-    get_post,
-    list_ids,
-    run_concurrently,
-)
+from tests.community.factories import build_post_body, create_post, get_post, list_ids
+from tests.concurrency import collect_status_codes
 from tests.photos.factories import upload_photo
 
 
@@ -71,7 +66,7 @@ def test_longest_body_of_emoji_is_stored_whole(rider):
 def test_concurrent_retries_create_one_unedited_post(rider):
     body = build_post_body()
 
-    statuses = run_concurrently(lambda _: rider.client.post("/posts", json=body), range(6))
+    statuses = collect_status_codes(lambda _: rider.client.post("/posts", json=body), range(6))
 
     assert statuses == [201] * 6
     assert list_ids(rider.client, "/posts") == [body["id"]]

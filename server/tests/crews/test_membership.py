@@ -1,6 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
 from hairpin.crews import membership
+from tests.concurrency import run_concurrently
 from tests.crews.factories import create_crew, create_schedule, get_error
 
 
@@ -9,10 +8,7 @@ def get_crew(rider, crew_id):
 
 
 def join_concurrently(riders, crew_id):
-    with ThreadPoolExecutor(len(riders)) as executor:
-        return list(
-            executor.map(lambda rider: rider.client.put(f"/crews/{crew_id}/membership"), riders)
-        )
+    return run_concurrently(lambda rider: rider.client.put(f"/crews/{crew_id}/membership"), riders)
 
 
 def test_member_count_is_exact_under_concurrent_and_repeated_joins(crew_id, rider, create_rider):

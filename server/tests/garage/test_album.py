@@ -1,9 +1,10 @@
 import pytest
 
 from hairpin.limits.garage import MAX_VEHICLE_PHOTOS
+from tests.concurrency import run_concurrently
 from tests.garage.factories import create_vehicle, fetch_vehicle
 from tests.photos.factories import attach_to_ride, download_image, upload_photo
-from tests.rides.factories import run_concurrently, upload_ride
+from tests.rides.factories import upload_ride
 
 
 @pytest.fixture

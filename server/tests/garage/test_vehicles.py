@@ -5,8 +5,9 @@ import pytest
 
 from hairpin.garage.models import Vehicle
 from hairpin.limits.garage import MAX_VEHICLES_PER_USER
+from tests.concurrency import run_concurrently
 from tests.garage.factories import build_vehicle_body, create_vehicle, fetch_vehicle
-from tests.rides.factories import fetch_ride, run_concurrently, start_ride, upload_ride
+from tests.rides.factories import fetch_ride, start_ride, upload_ride
 
 
 def list_vehicles(rider):

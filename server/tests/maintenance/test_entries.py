@@ -7,6 +7,7 @@ from hairpin.clock import get_current_time
 from hairpin.garage.models import VehicleKind
 from hairpin.maintenance import entries
 from hairpin.maintenance.models import FuelEntry, Reminder, ServiceEntry
+from tests.concurrency import run_concurrently
 from tests.garage.factories import create_vehicle
 from tests.maintenance.factories import (
     DEFAULT_BODIES,
@@ -16,7 +17,6 @@ from tests.maintenance.factories import (
     save_record,
     save_service,
 )
-from tests.rides.factories import run_concurrently
 
 LOGS = ["service-entries", "fuel-entries"]
 

@@ -7,7 +7,8 @@ from hairpin.clock import get_current_time
 from hairpin.market import service
 from hairpin.market.models import Listing, ListingPhoto
 from tests.catalog.factories import create_model
-from tests.community.factories import list_ids, run_concurrently
+from tests.community.factories import list_ids
+from tests.concurrency import collect_status_codes
 from tests.garage.factories import create_vehicle
 from tests.market.factories import (
     build_listing_body,
@@ -85,7 +86,7 @@ def test_catalog_model_supplies_the_name_and_specs(rider, client, session):
 def test_concurrent_retries_create_one_listing(rider, client):
     body = build_listing_body(rider)
 
-    statuses = run_concurrently(lambda _: rider.client.post("/listings", json=body), range(3))
+    statuses = collect_status_codes(lambda _: rider.client.post("/listings", json=body), range(3))
 
     assert statuses == [201] * 3
     assert list_all_ids(client) == [body["id"]]

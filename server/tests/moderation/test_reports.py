@@ -6,8 +6,8 @@ from tests.community.factories import (
     hide_by_reports,
     list_ids,
     post_report,
-    run_concurrently,
 )
+from tests.concurrency import collect_status_codes
 
 
 def test_four_riders_do_not_hide_a_post_however_often_they_report(rider, create_rider, client):
@@ -57,7 +57,7 @@ def test_concurrent_reports_hide_a_post_at_exactly_five(rider, create_rider, cli
     post_id = create_post(rider)
     reporters = [create_rider() for _ in range(8)]
 
-    statuses = run_concurrently(lambda reporter: post_report(reporter, post_id), reporters)
+    statuses = collect_status_codes(lambda reporter: post_report(reporter, post_id), reporters)
 
     assert sorted(statuses) == [204] * 5 + [404] * 3
     assert list_ids(client, "/posts") == []

@@ -3,8 +3,9 @@ from uuid import UUID, uuid4
 from hairpin.limits.photos import MAX_RIDE_PHOTOS
 from hairpin.photos.links import load_photos_by_parent, replace_photos
 from hairpin.rides.models import RidePhoto
+from tests.concurrency import run_concurrently
 from tests.photos.factories import attach_to_ride, upload_photo
-from tests.rides.factories import run_concurrently, upload_ride
+from tests.rides.factories import upload_ride
 
 
 def upload_photo_ids(rider, count):

@@ -5,8 +5,8 @@ from PIL import ExifTags, Image, ImageCms
 
 from hairpin.limits.photos import MAX_PHOTO_BYTES
 from hairpin.photos import processor
+from tests.concurrency import run_concurrently
 from tests.photos.factories import download_image, encode_image, post_photo, upload_photo
-from tests.rides.factories import run_concurrently
 
 
 def count_files(directory):

@@ -1,6 +1,5 @@
 """Builds rides through the API, as a phone does."""
 
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -76,8 +75,3 @@ def fetch_ride(rider, ride_id):
 
 def fetch_points(rider, ride_id):
     return rider.client.get(f"/rides/{ride_id}/points").raise_for_status().json()["items"]
-
-
-def run_concurrently(send_request, arguments):
-    with ThreadPoolExecutor(8) as executor:
-        return list(executor.map(send_request, arguments))

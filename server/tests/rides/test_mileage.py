@@ -2,15 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.garage.factories import build_vehicle_body, create_vehicle, fetch_vehicle
-from tests.rides.factories import (
-    STARTED_AT,
-    fetch_ride,
-    post_finish,
-    run_concurrently,
-    start_ride,
-    upload_ride,
-)
+from tests.rides.factories import STARTED_AT, fetch_ride, post_finish, start_ride, upload_ride
 
 
 @pytest.fixture

@@ -2,14 +2,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from hairpin.limits.rides import MAX_POINTS_PER_BATCH
-from tests.rides.factories import (
-    build_points,
-    fetch_points,
-    post_points,
-    run_concurrently,
-    start_ride,
-    upload_ride,
-)
+from tests.concurrency import run_concurrently
+from tests.rides.factories import build_points, fetch_points, post_points, start_ride, upload_ride
 
 # These cross the chunk boundaries at 500 and 1,000.
 seq_batches = st.lists(st.integers(495, 505) | st.integers(995, 1005), max_size=12)

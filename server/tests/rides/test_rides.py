@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import func, select
 
 from hairpin.rides.models import RideOverview, TrackChunk
+from tests.concurrency import run_concurrently
 from tests.garage.factories import create_vehicle
 from tests.rides.factories import (
     STARTED_AT,
@@ -13,7 +14,6 @@ from tests.rides.factories import (
     post_finish,
     post_points,
     put_ride,
-    run_concurrently,
     start_ride,
     upload_ride,
 )

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from hairpin.rides.models import Ride, RideState
+from tests.concurrency import run_concurrently
 from tests.garage.factories import create_vehicle
 from tests.rides.factories import (
     build_points,
@@ -12,7 +13,6 @@ from tests.rides.factories import (
     post_finish,
     post_points,
     put_ride,
-    run_concurrently,
     start_ride,
     upload_ride,
 )

@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import event
 
 from tests.community.factories import create_post, get_post, hide_by_reports, list_ids
-from tests.rides.factories import run_concurrently, start_ride, upload_ride
+from tests.concurrency import run_concurrently
+from tests.rides.factories import start_ride, upload_ride
 from tests.sharing.factories import (
     fetch_preview,
     fetch_route,

@@ -6,7 +6,7 @@ from hairpin.rides.models import Ride
 from hairpin.sharing import publishing
 from hairpin.sharing.models import PrivacyZone
 from tests.community.factories import get_post
-from tests.rides.factories import run_concurrently
+from tests.concurrency import run_concurrently
 from tests.sharing.factories import fetch_route, share_route, upload_path
 from tests.sharing.tracks import SEOUL, calculate_clearance_m, convert_to_positions
 

@@ -11,6 +11,7 @@ import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { createFormResolver } from "@/utils/createFormResolver";
+import { createTextSchema } from "@/utils/createTextSchema";
 
 import { RideFallbackScreen } from "./RideFallbackScreen";
 import type { RideDetail } from "./types";
@@ -28,8 +29,8 @@ function createTextSchema(maxLength: number): z.ZodType<string> {
 }
 
 const RIDE_TEXT_SCHEMA = z.object({
-  title: createTextSchema(LIMITS.MAX_RIDE_TITLE_LENGTH),
-  story: createTextSchema(LIMITS.MAX_RIDE_STORY_LENGTH),
+  title: createTextSchema({ max: LIMITS.MAX_RIDE_TITLE_LENGTH }),
+  story: createTextSchema({ max: LIMITS.MAX_RIDE_STORY_LENGTH }),
 });
 
 export function EditRideScreen({ rideId }: { rideId: string }): ReactElement {

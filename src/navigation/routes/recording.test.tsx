@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { findActiveRide, listFinishedRides } from "@/features/recording/localRides";
 import type { LocationAccess } from "@/services/location";
@@ -6,6 +6,7 @@ import { TEST_USER } from "@/testing/accounts";
 import { createTestServices } from "@/testing/createTestServices";
 import { buildVehicle, installFakeVehicles } from "@/testing/fakeVehicles";
 import { generateFixes } from "@/testing/generateFixes";
+import { findAndPressButton } from "@/testing/interactions";
 import { createFakeApi, renderScreen } from "@/testing/render";
 
 import { recordingScreens } from "./recording";
@@ -28,13 +29,9 @@ async function renderLiveRide(access: LocationAccess = "granted") {
   };
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function recordRide(durationSeconds: number) {
   const app = await renderLiveRide();
-  await pressButton("Start ride");
+  await findAndPressButton("Start ride");
   await screen.findByRole("button", { name: "Pause" });
   await act(() => app.location.playFixes(fixes.slice(0, durationSeconds + 1)));
   return app;
@@ -55,8 +52,8 @@ it.each([
 ] as const)("explains %s location and creates no ride", async (access, title) => {
   const { location, readRide } = await renderLiveRide(access);
 
-  await pressButton("Start ride");
-  await pressButton("Open Settings");
+  await findAndPressButton("Start ride");
+  await findAndPressButton("Open Settings");
 
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(location.openedSettings).toEqual([access]);
@@ -73,8 +70,8 @@ it("shows the live figures", async () => {
 it("keeps recording until Finish is confirmed", async () => {
   const { readRide } = await recordRide(20);
 
-  await pressButton("Finish");
-  await pressButton("Keep riding");
+  await findAndPressButton("Finish");
+  await findAndPressButton("Keep riding");
 
   expect(await readRide()).toMatchObject({ state: "recording" });
 });
@@ -82,8 +79,8 @@ it("keeps recording until Finish is confirmed", async () => {
 it("opens the finished ride", async () => {
   const { database, onNavigate } = await recordRide(20);
 
-  await pressButton("Finish");
-  await pressButton("Finish ride");
+  await findAndPressButton("Finish");
+  await findAndPressButton("Finish ride");
 
   const [ride] = await listFinishedRides(database, TEST_USER.id);
   expect(onNavigate.mock.lastCall?.[0].payload).toEqual({
@@ -95,8 +92,8 @@ it("opens the finished ride", async () => {
 it("offers to discard a ride under 100 m", async () => {
   const { database } = await recordRide(4);
 
-  await pressButton("Finish");
-  await pressButton("Discard ride");
+  await findAndPressButton("Finish");
+  await findAndPressButton("Discard ride");
 
   await waitFor(async () =>
     expect(await database.selectAll("SELECT 1 FROM local_rides")).toEqual([]),
