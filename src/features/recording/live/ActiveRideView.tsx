@@ -41,20 +41,31 @@ export function ActiveRideView(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <LiveMap topInset={headerTop + sizes.control} />
-      <View style={[styles.header, { top: headerTop }]}>
-        <IconButton
-          variant="outlined"
-          icon="chevron-down"
-          label={t("recording.minimize")}
-          onPress={closeScreen}
-          style={styles.minimizeButton}
-        />
-        <RideStatus />
+      <View style={styles.mapArea}>
+        <LiveMap topInset={headerTop + sizes.control} />
+        <View style={[styles.overlay, { top: headerTop }]}>
+          <View style={styles.header}>
+            <IconButton
+              variant="outlined"
+              icon="chevron-down"
+              label={t("recording.minimize")}
+              onPress={closeScreen}
+              style={styles.minimizeButton}
+            />
+            <RideStatus />
+          </View>
+          {/* Notices cover the map, so that the figures never move. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.notices}
+            contentContainerStyle={styles.noticesContent}
+          >
+            <RideNotices />
+          </ScrollView>
+        </View>
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
-          <RideNotices />
           <LiveFigures />
         </ScrollView>
         <RideControls />
@@ -65,11 +76,17 @@ export function ActiveRideView(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  map: { flex: 1, minHeight: 140, marginBottom: -radii.sheet },
-  header: {
+  mapArea: { flex: 1, minHeight: 140 },
+  map: { flex: 1, marginBottom: -radii.sheet },
+  overlay: {
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
+    bottom: spacing.sm,
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  header: {
     flexDirection: "row",
     alignItems: "flex-start",
     justifyContent: "space-between",
@@ -77,6 +94,8 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   minimizeButton: { width: sizes.control, height: sizes.control },
+  notices: { flexGrow: 0, borderRadius: radii.card },
+  noticesContent: { gap: spacing.sm },
   panel: {
     flexShrink: 1,
     paddingHorizontal: spacing.lg,
@@ -86,5 +105,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  panelContent: { gap: spacing.md, paddingVertical: spacing.lg },
+  panelContent: { paddingVertical: spacing.lg },
 });
