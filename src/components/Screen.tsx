@@ -8,6 +8,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsOnline } from "@/api/connectivity";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { colors, spacing } from "@/theme/tokens";
 
@@ -17,6 +18,8 @@ import { TopBar } from "./TopBar";
 interface ScreenProps {
   /** Without a title there is no top bar. An empty title leaves the back button. */
   title?: string;
+  /** A line above the title, such as a greeting. */
+  overline?: string;
   subtitle?: string;
   /** The style of a tab's root screen: a large title and no back button. */
   largeTitle?: boolean;
@@ -56,6 +59,8 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControlProps = usePullToRefresh(onRefresh);
+  // Offline, the banner lies between the title and the header.
+  const isHeaderUnderLargeTitle = useIsOnline() && largeTitle;
 
   const footerView = footer ? (
     <View
@@ -74,7 +79,9 @@ export function Screen({
       {title !== undefined && <TopBar title={title} large={largeTitle} {...topBarProps} />}
       <OfflineBanner />
       {header ? (
-        <View style={[styles.header, largeTitle && styles.headerUnderLargeTitle]}>{header}</View>
+        <View style={[styles.header, isHeaderUnderLargeTitle && styles.headerUnderLargeTitle]}>
+          {header}
+        </View>
       ) : null}
       {scrollable ? (
         <>

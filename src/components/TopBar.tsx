@@ -10,6 +10,8 @@ import { Text } from "./Text";
 
 interface TopBarProps {
   title: string;
+  /** A line above the title, such as a greeting. */
+  overline?: string;
   subtitle?: string;
   /** The style of a tab's root screen: a large title and no back button. */
   large?: boolean;
@@ -20,6 +22,7 @@ interface TopBarProps {
 
 export function TopBar({
   title,
+  overline,
   subtitle,
   large = false,
   actions,
@@ -28,6 +31,7 @@ export function TopBar({
 }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const largeVariant = overline ? "title" : "display";
   return (
     <View style={[styles.bar, large ? styles.large : styles.compact]}>
       {!large && (
@@ -39,12 +43,17 @@ export function TopBar({
         />
       )}
       <View style={styles.titles}>
+        {overline ? (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {overline}
+          </Text>
+        ) : null}
         {title ? (
           <Text
             role="heading"
-            variant={large ? "display" : "heading"}
-            numberOfLines={large ? 2 : 1}
-            maxFontSizeMultiplier={1.3}
+            variant={large ? largeVariant : "heading"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={large ? 1.1 : 1.3}
           >
             {title}
           </Text>

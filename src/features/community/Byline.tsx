@@ -8,6 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
 import type { Author } from "@/features/moderation/queries";
 import { sizes } from "@/theme/tokens";
+import { joinDetails } from "@/utils/joinDetails";
 
 interface BylineProps {
   author: Author | null;
@@ -28,7 +29,7 @@ export function Byline({ author, details, avatarSize }: BylineProps): ReactEleme
         <Text variant="label" color={author ? "text" : "textSecondary"} numberOfLines={1}>
           {author?.nickname ?? t("moderation.deletedRider")}
         </Text>
-        <Text variant="caption">{details.filter(Boolean).join(" · ")}</Text>
+        <Text variant="caption">{joinDetails(details)}</Text>
       </View>
     </>
   );

@@ -21,7 +21,8 @@ export function HomeScreen({ actions, children }: HomeScreenProps): ReactElement
   return (
     <Screen
       largeTitle
-      title={nickname ? t(`home.greeting.${getGreetingKey(new Date())}`, { nickname }) : "Hairpin"}
+      overline={nickname && t(`home.greeting.${getGreetingKey(new Date())}`)}
+      title={nickname ? t("home.title", { nickname }) : t("auth.appName")}
       actions={actions}
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >

@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatDistanceKm } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import type { Ride } from "./types";
 import { UploadStateTag } from "./UploadStateTag";
@@ -42,7 +43,7 @@ export function RideCard({ ride, showsVehicle = false }: Props): ReactElement {
         <Text variant="bodyStrong" numberOfLines={2}>
           {getTitle(ride)}
         </Text>
-        <Text variant="caption">{details.join(" · ")}</Text>
+        <Text variant="caption">{joinDetails(details)}</Text>
         {showsVehicle && (
           <Text variant="caption" numberOfLines={1}>
             {ride.vehicleName}

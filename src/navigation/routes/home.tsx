@@ -5,6 +5,7 @@ import { ModelSearchButton } from "@/features/catalog/ModelSearchButton";
 import { SavedPostsSection } from "@/features/community/SavedPostsSection";
 import { NextCrewRide } from "@/features/crews/schedules/NextCrewRide";
 import { RideStartCard } from "@/features/garage/RideStartCard";
+import { GuestLinks } from "@/features/home/GuestLinks";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { InlineReminder } from "@/features/maintenance/reminders/InlineReminder";
 import { MyButton } from "@/features/profile/MyButton";
@@ -34,6 +35,7 @@ export function HomeRoute(): ReactElement {
           <StartRideButton vehicle={vehicle} confirmStart={confirmStart} />
         )}
       />
+      {!isSignedIn && <GuestLinks />}
       {isSignedIn && <MonthCard />}
       {isSignedIn && <NextCrewRide />}
       {isSignedIn && <RecentRides />}
