@@ -1,4 +1,5 @@
 import { createInstance, type TFunction } from "i18next";
+import type { TextProps } from "react-native";
 
 import { en } from "@/locales/en";
 import { ko } from "@/locales/ko";
@@ -18,21 +19,36 @@ interface ScreenshotFixtures {
   saveScreenshot(name: string): Promise<void>;
 }
 
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: Pick<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> | null;
+}
+
 /** Runs in the page. A browser has no system text size, so this scales each text as a phone would. */
 function scaleFonts(fontScale: number): void {
-  const elements = Array.from(document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span"))
-    // Icons are glyphs too, but do not follow the text size.
-    .filter(
-      (element) => !element.dataset.isScaled && !element.style.fontFamily.includes("aterial"),
-    );
+  // react-native-web drops the props that limit scaling, so they are read from React's tree.
+  function getScale(element: HTMLElement): number {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber$"));
+    for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
+    }
+    return fontScale;
+  }
+
+  const elements = Array.from(
+    document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span"),
+  ).filter((element) => !element.dataset.isScaled);
   const sizes = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
+    const scale = getScale(element);
     element.dataset.isScaled = "true";
-    element.style.fontSize = `${fontSize * fontScale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * fontScale}px`;
+    element.style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
   }
 }
 

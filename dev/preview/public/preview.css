@@ -11,6 +11,8 @@ html {
 }
 body {
   overflow: hidden;
+  /* Breaks Korean between words, as `lineBreakStrategyIOS="hangul-word"` does. */
+  word-break: keep-all;
 }
 #root {
   display: flex;
