@@ -20,14 +20,6 @@ import { useRide } from "./useRide";
 import { useRideCommands } from "./useRideCommands";
 import { useRideTitle } from "./useRideTitle";
 
-/** The server counts code points, where a string's length counts UTF-16 units. */
-function createTextSchema(maxLength: number): z.ZodType<string> {
-  return z
-    .string()
-    .trim()
-    .refine((text) => [...text].length <= maxLength, "too_long");
-}
-
 const RIDE_TEXT_SCHEMA = z.object({
   title: createTextSchema({ max: LIMITS.MAX_RIDE_TITLE_LENGTH }),
   story: createTextSchema({ max: LIMITS.MAX_RIDE_STORY_LENGTH }),
