@@ -54,9 +54,11 @@ test("session that ends during a ride", async ({ phone, rider, t, saveScreenshot
   await phone.pressButton(t("recording.start"));
   await expect(phone.getButton(t("recording.pause"))).toBeVisible();
 
-  await rider.api.POST("/auth/logout", { body: rider.credentials });
-  // Any request finds the session ended, and a pause sends one.
+  // Offline, no upload can find the session ended and leave the screen before the pause.
+  await phone.setOffline(true);
   await phone.pressButton(t("recording.pause"));
+  await rider.api.POST("/auth/logout", { body: rider.credentials });
+  await phone.setOffline(false);
   await expect(phone.getText(t("auth.sessionExpired"))).toBeVisible();
   await saveScreenshot("ride-session-ended");
 
