@@ -5,22 +5,28 @@ import type { MapViewProps } from "@/services/map";
 import { GoogleMapView } from "./GoogleMapView";
 
 const mockAnimateCamera = jest.fn();
+const mockUnmountMarker = jest.fn();
 
 jest.mock("react-native-maps", () => {
-  const { useImperativeHandle } = jest.requireActual("react");
+  const { useEffect, useImperativeHandle } = jest.requireActual("react");
   const { View } = jest.requireActual("react-native");
   function MockMapView({ ref, ...props }: { ref: unknown }) {
     useImperativeHandle(ref, () => ({ animateCamera: mockAnimateCamera }));
     return <View testID="map" {...props} />;
   }
-  return { __esModule: true, default: MockMapView, Marker: View, Polyline: View };
+  function MockMarker() {
+    useEffect(() => mockUnmountMarker, []);
+    return null;
+  }
+  return { __esModule: true, default: MockMapView, Marker: MockMarker, Polyline: View };
 });
 
 const CAMERA = { center: { latitude: 37.5, longitude: 127 }, zoom: 14 };
+const MARKERS = [{ kind: "rider", coordinate: CAMERA.center }] as const;
+const SEGMENT = [CAMERA.center, CAMERA.center];
 
-function renderReadyMap(props: Partial<MapViewProps> = {}) {
-  mockAnimateCamera.mockClear();
-  render(
+function createMap(props: Partial<MapViewProps>) {
+  return (
     <GoogleMapView
       segments={[]}
       strokes={[]}
@@ -31,8 +37,13 @@ function renderReadyMap(props: Partial<MapViewProps> = {}) {
       isPanned={false}
       onPan={jest.fn()}
       {...props}
-    />,
+    />
   );
+}
+
+function renderReadyMap(props: Partial<MapViewProps> = {}) {
+  jest.clearAllMocks();
+  render(createMap(props));
   fireEvent(screen.getByTestId("map"), "mapReady");
 }
 
@@ -58,4 +69,20 @@ it.each([
   fireEvent(screen.getByTestId("map"), "regionChangeStart", {}, { isGesture });
 
   expect(onPan).toHaveBeenCalledTimes(panCount);
+});
+
+it("remounts its markers when a segment is inserted before them", () => {
+  renderReadyMap({ markers: MARKERS, segments: [SEGMENT] });
+
+  screen.rerender(createMap({ markers: MARKERS, segments: [SEGMENT, SEGMENT] }));
+
+  expect(mockUnmountMarker).toHaveBeenCalledTimes(1);
+});
+
+it("keeps its markers while a segment grows", () => {
+  renderReadyMap({ markers: MARKERS, segments: [SEGMENT] });
+
+  screen.rerender(createMap({ markers: MARKERS, segments: [[...SEGMENT, CAMERA.center]] }));
+
+  expect(mockUnmountMarker).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { Fragment, useEffect, useRef, useState, type ReactElement } from "react";
 import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import NativeMapView, {
   Marker,
@@ -49,6 +49,14 @@ export function GoogleMapView({
     center: { latitude, longitude },
     zoom,
   } = camera;
+  // On Android, a child inserted before another overwrites it in the map's list of features, so it
+  // cannot be removed later. Remounting all children when the list changes only ever appends.
+  const featureListKey = [
+    dottedSegments.length,
+    segments.length,
+    strokes.length,
+    ...markers.map(({ kind }) => kind),
+  ].join();
 
   useEffect(() => {
     if (isReady && !isPanned) {
@@ -77,33 +85,35 @@ export function GoogleMapView({
       onMapReady={() => setIsReady(true)}
       onRegionChangeStart={(_region, details) => details.isGesture && onPan()}
     >
-      {dottedSegments.map((segment, index) => (
-        <Polyline
-          key={`dotted-${index}`}
-          coordinates={[...segment]}
-          strokeColor={DOTTED_STROKE.color}
-          strokeWidth={DOTTED_STROKE.width}
-          lineDashPattern={getDotPattern(camera)}
-          zIndex={-1}
-          lineCap="round"
-        />
-      ))}
-      {strokes.flatMap(({ color, width }, zIndex) =>
-        segments.map((segment, index) => (
+      <Fragment key={featureListKey}>
+        {dottedSegments.map((segment, index) => (
           <Polyline
-            key={`${zIndex}-${index}`}
+            key={`dotted-${index}`}
             coordinates={[...segment]}
-            strokeColor={color}
-            strokeWidth={width}
-            zIndex={zIndex}
+            strokeColor={DOTTED_STROKE.color}
+            strokeWidth={DOTTED_STROKE.width}
+            lineDashPattern={getDotPattern(camera)}
+            zIndex={-1}
             lineCap="round"
-            lineJoin="round"
           />
-        )),
-      )}
-      {markers.map((marker) => (
-        <DotMarker key={marker.kind} {...marker} />
-      ))}
+        ))}
+        {strokes.flatMap(({ color, width }, zIndex) =>
+          segments.map((segment, index) => (
+            <Polyline
+              key={`${zIndex}-${index}`}
+              coordinates={[...segment]}
+              strokeColor={color}
+              strokeWidth={width}
+              zIndex={zIndex}
+              lineCap="round"
+              lineJoin="round"
+            />
+          )),
+        )}
+        {markers.map((marker) => (
+          <DotMarker key={marker.kind} {...marker} />
+        ))}
+      </Fragment>
     </NativeMapView>
   );
 }
