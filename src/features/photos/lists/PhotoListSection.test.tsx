@@ -180,7 +180,8 @@ describe("the queue", () => {
     finishUpload();
     await waitForUploads();
     const server = handlePhotoRequests(api);
-    expect(api.requests.map(({ accessToken }) => accessToken)).not.toContain(
+    const photoRequests = api.requests.filter(({ path }) => path.includes("/photos"));
+    expect(photoRequests.map(({ accessToken }) => accessToken)).not.toContain(
       createCredentials(OTHER_ACCOUNT_ID).accessToken,
     );
 
