@@ -25,7 +25,10 @@ export function PriceCard({ model }: { model: CatalogModel }): ReactElement {
       ) : (
         <Figure size="large" value={format.price(model.refPriceKrw)} />
       )}
-      <Notice plain message={t("catalog.priceNotice")} />
+      <Notice
+        plain
+        message={t(model.refPriceKrw === null ? "catalog.noPriceNotice" : "catalog.priceNotice")}
+      />
     </Card>
   );
 }

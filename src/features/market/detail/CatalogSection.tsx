@@ -29,7 +29,10 @@ export function CatalogSection({ model }: { model: CatalogModel }): ReactElement
       <SpecsCard model={model} />
       <Card style={styles.price}>
         <Figure label={t("catalog.specs.refPriceKrw")} {...priceProps} />
-        <Notice plain message={t("catalog.priceNotice")} />
+        <Notice
+          plain
+          message={t(model.refPriceKrw === null ? "catalog.noPriceNotice" : "catalog.priceNotice")}
+        />
       </Card>
       <Button
         variant="neutral"
