@@ -9,6 +9,8 @@ export interface ApiConnection {
   session: Session;
   /** Sends each request as the account that is signed in when the request is made. */
   api: ApiClient;
+  /** Sends no token, for a request that must not be linked to the signed-in account. */
+  guestApi: ApiClient;
   /** For work that outlives a screen: throws AccountChangedError under any other account. */
   createAccountApi(accountId: string): ApiClient;
   close(): void;
@@ -33,6 +35,7 @@ export async function openApiConnection({
     api: createApiClient(apiUrl, (request) =>
       sendAsAccount(request, session.getAccountId(), session, sendRequest),
     ),
+    guestApi,
     createAccountApi: (accountId) =>
       createApiClient(apiUrl, (request) => sendAsAccount(request, accountId, session, sendRequest)),
     close: stop,

@@ -180,8 +180,7 @@ describe("the queue", () => {
     finishUpload();
     await waitForUploads();
     const server = handlePhotoRequests(api);
-    const photoRequests = api.requests.filter(({ path }) => path.includes("/photos"));
-    expect(photoRequests.map(({ accessToken }) => accessToken)).not.toContain(
+    expect(api.requests.map(({ accessToken }) => accessToken)).not.toContain(
       createCredentials(OTHER_ACCOUNT_ID).accessToken,
     );
 

@@ -32,12 +32,12 @@ export async function eraseAccount(
  * Returns the function that stops it.
  */
 export function startAccountErasure(
-  { api, session }: ApiConnection,
+  { guestApi, session }: ApiConnection,
   services: Services,
 ): () => void {
   /** False without an answer, because an ended session alone must never cost a ride. */
   function fetchIsDeleted(id: string): Promise<boolean> {
-    return readData(api.GET("/accounts/{id}/status", { params: { path: { id } } })).then(
+    return readData(guestApi.GET("/accounts/{id}/status", { params: { path: { id } } })).then(
       ({ isDeleted }) => isDeleted,
       () => false,
     );
