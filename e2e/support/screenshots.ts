@@ -4,7 +4,8 @@ import type { TextProps } from "react-native";
 import { en } from "@/locales/en";
 import { ko } from "@/locales/ko";
 
-import { test as base } from "./fixtures";
+import { expect, test as base } from "./fixtures";
+import { auditScreen } from "./screenAudit";
 
 const ANIMATION_SETTLE_MS = 500;
 
@@ -15,7 +16,7 @@ export interface ScreenshotOptions {
 interface ScreenshotFixtures {
   /** Translates into the project's language, so that one script serves both. */
   t: TFunction;
-  /** Writes build/screenshots/<language>-<width>/<name>.png. */
+  /** Writes build/screenshots/<language>-<width>/<name>.png, and audits the screen. */
   saveScreenshot(name: string): Promise<void>;
 }
 
@@ -71,6 +72,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
       }
       const variant = project.name.replace("screenshots-", "");
       await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+      expect.soft(await auditScreen(page), `Audit of ${name}`).toEqual([]);
     }),
 });
 
