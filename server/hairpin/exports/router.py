@@ -22,10 +22,10 @@ from hairpin.limits.exports import (
 )
 from hairpin.path_parameters import PathId
 from hairpin.rate_limiter import RateLimiterDep
+from hairpin.rides.errors import RideNotUploadedError
 from hairpin.rides.models import Ride
 from hairpin.rides.service import get_ride
 from hairpin.rides.track_storage import get_visible_seqs
-from hairpin.sharing.errors import RideNotUploadedError
 
 RIDE_PATH = "/exports/rides/{id}"
 ACCOUNT_PATH = "/exports/account"

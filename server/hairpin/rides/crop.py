@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from hairpin.accounts.locking import lock_user
 from hairpin.limits.rides import MIN_CROP_POINTS
-from hairpin.rides.errors import InvalidCropError
+from hairpin.rides.errors import InvalidCropError, RideNotUploadedError
 from hairpin.rides.models import Ride, UncroppedRide
 from hairpin.rides.points import convert_to_datetime
 from hairpin.rides.schemas import CropRideRequest
@@ -14,7 +14,6 @@ from hairpin.rides.service import lock_ride
 from hairpin.rides.track_storage import get_stop_seq, read_visible_track
 from hairpin.rides.upload import store_overview
 from hairpin.rides.vehicle_figures import synchronize_vehicle
-from hairpin.sharing.errors import RideNotUploadedError
 from hairpin.sharing.publishing import republish_ride
 
 

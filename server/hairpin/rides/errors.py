@@ -27,6 +27,12 @@ class RideNotFinishedError(ApiError):
     message = "The ride's state must be finished."
 
 
+class RideNotUploadedError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "ride_not_uploaded"
+    message = "The ride's isUploadComplete must be true."
+
+
 class VehicleNotFoundError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "vehicle_not_found"

@@ -10,7 +10,7 @@ import numpy as np
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from hairpin.accounts.locking import lock_user
+from hairpin.accounts.locking import try_lock_user
 from hairpin.limits.sharing import MAX_POSTS_REPUBLISHED_PER_REQUEST
 from hairpin.rides.models import Ride
 from hairpin.rides.track import Track
@@ -59,7 +59,8 @@ def republish_stale_posts(session: Session) -> None:
     keys = session.execute(statement.with_only_columns(SharedRide.owner_id, SharedRide.post_id))
     for owner_id, post_id in keys.all():
         with Session(session.get_bind()) as post_session, post_session.begin():
-            lock_user(post_session, user_id=owner_id)
+            try_lock_user(post_session, user_id=owner_id)
+            # None if the post or the account was deleted, or another worker republished it.
             shared_ride = post_session.scalar(statement.where(SharedRide.post_id == post_id))
             if shared_ride is not None:
                 _republish(post_session, shared_ride)

@@ -8,10 +8,11 @@ from sqlalchemy.orm import Session
 from hairpin.accounts.locking import lock_user
 from hairpin.community.models import Post
 from hairpin.errors import NotFoundError
+from hairpin.rides.errors import RideNotUploadedError
 from hairpin.rides.service import get_ride
 from hairpin.rides.track import Track
 from hairpin.rides.track_storage import read_visible_track
-from hairpin.sharing.errors import RideAlreadySharedError, RideNotUploadedError
+from hairpin.sharing.errors import RideAlreadySharedError
 from hairpin.sharing.models import SharedRide
 from hairpin.sharing.public_ride import PublicRide
 from hairpin.sharing.publishing import calculate_public_ride, protect_track, store_public_ride

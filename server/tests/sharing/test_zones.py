@@ -1,7 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
+from sqlalchemy.orm import Session
 
+from hairpin.accounts.models import User
 from hairpin.rides.models import Ride
 from hairpin.sharing import publishing
 from hairpin.sharing.models import PrivacyZone
@@ -118,6 +120,26 @@ def test_posts_beyond_the_request_limit_show_no_route_until_the_job_runs(
     assert get_post(client, older_id)["ride"]["thumbnailRoute"] == []
     publishing.republish_stale_posts(session)
     assert calculate_post_clearance_m(client, older_id) > MIN_CLEARANCE_M
+
+
+def test_job_skips_an_account_that_is_deleted_while_it_runs(
+    rider, other_rider, client, session, monkeypatch
+):
+    monkeypatch.setattr(publishing, "MAX_POSTS_REPUBLISHED_PER_REQUEST", 0)
+    for author in (rider, other_rider):
+        post_id = share_route(author, upload_path(author, *PAST_HOME_M))
+        upload_path(author, *FROM_HOME_M)
+
+    # The job opens a transaction per post, after it has listed the posts.
+    def delete_rider_and_open_session(engine):
+        with engine.begin() as connection:
+            connection.execute(delete(User).where(User.id == rider.id))
+        return Session(engine)
+
+    monkeypatch.setattr(publishing, "Session", delete_rider_and_open_session)
+    publishing.republish_stale_posts(session)
+
+    assert calculate_post_clearance_m(client, post_id) > MIN_CLEARANCE_M
 
 
 def test_crop_republishes_the_post_and_hides_the_new_end(rider, client, session):
