@@ -1,6 +1,6 @@
 """The brands of Market's filter."""
 
-from sqlalchemy import select, true, update
+from sqlalchemy import select, true
 from sqlalchemy.orm import Session
 
 from hairpin.catalog.brands import map_spellings_to_keys
@@ -9,6 +9,7 @@ from hairpin.catalog.service import list_brands
 from hairpin.limits.market import MAX_UNCATALOGUED_BRANDS
 from hairpin.market.models import Listing
 from hairpin.market.schemas import ListingBrandResponse
+from hairpin.market.search_text import build_listing_search_text
 
 
 def list_listing_brands(session: Session) -> list[ListingBrandResponse]:
@@ -43,11 +44,18 @@ def update_brand_keys(session: Session) -> None:
     for listed_key in _list_listed_brand_keys(session):
         catalog_key = keys_by_spelling.get(listed_key, listed_key)
         if catalog_key != listed_key:
-            session.execute(
-                update(Listing)
-                .filter_by(is_listed=True, brand_key=listed_key)
-                .values(brand_key=catalog_key, brand=brands[catalog_key].name)
-            )
+            _move_listings(session, listed_key=listed_key, brand=brands[catalog_key])
+
+
+def _move_listings(session: Session, *, listed_key: str, brand: Brand) -> None:
+    statement = select(Listing).filter_by(is_listed=True, brand_key=listed_key)
+    for listing in session.scalars(statement.with_for_update()).all():
+        listing.brand_key = brand.key
+        listing.brand = brand.name
+        # The catalogue lacked the brand, so the listing has no catalogue model and no aliases.
+        listing.search_text = build_listing_search_text(
+            brand_names=brand.spellings, model_names=[listing.model_text], year=listing.year
+        )
 
 
 def _list_listed_brand_keys(session: Session) -> list[str]:

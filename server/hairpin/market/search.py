@@ -7,24 +7,17 @@ or suspended seller is dropped after that, so a page can be short and still have
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select, true
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from hairpin.catalog.brands import resolve_brand_key
-from hairpin.catalog.normalization import split_search_terms
 from hairpin.limits.market import MAX_LISTINGS_PER_SEARCH_REQUEST
 from hairpin.market.models import Listing, get_index_name
 from hairpin.market.reading import load_summaries
 from hairpin.market.schemas import ListingListQuery, ListingSort, ListingSummaryResponse
-from hairpin.pagination import (
-    Page,
-    PageQuery,
-    PageResult,
-    SortColumn,
-    build_keyset_condition,
-    fetch_page,
-    fetch_row_page,
-)
+from hairpin.market.search_text import build_word_condition
+from hairpin.pagination import Page, Paginator, SortColumn
+from hairpin.window_search import WindowSearch
 
 # Newest first within a price range has no index. A range with at most this many listings is sorted;
 # a larger one is dense enough that the time index fills a page after about as many entries.
@@ -37,76 +30,52 @@ PRICE_ORDER = [Listing.price_krw, Listing.created_at, Listing.id]
 def search_listings(
     session: Session, *, viewer_id: UUID | None, query: ListingListQuery
 ) -> Page[ListingSummaryResponse]:
-    statement = _select_filtered_ids(session, query)
+    equality_filters = _build_equality_filters(session, query)
+    statement = select(Listing.id).filter_by(is_listed=True, **equality_filters)
+    if query.min_price_krw is not None:
+        statement = statement.where(Listing.price_krw >= query.min_price_krw)
+    if query.max_price_krw is not None:
+        statement = statement.where(Listing.price_krw <= query.max_price_krw)
+    index_name = _choose_index(session, statement, list(equality_filters), query)
     order_by: Sequence[SortColumn] = TIME_ORDER if query.sort is ListingSort.NEWEST else PRICE_ORDER
     descending = query.sort is not ListingSort.PRICE_ASC
+
     if query.q:
-        page = _fetch_text_matches(session, statement, order_by, query, descending=descending)
+        window_search = WindowSearch(
+            candidates=statement,
+            window_size=MAX_LISTINGS_PER_SEARCH_REQUEST,
+            order_by=order_by,
+            index_name=index_name,
+            descending=descending,
+        )
+        matches = statement.where(*map(build_word_condition, query.q.split()))
+        page = window_search.fetch_page(session, matches, query, {})
     else:
-        page = fetch_page(session, statement, order_by=order_by, query=query, descending=descending)
-    items = load_summaries(session, viewer_id=viewer_id, listing_ids=page.items)
+        paginator = Paginator(
+            statement, order_by=order_by, descending=descending, index_name=index_name
+        )
+        page = paginator.fetch_page(session, query)
+    items = load_summaries(session, viewer_id=viewer_id, listing_ids=[row.id for row in page.items])
     return Page(items=items, next_cursor=page.next_cursor)
 
 
-def _select_filtered_ids(session: Session, query: ListingListQuery) -> Select[UUID]:
-    equality_filters: dict[str, str] = {}
+def _build_equality_filters(session: Session, query: ListingListQuery) -> dict[str, str]:
+    filters: dict[str, str] = {}
     if query.brand:
-        equality_filters["brand_key"] = resolve_brand_key(session, query.brand)
+        filters["brand_key"] = resolve_brand_key(session, query.brand)
     if query.region:
-        equality_filters["region"] = query.region
-    price_filters = []
-    if query.min_price_krw is not None:
-        price_filters.append(Listing.price_krw >= query.min_price_krw)
-    if query.max_price_krw is not None:
-        price_filters.append(Listing.price_krw <= query.max_price_krw)
+        filters["region"] = query.region
+    return filters
 
-    def select_by_index(order: str) -> Select[UUID]:
-        index_name = get_index_name(list(equality_filters), order)
-        return (
-            select(Listing.id)
-            .filter_by(is_listed=True, **equality_filters)
-            .where(*price_filters)
-            .with_hint(Listing, f"FORCE INDEX ({index_name})")
-        )
 
-    by_price = select_by_index("price")
+def _choose_index(
+    session: Session, statement: Select[UUID], filter_columns: list[str], query: ListingListQuery
+) -> str:
+    price_index_name = get_index_name(filter_columns, "price")
     if query.sort is not ListingSort.NEWEST:
-        return by_price
-    if price_filters and session.scalar(by_price.offset(MAX_SORTED_LISTINGS).limit(1)) is None:
-        return by_price
-    return select_by_index("time")
-
-
-def _fetch_text_matches(
-    session: Session,
-    statement: Select[UUID],
-    order_by: Sequence[SortColumn],
-    query: ListingListQuery,
-    *,
-    descending: bool,
-) -> PageResult[UUID]:
-    """No index finds a substring, so a request scans one window of the filtered listings."""
-    window_end = fetch_row_page(
-        session,
-        statement.offset(MAX_LISTINGS_PER_SEARCH_REQUEST - 1),
-        order_by=order_by,
-        query=PageQuery(cursor=query.cursor, limit=1),
-        descending=descending,
-    )
-    if window_end.next_cursor is not None:
-        [(_, *last_values)] = window_end.items
-        statement = statement.where(~build_keyset_condition(order_by, last_values, descending))
-    statement = statement.where(*map(_build_word_condition, query.q.split()))
-    page = fetch_page(session, statement, order_by=order_by, query=query, descending=descending)
-    return PageResult(page.items, page.next_cursor or window_end.next_cursor)
-
-
-def _build_word_condition(word: str) -> ColumnElement[bool]:
-    name_conditions = (
-        Listing.search_text.contains(term, autoescape=True) for term in split_search_terms(word)
-    )
-    return or_(
-        and_(true(), *name_conditions),
-        Listing.description.contains(word, autoescape=True),
-        Listing.maintenance_notes.contains(word, autoescape=True),
-    )
+        return price_index_name
+    if query.min_price_krw is not None or query.max_price_krw is not None:
+        by_price = statement.with_hint(Listing, f"FORCE INDEX ({price_index_name})")
+        if session.scalar(by_price.offset(MAX_SORTED_LISTINGS).limit(1)) is None:
+            return price_index_name
+    return get_index_name(filter_columns, "time")

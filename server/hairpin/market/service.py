@@ -8,8 +8,6 @@ from sqlalchemy.orm import Session
 from hairpin.accounts.locking import lock_user
 from hairpin.catalog.brands import resolve_brand_key
 from hairpin.catalog.models import Brand, CatalogModel, split_aliases
-from hairpin.catalog.normalization import build_search_text
-from hairpin.catalog.search_index import SPELLING_DELIMITER
 from hairpin.clock import get_current_time
 from hairpin.errors import FieldErrorCode, NotFoundError, ValidationFailedError
 from hairpin.garage.models import VehicleKind
@@ -19,6 +17,7 @@ from hairpin.maintenance.entries import list_service_records
 from hairpin.market.errors import ListingIdConflictError, TooManyListingsError
 from hairpin.market.models import AccidentDeclaration, Listing, ListingPhoto
 from hairpin.market.schemas import CreateListingRequest, UpdateListingRequest
+from hairpin.market.search_text import build_listing_search_text
 from hairpin.moderation.reports import require_unmoderated
 from hairpin.photos.links import list_photo_ids, replace_public_photos
 
@@ -108,11 +107,10 @@ def _apply_model(session: Session, listing: Listing, request: UpdateListingReque
     listing.brand_key = resolve_brand_key(session, brand_name)
     brand = session.get(Brand, listing.brand_key)
     listing.brand = brand.name if brand else brand_name
-    brand_names = brand.spellings if brand else [brand_name]
-    # Joined, because riders also type both without a space, as in 혼다슈퍼커브.
-    spellings = [*model_names, *(name + listing.model_text for name in brand_names)]
-    listing.search_text = SPELLING_DELIMITER.join(
-        [*map(build_search_text, spellings), str(request.year)]
+    listing.search_text = build_listing_search_text(
+        brand_names=brand.spellings if brand else [brand_name],
+        model_names=model_names,
+        year=request.year,
     )
 
 

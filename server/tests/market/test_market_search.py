@@ -48,6 +48,16 @@ def test_listing_follows_a_brand_that_the_catalog_gains(rider, client, session):
     assert list_all_ids(client, brand="Bimota") == [listing_id]
 
 
+def test_text_matches_a_spelling_that_the_catalog_gains(rider, client, session):
+    listing_id = create_listing(rider, brand="비모타")
+    create_model(session, brand="Bimota", brand_ko="비모타")
+
+    update_brand_keys(session)
+    session.commit()
+
+    assert list_all_ids(client, q="bimota") == [listing_id]
+
+
 @pytest.mark.parametrize("max_sorted_listings", [0, 100])
 def test_filters_and_sorts_page_in_order(rider, client, monkeypatch, max_sorted_listings):
     monkeypatch.setattr(search, "MAX_SORTED_LISTINGS", max_sorted_listings)
@@ -88,6 +98,14 @@ def test_text_matches_any_spelling_and_the_description(rider, client, super_cub)
 
     for text in ["혼다 슈퍼커브", "supercub", "HONDA cub 2019", "혼다cub", "슈퍼컵", "탑박스"]:
         assert list_all_ids(client, q=text) == [listing_id], text
+
+
+@pytest.mark.parametrize("text", ["2020년식", "20년식mt07", "mt07 2020년", "20년형"])
+def test_text_matches_a_year_with_its_korean_suffix(rider, client, text):
+    listing_id = create_listing(rider, year=2020)
+    create_listing(rider, year=2021)
+
+    assert list_all_ids(client, q=text) == [listing_id]
 
 
 def test_wildcards_are_text(rider, client):
