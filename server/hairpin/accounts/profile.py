@@ -15,6 +15,7 @@ from hairpin.config import Settings
 from hairpin.limits.accounts import PASSWORD_CHECK_RATE
 from hairpin.photos.links import lock_owned_photos
 from hairpin.photos.models import Photo
+from hairpin.photos.service import revoke_photo_urls
 from hairpin.rate_limiter import RateLimiter
 
 
@@ -25,6 +26,8 @@ def lock_current_user(session: Session, *, claims: AccessClaims) -> User:
 
 
 def update_profile(session: Session, user: User, *, request: UpdateProfileRequest) -> None:
+    if user.avatar_photo_id and user.avatar_photo_id != request.avatar_photo_id:
+        revoke_photo_urls(session, photo_ids=[user.avatar_photo_id])
     user.avatar = _lock_avatar(session, owner_id=user.id, photo_id=request.avatar_photo_id)
     user.nickname = request.nickname
     user.region = request.region

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -20,8 +19,7 @@ from hairpin.database import Base, CreatedAt, PrimaryKey
 from hairpin.limits.community import MAX_COMMENT_LENGTH, MAX_POST_TITLE_LENGTH
 from hairpin.moderation.content import ModeratedContent, ViewerId
 from hairpin.moderation.models import ContentType
-from hairpin.photos.links import list_photos
-from hairpin.photos.models import Photo, PhotoLink
+from hairpin.photos.models import PhotoLink
 
 
 class PostCategory(StrEnum):
@@ -37,6 +35,14 @@ class ReactionType(StrEnum):
     HELPFUL = "helpful"
 
 
+class PostPhoto(PhotoLink):
+    __tablename__ = "post_photos"
+
+    parent_id: Mapped[UUID] = mapped_column(
+        ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True
+    )
+
+
 class Post(ModeratedContent):
     """A deleted post keeps an emptied row, so that a late retry cannot create it again."""
 
@@ -47,6 +53,7 @@ class Post(ModeratedContent):
         Index(None, "author_id", "created_at"),
     )
     content_type = ContentType.POST
+    photo_link_model = PostPhoto
 
     category: Mapped[PostCategory]
     title: Mapped[str] = mapped_column(String(MAX_POST_TITLE_LENGTH))
@@ -62,23 +69,12 @@ class Post(ModeratedContent):
     def get_review_text(self) -> str:
         return f"{self.title}\n\n{self.body}"
 
-    def list_review_photos(self, session: Session) -> Sequence[Photo]:
-        return list_photos(session, PostPhoto, parent_id=self.id)
-
 
 REACTION_COUNT_COLUMNS = {
     ReactionType.LIKE: Post.like_count,
     ReactionType.RIDE_ON: Post.ride_on_count,
     ReactionType.HELPFUL: Post.helpful_count,
 }
-
-
-class PostPhoto(PhotoLink):
-    __tablename__ = "post_photos"
-
-    parent_id: Mapped[UUID] = mapped_column(
-        ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True
-    )
 
 
 class Comment(ModeratedContent):

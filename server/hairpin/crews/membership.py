@@ -10,12 +10,15 @@ from hairpin.crews import access, errors
 from hairpin.crews.broadcasts import ServerEvent, queue_crew_event
 from hairpin.crews.models import Crew, CrewMember, CrewRemoval
 from hairpin.crews.schemas import MemberResponse, RemovalResponse
+from hairpin.errors import NotFoundError
 from hairpin.limits.crews import MAX_CREW_MEMBERS, MAX_CREWS_PER_USER
 from hairpin.pagination import Page, PageQuery, fetch_page
 
 
 def join_crew(session: Session, *, crew_id: UUID, user_id: UUID) -> Crew:
     crew = access.lock_user_and_crew(session, user_id=user_id, crew_id=crew_id)
+    if _has_suspended_leader(session, crew):
+        raise NotFoundError(f"Crew {crew_id} has no active member.")
     if session.get(CrewRemoval, (crew_id, user_id)):
         raise errors.RemovedFromCrewError
     if session.get(CrewMember, (crew_id, user_id)) is None:
@@ -75,19 +78,28 @@ def transfer_leadership(session: Session, *, crew_id: UUID, leader_id: UUID, use
 def leave_all_crews(session: Session, *, user_id: UUID) -> None:
     """A crew that the user leads passes to its longest-standing member, or is deleted if empty."""
     lock_user(session, user_id=user_id)
-    crew_ids = session.scalars(select(CrewMember.crew_id).where(CrewMember.user_id == user_id))
-    for crew_id in sorted(crew_ids):
-        crew = session.get(Crew, crew_id, with_for_update=True, populate_existing=True)
-        member = session.get(CrewMember, (crew_id, user_id), populate_existing=True)
-        # The leader may have removed the user or deleted the crew before the lock was granted.
-        if crew is None or member is None:
+    for crew in _lock_joined_crews(session, user_id=user_id):
+        member = session.get(CrewMember, (crew.id, user_id), populate_existing=True)
+        # The leader may have removed the user before the lock was granted.
+        if member is None:
             continue
         _delete_member(session, crew, member)
         if crew.member_count == 0:
             session.delete(crew)
         elif crew.leader_id == user_id:
-            crew.leader_id = _find_successor_id(session, crew_id=crew_id)
+            crew.leader_id = _find_successor_id(session, crew_id=crew.id)
     session.flush()
+
+
+def replace_suspended_leaders(session: Session, *, member_id: UUID) -> None:
+    """Call after a change to the suspension of member_id, whose row must be locked.
+
+    A suspended user then leads a crew only while it has no active member.
+    """
+    for crew in _lock_joined_crews(session, user_id=member_id):
+        if _has_suspended_leader(session, crew):
+            crew.leader_id = _find_successor_id(session, crew_id=crew.id)
+            queue_crew_event(session, ServerEvent.CREW_CHANGED, crew_id=crew.id)
 
 
 def list_members(session: Session, *, crew_id: UUID, viewer_id: UUID) -> list[MemberResponse]:
@@ -128,6 +140,20 @@ def list_removals(
     return Page(items=items, next_cursor=page.next_cursor)
 
 
+def _lock_joined_crews(session: Session, *, user_id: UUID) -> list[Crew]:
+    """Locks in id order, and omits a crew that was deleted before its lock was granted."""
+    crew_ids = session.scalars(select(CrewMember.crew_id).where(CrewMember.user_id == user_id))
+    crews = (
+        session.get(Crew, crew_id, with_for_update=True, populate_existing=True)
+        for crew_id in sorted(crew_ids)
+    )
+    return [crew for crew in crews if crew is not None]
+
+
+def _has_suspended_leader(session: Session, crew: Crew) -> bool:
+    return session.scalar(select(User.suspended_at).where(User.id == crew.leader_id)) is not None
+
+
 def _delete_member(session: Session, crew: Crew, member: CrewMember) -> None:
     # Queued first, so that the former member is among the recipients.
     queue_crew_event(session, ServerEvent.CREW_CHANGED, crew_id=crew.id)
@@ -137,6 +163,7 @@ def _delete_member(session: Session, crew: Crew, member: CrewMember) -> None:
 
 
 def _find_successor_id(session: Session, *, crew_id: UUID) -> UUID:
+    """Return the longest-standing active member, or a suspended one if there is no other."""
     statement = (
         select(CrewMember.user_id)
         .join(User)

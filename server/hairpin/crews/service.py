@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.locking import lock_user
+from hairpin.accounts.models import User
 from hairpin.crews import access, membership, messages, schedules
 from hairpin.crews.broadcasts import ServerEvent, queue_crew_event
 from hairpin.crews.models import Crew, CrewMember, CrewRemoval
@@ -48,6 +49,7 @@ def delete_crew(session: Session, *, crew_id: UUID, leader_id: UUID) -> None:
 def search_crews(
     session: Session, *, viewer_id: UUID, query: CrewSearchQuery
 ) -> Page[CrewResponse]:
+    """A crew without an active member is dropped after paging, so a page can be short."""
     # Ids first: a search by name then scans one index, and reads only the matching rows.
     statement = select(Crew.id)
     # Korean spacing varies, so "한강투어" finds "한강 투어".
@@ -61,7 +63,10 @@ def search_crews(
         statement = statement.where(Crew.style == query.style)
     page = fetch_page(session, statement, order_by=[Crew.created_at, Crew.id], query=query)
     crews = session.scalars(
-        select(Crew).where(Crew.id.in_(page.items)).order_by(Crew.created_at.desc(), Crew.id.desc())
+        select(Crew)
+        .join(User, User.id == Crew.leader_id)
+        .where(Crew.id.in_(page.items), User.suspended_at.is_(None))
+        .order_by(Crew.created_at.desc(), Crew.id.desc())
     ).all()
     items = build_crew_responses(session, crews, viewer_id=viewer_id)
     return Page(items=items, next_cursor=page.next_cursor)

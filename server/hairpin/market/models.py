@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import JSON, Computed, ForeignKey, Index, String, Text
-from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column
 
 from hairpin.catalog.models import KEY_COLLATION, CatalogModel
 from hairpin.database import CreatedAt
@@ -13,8 +13,7 @@ from hairpin.garage.models import Vehicle
 from hairpin.limits.catalog import MAX_MODEL_BRAND_LENGTH, MAX_MODEL_NAME_LENGTH
 from hairpin.moderation.content import ModeratedContent
 from hairpin.moderation.models import ContentType
-from hairpin.photos.links import list_photos
-from hairpin.photos.models import Photo, PhotoLink
+from hairpin.photos.models import PhotoLink
 from hairpin.regions import Region
 
 # The sets of columns that Market can filter by equality.
@@ -32,6 +31,14 @@ class AccidentDeclaration(StrEnum):
     REPAIRED = "repaired"
 
 
+class ListingPhoto(PhotoLink):
+    __tablename__ = "listing_photos"
+
+    parent_id: Mapped[UUID] = mapped_column(
+        ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True
+    )
+
+
 class Listing(ModeratedContent):
     """`author_id` is the seller. Deletion sets `deleted_at` and keeps the row."""
 
@@ -45,6 +52,7 @@ class Listing(ModeratedContent):
         ),
     )
     content_type = ContentType.LISTING
+    photo_link_model = ListingPhoto
 
     model_id: Mapped[UUID | None] = mapped_column(ForeignKey(CatalogModel.id), index=True)
     # The catalogue's key for a brand that it knows under any spelling.
@@ -83,14 +91,3 @@ class Listing(ModeratedContent):
         texts = [name, self.description, self.accident_history, self.maintenance_notes]
         texts += [record["customName"] for record in self.service_records]
         return "\n\n".join(filter(None, texts))
-
-    def list_review_photos(self, session: Session) -> Sequence[Photo]:
-        return list_photos(session, ListingPhoto, parent_id=self.id)
-
-
-class ListingPhoto(PhotoLink):
-    __tablename__ = "listing_photos"
-
-    parent_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Listing.id, ondelete="CASCADE"), primary_key=True
-    )

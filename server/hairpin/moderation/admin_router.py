@@ -10,6 +10,7 @@ from hairpin.moderation.models import ContentType, ModerationState
 from hairpin.moderation.schemas import RemoveContentRequest, ReportedContentResponse
 from hairpin.pagination import Page, PageQuery
 from hairpin.path_parameters import PathId
+from hairpin.use_cases.suspend_account import set_suspension
 
 router = APIRouter(prefix="/admin", tags=["admin"], dependencies=[AdminKeyRequired])
 
@@ -56,9 +57,9 @@ def remove_content(
 @router.put("/users/{id}/suspension", status_code=HTTPStatus.NO_CONTENT)
 def suspend_user(user_id: PathId, session: SessionDep) -> None:
     """Ends the user's sessions, refuses sign-in and takes their content out of view."""
-    review.set_suspension(session, user_id=user_id, is_suspended=True)
+    set_suspension(session, user_id=user_id, is_suspended=True)
 
 
 @router.delete("/users/{id}/suspension", status_code=HTTPStatus.NO_CONTENT)
 def unsuspend_user(user_id: PathId, session: SessionDep) -> None:
-    review.set_suspension(session, user_id=user_id, is_suspended=False)
+    set_suspension(session, user_id=user_id, is_suspended=False)

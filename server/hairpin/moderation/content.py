@@ -12,7 +12,9 @@ from hairpin.accounts.models import User
 from hairpin.database import Base, PrimaryKey
 from hairpin.errors import NotFoundError
 from hairpin.moderation.models import Block, ContentType, ModerationState, ReportReason
-from hairpin.photos.models import Photo
+from hairpin.photos.links import list_photos
+from hairpin.photos.models import Photo, PhotoLink
+from hairpin.photos.service import revoke_photo_urls
 
 # A bind parameter lets a frequent statement be built once.
 ViewerId = UUID | BindParameter[UUID]
@@ -24,13 +26,14 @@ CONTENT_MODELS: dict[ContentType, type["ModeratedContent"]] = {}
 class ModeratedContent(Base):
     """Subclassing registers a table for reports and review under its `content_type`.
 
-    A subclass implements `get_review_text`, indexes `author_id`, and filters every read by
-    `build_visible_condition`.
+    A subclass implements `get_review_text`, indexes `author_id`, filters every read by
+    `build_visible_condition`, and sets `photo_link_model` if it has photos.
     """
 
     __abstract__ = True
 
     content_type: ClassVar[ContentType]
+    photo_link_model: ClassVar[type[PhotoLink] | None] = None
 
     id: Mapped[PrimaryKey] = mapped_column(sort_order=-2)
     # Null once the author's account is deleted.
@@ -51,7 +54,15 @@ class ModeratedContent(Base):
         raise NotImplementedError
 
     def list_review_photos(self, session: Session) -> Sequence[Photo]:
-        return []
+        link_model = self.photo_link_model
+        return list_photos(session, link_model, parent_id=self.id) if link_model else []
+
+    @classmethod
+    def revoke_photo_urls(cls, session: Session, condition: ColumnElement[bool]) -> None:
+        """Invalidate the issued URLs of the photos of the rows that match `condition`."""
+        if link_model := cls.photo_link_model:
+            photo_ids = select(link_model.photo_id).join(cls).where(condition).distinct()
+            revoke_photo_urls(session, photo_ids=session.scalars(photo_ids))
 
     @classmethod
     def handle_visibility_change(cls, session: Session, condition: ColumnElement[bool]) -> None:
@@ -101,9 +112,3 @@ def build_unblocked_condition(viewer_id: ViewerId, user_id: UserIdColumn) -> Col
         Block.blocker_id == viewer_id, Block.blocked_id == user_id
     )
     return block.correlate_except(Block).scalar_subquery().is_(None)
-
-
-def get_content_model(content_type: ContentType) -> type[ModeratedContent]:
-    if content_type not in CONTENT_MODELS:
-        raise NotFoundError(f"No table is registered for content_type {content_type}.")
-    return CONTENT_MODELS[content_type]

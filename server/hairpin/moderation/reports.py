@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from hairpin.accounts.locking import lock_user
 from hairpin.limits.moderation import REPORTS_TO_HIDE_CONTENT
-from hairpin.moderation.content import ModeratedContent, get_content_model
+from hairpin.moderation.content import CONTENT_MODELS, ModeratedContent
 from hairpin.moderation.errors import ContentModeratedError, OwnContentReportError
 from hairpin.moderation.models import ModerationState, Report, ReportReason
 from hairpin.moderation.schemas import CreateReportRequest
@@ -17,7 +17,7 @@ def create_report(session: Session, *, reporter_id: UUID, request: CreateReportR
     lock_user(session, user_id=reporter_id)
     if session.get(Report, (request.content_type, request.content_id, reporter_id)) is not None:
         return
-    content = get_content_model(request.content_type).lock_visible(
+    content = CONTENT_MODELS[request.content_type].lock_visible(
         session, viewer_id=reporter_id, content_id=request.content_id
     )
     if content.author_id == reporter_id:
@@ -56,6 +56,8 @@ def set_moderation_state(
     session.flush()
     model = type(content)
     model.handle_visibility_change(session, model.id == content.id)
+    if state is not ModerationState.VISIBLE:
+        model.revoke_photo_urls(session, model.id == content.id)
 
 
 def require_unmoderated(content: ModeratedContent) -> None:

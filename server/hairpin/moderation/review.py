@@ -1,4 +1,4 @@
-"""The operator's decisions on reported content and on accounts."""
+"""The operator's decisions on reported content."""
 
 from uuid import UUID
 
@@ -6,11 +6,8 @@ from sqlalchemy import func, select, union_all, update
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
-from hairpin.accounts.models import User
-from hairpin.accounts.sessions import end_user_sessions
-from hairpin.clock import get_current_time
 from hairpin.errors import NotFoundError
-from hairpin.moderation.content import CONTENT_MODELS, get_content_model
+from hairpin.moderation.content import CONTENT_MODELS
 from hairpin.moderation.models import ContentType, ModerationState, Report, ReportReason
 from hairpin.moderation.reports import (
     build_open_condition,
@@ -67,22 +64,8 @@ def review_content(
     reason: ReportReason | None,
 ) -> None:
     """Set the content's state and close its reports, which then no longer count."""
-    content = session.get(get_content_model(content_type), content_id, with_for_update=True)
+    content = session.get(CONTENT_MODELS[content_type], content_id, with_for_update=True)
     if content is None or content.deleted_at is not None:
         raise NotFoundError(f"The {content_type} {content_id} does not exist.")
     session.execute(update(Report).where(build_open_condition(content)).values(is_reviewed=True))
     set_moderation_state(session, content, state=state, reason=reason)
-
-
-def set_suspension(session: Session, *, user_id: UUID, is_suspended: bool) -> None:
-    user = session.get(User, user_id, with_for_update=True)
-    if user is None:
-        raise NotFoundError(f"User {user_id} does not exist.")
-    if is_suspended:
-        user.suspended_at = user.suspended_at or get_current_time()
-        end_user_sessions(session, user_id=user_id)
-    else:
-        user.suspended_at = None
-    session.flush()
-    for model in CONTENT_MODELS.values():
-        model.handle_visibility_change(session, model.author_id == user_id)

@@ -32,6 +32,24 @@ def test_avatar_is_removed(rider):
     assert rider.client.get("/me").json()["avatar"] is None
 
 
+def test_removing_the_avatar_revokes_its_urls(rider, client):
+    photo = upload_photo(rider)
+    put_profile(rider, avatarPhotoId=photo["id"]).raise_for_status()
+
+    put_profile(rider, avatarPhotoId=None).raise_for_status()
+
+    assert client.get(photo["url"]).status_code == 403
+
+
+def test_keeping_the_avatar_keeps_its_urls(rider, client):
+    photo = upload_photo(rider)
+    put_profile(rider, avatarPhotoId=photo["id"]).raise_for_status()
+
+    put_profile(rider, nickname="새 이름", avatarPhotoId=photo["id"]).raise_for_status()
+
+    assert client.get(photo["url"]).status_code == 200
+
+
 def test_photo_of_another_rider_is_refused_as_avatar(rider, other_rider):
     response = put_profile(rider, avatarPhotoId=upload_photo(other_rider)["id"])
 
