@@ -7,7 +7,7 @@ import { createTransport, type SendRequest } from "./transport";
 
 export const HEALTH_CHECK_DELAYS_MS = [1_000, 2_000, 5_000, 15_000] as const;
 
-export interface Connectivity {
+interface Connectivity {
   sendRequest: SendRequest;
   stop(): void;
 }

@@ -22,6 +22,10 @@ export class AccountChangedError extends Error {
   override name = "AccountChangedError";
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }

@@ -52,7 +52,7 @@ function createSnapshot(queryClient: QueryClient): DehydratedState {
   return { mutations: [], queries: [...permanentQueries, ...recentQueries].map(clearError) };
 }
 
-export interface QueryPersistence {
+interface QueryPersistence {
   /** Saves without the delay, for data that must be on disk before its source is deleted. */
   saveCache(): Promise<void>;
   stop(): void;

@@ -6,7 +6,7 @@ import { ApiError } from "./errors";
 
 const STORAGE_KEY = "credentials";
 
-export interface Tokens {
+interface Tokens {
   accessToken: string;
   refreshToken: string;
 }
@@ -15,15 +15,15 @@ export interface Credentials extends Tokens {
   accountId: string;
 }
 
-export interface SessionState {
+interface SessionState {
   credentials: Credentials | null;
   /** True when the server, not the rider, ended the last session. */
   isExpired: boolean;
 }
 
-export type RefreshOutcome = "refreshed" | "refused" | "unreachable";
+type RefreshOutcome = "refreshed" | "refused" | "unreachable";
 
-export interface TokenEndpoints {
+interface TokenEndpoints {
   refreshTokens(refreshToken: string): Promise<Tokens>;
   revokeToken(refreshToken: string): Promise<unknown>;
 }

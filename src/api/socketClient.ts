@@ -19,7 +19,7 @@ interface ClientEvents {
   };
 }
 
-export type ServerEvent =
+type ServerEvent =
   | { name: "message:new"; payload: Schemas["MessageResponse"] }
   | { name: "crew:changed" | "board:changed"; payload: { crewId: string } };
 
@@ -27,7 +27,7 @@ interface Acknowledgement {
   error?: { status: number; code: string; fields: Record<string, string> };
 }
 
-export interface SocketSubscriber {
+interface SocketSubscriber {
   /** Called for each new connection, and at once if one is open. */
   onOpen(): void;
   onEvent?(event: ServerEvent): void;

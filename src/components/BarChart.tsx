@@ -8,7 +8,7 @@ import { colors } from "@/theme/tokens";
 
 import { Text } from "./Text";
 
-export interface Bar {
+interface Bar {
   value: number;
   /** Shown under the bar. With many bars, label only some. */
   label?: string;

@@ -8,7 +8,7 @@ import { Spinner } from "./Spinner";
 import { Text, type ColorName } from "./Text";
 import { Touchable } from "./Touchable";
 
-export type ButtonVariant = "filled" | "outlined" | "neutral" | "text" | "danger";
+type ButtonVariant = "filled" | "outlined" | "neutral" | "text" | "danger";
 
 export interface ButtonProps {
   label: string;

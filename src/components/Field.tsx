@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 
 import { Text } from "./Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export interface FieldProps {
   label?: string;
@@ -25,6 +26,7 @@ export function Field({
   style,
   children,
 }: FieldProps): ReactElement {
+  useAnnouncement(label && error ? `${label}: ${error}` : error);
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -37,7 +39,7 @@ export function Field({
       ) : null}
       {children}
       {error ? (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text variant="caption" color="danger" role="alert">
           {error}
         </Text>
       ) : null}

@@ -8,6 +8,7 @@ import { Field } from "./Field";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextBox, type TextBoxProps } from "./TextBox";
+import { countCharacters } from "@/utils/createTextSchema";
 
 export interface LabeledInputProps extends Omit<
   TextBoxProps,
@@ -41,7 +42,7 @@ export function LabeledInput({
 }: LabeledInputProps): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
-  const characterCount = [...(inputProps.value ?? "")].length;
+  const characterCount = countCharacters(inputProps.value ?? "");
 
   const counter = characterCount >= characterLimit * COUNTER_THRESHOLD && (
     <Text

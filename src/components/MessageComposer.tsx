@@ -6,6 +6,7 @@ import { sizes, spacing } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextBox } from "./TextBox";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface MessageComposerProps {
   value: string;
@@ -27,6 +28,7 @@ export function MessageComposer({
   error,
   ...inputProps
 }: MessageComposerProps): ReactElement {
+  useAnnouncement(error);
   return (
     <>
       {error ? (

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TONE_COLORS } from "./toneColors";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const APPEARANCES = {
   info: { tone: "accent", icon: "information-outline" },
@@ -15,12 +16,11 @@ const APPEARANCES = {
   danger: { tone: "danger", icon: "alert-circle-outline" },
 } as const;
 
-export type NoticeTone = keyof typeof APPEARANCES;
-
 interface NoticeProps {
   message: string;
   title?: string;
-  tone?: NoticeTone;
+  /** Screen readers announce a `danger` notice when it appears. */
+  tone?: keyof typeof APPEARANCES;
   icon?: IconName;
   action?: Pick<ButtonProps, "label" | "onPress" | "loading" | "disabled">;
   /** Only the icon and secondary text, for a footnote. */
@@ -37,6 +37,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const appearance = APPEARANCES[tone];
   const color = TONE_COLORS[appearance.tone];
+  useAnnouncement(tone === "danger" ? message : null);
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}

@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactElement | null {
     return null;
   }
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <View role="status" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Text variant="caption" color="warning" style={styles.message}>
         {t("common.offlineBanner")}

@@ -37,21 +37,33 @@ export function OverflowMenu({
     <>
       <IconButton icon={icon} label={label ?? t("common.more")} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <View>
-          {items.map(({ label: itemLabel, onPress, ...rowProps }) => (
-            <ListRow
-              key={itemLabel}
-              title={itemLabel}
-              trailing={null}
-              onPress={() => {
-                setIsOpen(false);
-                onPress();
-              }}
-              {...rowProps}
-            />
-          ))}
-        </View>
+        <MenuItemList items={items} onClose={() => setIsOpen(false)} />
       </Sheet>
     </>
+  );
+}
+
+interface MenuItemListProps {
+  items: readonly MenuItem[];
+  /** Closes the enclosing sheet, before the pressed item's action runs. */
+  onClose: () => void;
+}
+
+export function MenuItemList({ items, onClose }: MenuItemListProps): ReactElement {
+  return (
+    <View>
+      {items.map(({ label, onPress, ...rowProps }) => (
+        <ListRow
+          key={label}
+          title={label}
+          trailing={null}
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+          {...rowProps}
+        />
+      ))}
+    </View>
   );
 }

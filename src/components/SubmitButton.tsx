@@ -8,16 +8,22 @@ import { Notice } from "./Notice";
 interface SubmitButtonProps {
   label: string;
   submission: FormSubmit;
+  variant?: "filled" | "danger";
   disabled?: boolean;
 }
 
-export function SubmitButton({ label, submission, disabled }: SubmitButtonProps): ReactElement {
+export function SubmitButton({
+  label,
+  submission,
+  variant = "filled",
+  disabled,
+}: SubmitButtonProps): ReactElement {
   const { submit, isSubmitting, errorMessage } = submission;
   return (
     <>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <Button
-        variant="filled"
+        variant={variant}
         label={label}
         loading={isSubmitting}
         disabled={disabled}

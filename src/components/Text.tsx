@@ -4,7 +4,7 @@ import { Text as PaperText } from "react-native-paper";
 
 import { colors, typography } from "@/theme/tokens";
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 export type ColorName = keyof typeof colors;
 
 export interface TextProps extends NativeTextProps {

@@ -11,12 +11,18 @@ import { colors } from "@/theme/tokens";
 
 import { ConfirmationProvider } from "./ConfirmationProvider";
 import { ToastHost } from "./ToastHost";
+import { useTranslation } from "react-i18next";
+import { useIsOnline } from "@/api/connectivity";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 /**
  * Mount it inside the navigation, query and services providers, because sheets render here and not
  * under the screen that opens them. Toasts cover dialogs, and dialogs cover sheets.
  */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  // Here and not in OfflineBanner, of which every mounted screen has one.
+  useAnnouncement(useIsOnline() ? null : t("common.offlineBanner"));
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -9,6 +9,9 @@ import { FormInput } from "./FormInput";
 import { FormNumberInput } from "./FormNumberInput";
 import { FormSelect } from "./FormSelect";
 import { LabeledInput } from "./LabeledInput";
+import { onlineManager } from "@tanstack/react-query";
+import { AccessibilityInfo } from "react-native";
+import { Notice } from "./Notice";
 
 function ListingForm({ titleError }: { titleError?: string }) {
   const { control, setError } = useForm({ defaultValues: { title: "", price: "", region: "" } });
@@ -75,4 +78,43 @@ it("reveals a password on request", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Show password" }));
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
+});
+
+it("counts decomposed Hangul by syllable, as the limit does", async () => {
+  await renderScreen(<ListingForm />);
+
+  fireEvent.changeText(screen.getByLabelText("Title"), "북한강".normalize("NFD"));
+
+  expect(screen.getByText("3 / 3")).toBeOnTheScreen();
+});
+
+describe("screen reader announcements", () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+  beforeEach(() => announce.mockClear());
+
+  it("names the field of an error", async () => {
+    await renderScreen(<LabeledInput label="Title" error="Too long." />);
+
+    expect(announce.mock.calls).toEqual([["Title: Too long."]]);
+  });
+
+  it("includes a danger notice and no other", async () => {
+    await renderScreen(
+      <>
+        <Notice message="Members only." />
+        <Notice tone="danger" message="Not saved." />
+      </>,
+    );
+
+    expect(announce.mock.calls).toEqual([["Not saved."]]);
+  });
+
+  it("includes the loss of the connection", async () => {
+    await renderScreen(<ListingForm />);
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(announce.mock.calls).toEqual([[i18n.t("common.offlineBanner")]]);
+  });
 });

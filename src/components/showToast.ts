@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
-export type ToastTone = "success" | "info" | "error";
+type ToastTone = "success" | "info" | "error";
 
 const VISIBILITY_MS: Record<ToastTone, number> = { success: 2500, info: 4000, error: 5000 };
 

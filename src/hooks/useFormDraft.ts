@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 
 import { useWriteDraft, type Draft } from "./useDraftStorage";
 
@@ -66,7 +66,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
     try {
       return await sendRequest(draftId.current);
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === idConflictCode)) throw error;
+      if (!hasErrorCode(error, idConflictCode)) throw error;
       // An earlier send arrived without an answer, and the rider has deleted its object since.
       draftId.current = randomUUID();
       saveDraft();

@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import type { Language } from "@/locales/i18n";
 import {
   formatDate,
@@ -11,6 +9,7 @@ import {
 } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatPrice, formatPriceInWords } from "@/utils/formatNumber";
+import { useLanguage } from "./useLanguage";
 
 export interface Formatters {
   price: (priceKrw: number) => string;
@@ -40,6 +39,5 @@ const FORMATTERS = { en: createFormatters("en"), ko: createFormatters("ko") };
 
 /** Binds the formatters that depend on the language. Import the others from `@/utils`. */
 export function useFormat(): Formatters {
-  const { i18n } = useTranslation();
-  return i18n.language === "ko" ? FORMATTERS.ko : FORMATTERS.en;
+  return FORMATTERS[useLanguage()];
 }
