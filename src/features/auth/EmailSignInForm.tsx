@@ -11,9 +11,10 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { spacing } from "@/theme/tokens";
 import { createFormResolver } from "@/utils/createFormResolver";
 
-import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from "./inputProps";
+import { NEXT_INPUT_PROPS } from "./inputProps";
 import { useSignInMutation } from "./queries";
 import { signInFormSchema } from "./schemas";
+import { EmailInput } from "./EmailInput";
 
 export function EmailSignInForm({ canResetPassword }: { canResetPassword: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -27,11 +28,9 @@ export function EmailSignInForm({ canResetPassword }: { canResetPassword: boolea
 
   return (
     <>
-      <FormInput
+      <EmailInput
         control={form.control}
         name="email"
-        label={t("auth.email")}
-        {...EMAIL_INPUT_PROPS}
         {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus("password")}
       />

@@ -2,8 +2,6 @@ import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { LIMITS } from "@/api/generated/limits";
-import { FormInput } from "@/components/FormInput";
 import { showToast } from "@/components/showToast";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
@@ -15,6 +13,7 @@ import { usePasswordResetMutation, useSendResetCodeMutation } from "./queries";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { passwordResetFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
+import { NewPasswordInput } from "./NewPasswordInput";
 
 export function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
@@ -40,13 +39,10 @@ export function NewPasswordForm({ email }: { email: string }): ReactElement {
       <FormProvider {...form}>
         <CodeInput onComplete={() => form.setFocus("newPassword")} />
       </FormProvider>
-      <FormInput
+      <NewPasswordInput
         control={form.control}
         name="newPassword"
         label={t("auth.newPassword")}
-        hint={t("auth.passwordHint", { min: LIMITS.MIN_PASSWORD_LENGTH })}
-        secureTextEntry
-        autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

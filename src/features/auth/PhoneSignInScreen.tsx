@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
@@ -15,10 +15,6 @@ import { usePhoneSignInMutation, useSendPhoneCodeMutation } from "./queries";
 import { ResendCodeButton } from "./ResendCodeButton";
 import { codeFormSchema, profileFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
-
-function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}
 
 /** Takes the code that was sent to `phoneNumber`, then a profile if the number is new. */
 export function PhoneSignInScreen({ phoneNumber }: { phoneNumber: string }): ReactElement {

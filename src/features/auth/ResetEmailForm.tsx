@@ -2,15 +2,14 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormInput } from "@/components/FormInput";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
 
-import { EMAIL_INPUT_PROPS } from "./inputProps";
 import { useSendResetCodeMutation } from "./queries";
 import { emailFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
+import { EmailInput } from "./EmailInput";
 
 interface ResetEmailFormProps {
   initialEmail: string;
@@ -36,11 +35,9 @@ export function ResetEmailForm({ initialEmail, onCodeSent }: ResetEmailFormProps
         title={t("auth.resetEmailTitle")}
         message={t("auth.resetEmailMessage")}
       />
-      <FormInput
+      <EmailInput
         control={form.control}
         name="email"
-        label={t("auth.email")}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />

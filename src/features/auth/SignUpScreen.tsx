@@ -2,19 +2,19 @@ import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { LIMITS } from "@/api/generated/limits";
-import { FormInput } from "@/components/FormInput";
 import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
 
-import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from "./inputProps";
+import { NEXT_INPUT_PROPS } from "./inputProps";
 import { ProfileFields } from "./ProfileFields";
 import { useSignUpMutation } from "./queries";
 import { signUpFormSchema } from "./schemas";
 import { StepHeading } from "./StepHeading";
+import { EmailInput } from "./EmailInput";
+import { NewPasswordInput } from "./NewPasswordInput";
 
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
@@ -33,21 +33,16 @@ export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactE
         title={t("auth.signUpTitle")}
         message={t("auth.signUpMessage")}
       />
-      <FormInput
+      <EmailInput
         control={form.control}
         name="email"
-        label={t("auth.email")}
-        {...EMAIL_INPUT_PROPS}
         {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormInput
+      <NewPasswordInput
         control={form.control}
         name="password"
         label={t("auth.password")}
-        hint={t("auth.passwordHint", { min: LIMITS.MIN_PASSWORD_LENGTH })}
-        secureTextEntry
-        autoComplete="new-password"
         {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus("nickname")}
       />

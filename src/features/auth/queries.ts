@@ -5,11 +5,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 
 import { useApi, useSession } from "@/api/ApiContext";
 import { readData, type ApiClient, type Schemas } from "@/api/client";
 import { CURRENT_USER_KEY } from "@/api/currentUser";
+import { useLanguage } from "@/hooks/useLanguage";
 
 export type DocumentName = "terms" | "privacy";
 
@@ -19,10 +19,6 @@ const authKeys = {
   methods: ["auth", "methods"],
   document: (name: DocumentName, language: string) => ["auth", name, language],
 } as const;
-
-export function useLanguage(): Schemas["Language"] {
-  return useTranslation().i18n.language === "ko" ? "ko" : "en";
-}
 
 /** Offers every method until the server answers, so that none is missing while offline. */
 export function useAuthMethods(): Schemas["AuthMethodsResponse"] {

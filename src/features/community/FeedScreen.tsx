@@ -12,17 +12,19 @@ import { useRequireAccount } from "@/hooks/useRequireAccount";
 import { CATEGORY_ICONS } from "./categoryIcons";
 import { PostList } from "./PostList";
 import { useFeedQuery } from "./queries";
-import { POST_CATEGORIES, type PostCategory } from "./types";
+import type { PostCategory } from "./types";
+import { useCategoryOptions } from "./useCategoryOptions";
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const isOnline = useIsOnline();
+  const categoryOptions = useCategoryOptions();
   const [category, setCategory] = useState<PostCategory>("ride");
   const query = useFeedQuery(category);
 
-  const compose = (): void =>
+  const composePost = (): void =>
     requireAccount(() => navigation.navigate("ComposePost", { category }));
 
   return (
@@ -41,17 +43,14 @@ export function FeedScreen(): ReactElement {
             icon="square-edit-outline"
             label={t("community.compose.action")}
             disabled={!isOnline}
-            onPress={compose}
+            onPress={composePost}
           />
         </>
       }
       header={
         <SegmentedControl
           accessibilityLabel={t("community.compose.category")}
-          options={POST_CATEGORIES.map((value) => ({
-            value,
-            label: t(`community.categories.${value}`),
-          }))}
+          options={categoryOptions}
           value={category}
           onChange={setCategory}
         />
@@ -69,7 +68,7 @@ export function FeedScreen(): ReactElement {
               label: t("community.compose.action"),
               variant: "filled",
               disabled: !isOnline,
-              onPress: compose,
+              onPress: composePost,
             }}
           />
         }

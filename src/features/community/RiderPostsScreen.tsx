@@ -3,14 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useIsOnline } from "@/api/connectivity";
 import { EmptyView } from "@/components/EmptyView";
-import { OverflowMenu, type MenuItem } from "@/components/OverflowMenu";
+import { OverflowMenu } from "@/components/OverflowMenu";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
 import type { Author } from "@/features/moderation/queries";
-import { useBlockRider } from "@/features/moderation/useBlockRider";
+import { useBlockItem } from "@/features/moderation/useBlockItem";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { spacing } from "@/theme/tokens";
 
@@ -24,23 +23,16 @@ export function RiderPostsScreen({ rider }: { rider: Author }): ReactElement {
   const goBackIfFocused = useGoBackIfFocused();
   const queryClient = useQueryClient();
   const query = useRiderPostsQuery(rider.id);
-  const blockRider = useBlockRider(() => {
+  const createBlockItem = useBlockItem(() => {
     removeAuthorContent(queryClient, rider.id);
     goBackIfFocused();
   });
-  const blockItem: MenuItem = {
-    label: t("moderation.block.action"),
-    icon: "account-cancel-outline",
-    destructive: true,
-    disabled: !useIsOnline(),
-    onPress: () => blockRider(rider),
-  };
 
   return (
     <Screen
       title={t("community.rider.title")}
       scrollable={false}
-      actions={<OverflowMenu items={[blockItem]} />}
+      actions={<OverflowMenu items={[createBlockItem(rider)]} />}
     >
       <PostList
         query={query}

@@ -23,7 +23,7 @@ export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }):
   const { mutate, isPending, variables: pendingId } = useUnblockMutation();
   const { id, nickname } = block.rider;
 
-  function unblock(): void {
+  function unblockRider(): void {
     mutate(id, {
       onSuccess: () => showToast(t("moderation.blocked.done", { nickname })),
       onError: (error) => showToast(getErrorMessage(error), "error"),
@@ -46,7 +46,7 @@ export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }):
         accessibilityLabel={t("moderation.blocked.unblockRider", { nickname })}
         loading={isPending && pendingId === id}
         disabled={!isOnline}
-        onPress={unblock}
+        onPress={unblockRider}
       />
     </Card>
   );

@@ -7,7 +7,7 @@ import { useRequireAccount } from "@/hooks/useRequireAccount";
 
 import type { Author } from "./queries";
 import { ReportSheet, type ReportTarget } from "./ReportSheet";
-import { useBlockRider } from "./useBlockRider";
+import { useBlockItem } from "./useBlockItem";
 
 interface ModerationMenu {
   /** Report and Block, for content that is not the rider's own. */
@@ -21,7 +21,7 @@ export function useModerationMenu(onBlocked?: (rider: Author) => void): Moderati
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const requireAccount = useRequireAccount();
-  const blockRider = useBlockRider(onBlocked);
+  const createBlockItem = useBlockItem(onBlocked);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   function buildMenuItems(target: ReportTarget, author: Author | null): MenuItem[] {
@@ -31,15 +31,7 @@ export function useModerationMenu(onBlocked?: (rider: Author) => void): Moderati
       disabled: !isOnline,
       onPress: () => requireAccount(() => setReportTarget(target)),
     };
-    if (!author) return [reportItem];
-    const blockItem: MenuItem = {
-      label: t("moderation.block.action"),
-      icon: "account-cancel-outline",
-      destructive: true,
-      disabled: !isOnline,
-      onPress: () => blockRider(author),
-    };
-    return [reportItem, blockItem];
+    return author ? [reportItem, createBlockItem(author)] : [reportItem];
   }
 
   return {

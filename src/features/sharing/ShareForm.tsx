@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
-import { useController, useWatch, type UseFormReturn } from "react-hook-form";
+import { FormProvider, useController, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/api/connectivity";
-import { LIMITS } from "@/api/generated/limits";
 import { Button } from "@/components/Button";
-import { FormInput } from "@/components/FormInput";
 import { FormToggle } from "@/components/FormToggle";
 import { Notice } from "@/components/Notice";
 import { showToast } from "@/components/showToast";
@@ -18,6 +16,7 @@ import { PhotoSelection } from "./PhotoSelection";
 import { PublicPreview } from "./PublicPreview";
 import { useSharePreviewQuery, useShareRideMutation } from "./queries";
 import type { ShareValues } from "./useShareForm";
+import { PostTextFields } from "@/features/community/compose/PostTextFields";
 
 interface ShareFormProps {
   ride: RideDetail;
@@ -57,24 +56,13 @@ export function ShareForm({ ride, form, postId, onShared }: ShareFormProps): Rea
 
   return (
     <>
-      <FormInput
-        control={control}
-        name="title"
-        label={t("sharing.form.title")}
-        characterLimit={LIMITS.MAX_POST_TITLE_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("body")}
-      />
-      <FormInput
-        control={control}
-        name="body"
-        label={t("sharing.form.story")}
-        placeholder={t("sharing.form.storyPlaceholder")}
-        characterLimit={LIMITS.MAX_POST_BODY_LENGTH}
-        multiline
-        compact
-      />
+      <FormProvider {...form}>
+        <PostTextFields
+          compact
+          bodyLabel={t("sharing.form.story")}
+          bodyPlaceholder={t("sharing.form.storyPlaceholder")}
+        />
+      </FormProvider>
       <PhotoSelection
         photos={photos}
         excludedIds={excludedIds.value}

@@ -2,19 +2,16 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { LIMITS } from "@/api/generated/limits";
+import { postSchema } from "@/features/community/compose/postSchema";
 import type { RideDetail } from "@/features/rides/types";
 import { createFormResolver } from "@/utils/createFormResolver";
-import { createTextSchema } from "@/utils/createTextSchema";
 
-const SHARE_SCHEMA = z.object({
-  title: createTextSchema({ min: 1, max: LIMITS.MAX_POST_TITLE_LENGTH }),
-  body: createTextSchema({ max: LIMITS.MAX_POST_BODY_LENGTH }),
+const shareSchema = postSchema.pick({ title: true, body: true }).extend({
   excludedPhotoIds: z.array(z.string()),
   showRoute: z.boolean(),
 });
 
-export type ShareValues = z.infer<typeof SHARE_SCHEMA>;
+export type ShareValues = z.infer<typeof shareSchema>;
 
 /** Starts from the rider's own title and story, and follows them until a field is edited. */
 export function useShareForm({
@@ -29,7 +26,7 @@ export function useShareForm({
     : t("sharing.defaultTitleWithoutVehicle");
 
   return useForm<ShareValues>({
-    resolver: createFormResolver(SHARE_SCHEMA),
+    resolver: createFormResolver(shareSchema),
     values: {
       title: title ?? defaultTitle,
       body: story ?? "",

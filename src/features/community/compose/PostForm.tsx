@@ -1,20 +1,21 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWatch, type UseFormReturn } from "react-hook-form";
+import { FormProvider, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/client";
 import { useIsOnline } from "@/api/connectivity";
 import { LIMITS } from "@/api/generated/limits";
 import { FormChips } from "@/components/FormChips";
-import { FormInput } from "@/components/FormInput";
 import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
 import { FormPhotoField } from "@/features/photos/form/FormPhotoField";
 import { useFormPhotos } from "@/features/photos/form/useFormPhotos";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
-import { POST_CATEGORIES, type Post } from "../types";
+import type { Post } from "../types";
 import type { PostFormValues } from "./postSchema";
+import { PostTextFields } from "./PostTextFields";
+import { useCategoryOptions } from "../useCategoryOptions";
 
 interface PostFormProps {
   form: UseFormReturn<PostFormValues>;
@@ -39,6 +40,7 @@ export function PostForm({
 }: PostFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const categoryOptions = useCategoryOptions();
   const { control } = form;
   const [selectedCategory, photos] = useWatch({ control, name: ["category", "photos"] });
   const { submitPhotos } = useFormPhotos(photos);
@@ -56,28 +58,14 @@ export function PostForm({
         control={control}
         name="category"
         label={t("community.compose.category")}
-        options={POST_CATEGORIES.map((value) => ({
-          value,
-          label: t(`community.categories.${value}`),
-        }))}
+        options={categoryOptions}
       />
-      <FormInput
-        control={control}
-        name="title"
-        label={t("community.compose.title")}
-        characterLimit={LIMITS.MAX_POST_TITLE_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("body")}
-      />
-      <FormInput
-        control={control}
-        name="body"
-        label={t("community.compose.body")}
-        placeholder={t(`community.prompts.${selectedCategory}`)}
-        characterLimit={LIMITS.MAX_POST_BODY_LENGTH}
-        multiline
-      />
+      <FormProvider {...form}>
+        <PostTextFields
+          bodyLabel={t("community.compose.body")}
+          bodyPlaceholder={t(`community.prompts.${selectedCategory}`)}
+        />
+      </FormProvider>
       <FormPhotoField
         control={control}
         name="photos"

@@ -12,6 +12,7 @@ import { useRequireAccount } from "@/hooks/useRequireAccount";
 import { createTextSchema } from "@/utils/createTextSchema";
 
 import { useCreateCommentMutation } from "../mutations";
+import { formatNumber } from "@/utils/formatNumber";
 
 const commentSchema = createTextSchema({ max: LIMITS.MAX_COMMENT_LENGTH });
 
@@ -40,7 +41,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
     onSent();
   }
 
-  function send(): void {
+  function sendComment(): void {
     if (unconfirmedRequest.current?.body !== body) {
       unconfirmedRequest.current = { id: randomUUID(), body };
     }
@@ -48,7 +49,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
   }
 
   const errorMessage = isTooLong
-    ? t("community.comments.tooLong", { max: LIMITS.MAX_COMMENT_LENGTH })
+    ? t("community.comments.tooLong", { max: formatNumber(LIMITS.MAX_COMMENT_LENGTH) })
     : error && getErrorMessage(error);
 
   return (
@@ -58,7 +59,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
       placeholder={t("community.comments.placeholder")}
       sendLabel={t("community.comments.send")}
       canSend={isOnline && !isPending && body !== "" && !isTooLong}
-      onSend={() => requireAccount(send)}
+      onSend={() => requireAccount(sendComment)}
       error={errorMessage}
     />
   );

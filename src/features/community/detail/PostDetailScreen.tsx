@@ -29,7 +29,7 @@ export function PostDetailScreen({ post }: { post: Post }): ReactElement {
   // A conversation reads oldest first, so earlier pages load from a button above it.
   const comments = useMemo(() => pages?.flatMap((page) => page.items).reverse(), [pages]);
 
-  function refresh(): Promise<unknown> {
+  function refreshPost(): Promise<unknown> {
     const postRefresh = queryClient.refetchQueries({ queryKey: postKeys.detail(post.id) });
     return Promise.all([postRefresh, query.refetch()]);
   }
@@ -54,7 +54,7 @@ export function PostDetailScreen({ post }: { post: Post }): ReactElement {
         ref={listRef}
         query={{ ...query, hasNextPage: false, isFetchingNextPage: false }}
         items={comments}
-        onRefresh={refresh}
+        onRefresh={refreshPost}
         keyExtractor={({ id }) => id}
         renderItem={(comment) => <CommentRow comment={comment} postAuthorId={post.author?.id} />}
         skeleton={<SkeletonList count={2} thumbnailSize={32} />}

@@ -67,7 +67,7 @@ export function MessageList({
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
         scrollEventThrottle={100}
-        onEndReached={olderMessages.isError ? undefined : olderMessages.load}
+        onEndReached={olderMessages.isError ? undefined : olderMessages.loadPage}
         onEndReachedThreshold={1}
         ListFooterComponent={
           <View style={styles.top}>
@@ -76,7 +76,7 @@ export function MessageList({
               <Notice
                 tone="danger"
                 message={t("common.loadMoreFailed")}
-                action={{ label: t("common.retry"), onPress: olderMessages.load }}
+                action={{ label: t("common.retry"), onPress: olderMessages.loadPage }}
               />
             )}
           </View>

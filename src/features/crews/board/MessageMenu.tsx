@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { ListRow } from "@/components/ListRow";
+import { MenuItemList } from "@/components/OverflowMenu";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useModerationMenu } from "@/features/moderation/useModerationMenu";
@@ -30,23 +29,13 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElemen
           <Text selectable color="textSecondary">
             {message.text}
           </Text>
-          <View>
-            {buildMenuItems(
+          <MenuItemList
+            items={buildMenuItems(
               { contentType: "crew_message", contentId: message.id },
               message.author,
-            ).map(({ label, onPress, ...rowProps }) => (
-              <ListRow
-                key={label}
-                title={label}
-                trailing={null}
-                onPress={() => {
-                  onClose();
-                  onPress();
-                }}
-                {...rowProps}
-              />
-            ))}
-          </View>
+            )}
+            onClose={onClose}
+          />
         </Sheet>
       )}
       {reportSheet}

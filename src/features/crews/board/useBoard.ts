@@ -16,7 +16,7 @@ const BOARD_POLL_INTERVAL_MS = 15_000;
 
 export interface LiveBoard {
   query: UseQueryResult<Board>;
-  olderMessages: { load: () => void; isPending: boolean; isError: boolean };
+  olderMessages: { loadPage: () => void; isPending: boolean; isError: boolean };
 }
 
 export function useBoard(crewId: string): LiveBoard {
@@ -44,11 +44,11 @@ export function useBoard(crewId: string): LiveBoard {
     [queryClient, crewId],
   );
 
-  function load(): void {
+  function loadPage(): void {
     if (query.data?.startSeq && !isPending) mutate(query.data.startSeq);
   }
 
-  return { query, olderMessages: { load, isPending, isError } };
+  return { query, olderMessages: { loadPage, isPending, isError } };
 }
 
 /** A new object for each report of the server, so that each can start a catch-up. */

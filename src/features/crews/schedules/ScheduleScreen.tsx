@@ -24,7 +24,7 @@ export function ScheduleScreen({ scheduleId }: { scheduleId: string }): ReactEle
   const { t } = useTranslation();
   const query = useScheduleQuery(scheduleId);
   const crews = useMyCrewsQuery().data ?? [];
-  const isGone = query.error instanceof ApiError && [403, 404].includes(query.error.status);
+  const hasNoAccess = query.error instanceof ApiError && [403, 404].includes(query.error.status);
   // A crew's next schedule is known before its attendees are, also offline.
   const knownSchedule = crews.find(
     ({ nextSchedule }) => nextSchedule?.id === scheduleId,
@@ -33,10 +33,10 @@ export function ScheduleScreen({ scheduleId }: { scheduleId: string }): ReactEle
   const crew = crews.find(({ id }) => id === schedule?.crewId);
   useCrewEvents(schedule ? [schedule.crewId] : []);
 
-  if (isGone || !schedule) {
+  if (hasNoAccess || !schedule) {
     return (
       <Screen title={t("crews.schedule.title")}>
-        {isGone ? (
+        {hasNoAccess ? (
           <NotFoundView
             title={t("crews.schedule.notFoundTitle")}
             message={t("crews.schedule.notFoundMessage")}

@@ -13,7 +13,7 @@ import { codeFormSchema } from "@/features/auth/schemas";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
 
-import { DeleteButton } from "./DeleteButton";
+import { SubmitButton } from "@/components/SubmitButton";
 import { useSendDeletionCodeMutation } from "./useDeleteAccount";
 
 interface CodeConfirmationProps {
@@ -49,7 +49,7 @@ export function CodeConfirmation({ phoneNumber, onSubmit }: CodeConfirmationProp
     <FormProvider {...form}>
       <Text color="textSecondary">{t("auth.phoneCodeMessage", { phoneNumber })}</Text>
       <CodeInput onComplete={Keyboard.dismiss} />
-      <DeleteButton submission={submission} />
+      <SubmitButton variant="danger" label={t("profile.deletion.submit")} submission={submission} />
       <ResendCodeButton recipient={phoneNumber} sendCode={sendCode} onSent={form.reset} />
     </FormProvider>
   );

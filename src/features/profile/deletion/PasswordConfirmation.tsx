@@ -7,7 +7,7 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
 
 import { passwordFormSchema } from "../schemas";
-import { DeleteButton } from "./DeleteButton";
+import { SubmitButton } from "@/components/SubmitButton";
 
 interface PasswordConfirmationProps {
   onSubmit: (values: { password: string }) => Promise<void>;
@@ -33,7 +33,7 @@ export function PasswordConfirmation({ onSubmit }: PasswordConfirmationProps): R
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />
-      <DeleteButton submission={submission} />
+      <SubmitButton variant="danger" label={t("profile.deletion.submit")} submission={submission} />
     </>
   );
 }

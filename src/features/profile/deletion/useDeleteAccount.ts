@@ -6,7 +6,7 @@ import { readData, type Schemas } from "@/api/client";
 import { CURRENT_USER_KEY } from "@/api/currentUser";
 import { NetworkError } from "@/api/errors";
 import { showToast } from "@/components/showToast";
-import { useLanguage } from "@/features/auth/queries";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useServices } from "@/services/ServicesContext";
 

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { LIMITS } from "@/api/generated/limits";
 import { FormInput } from "@/components/FormInput";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
@@ -16,10 +15,13 @@ import { createFormResolver } from "@/utils/createFormResolver";
 
 import { useChangePasswordMutation } from "../mutations";
 import { changePasswordFormSchema } from "../schemas";
+import { NewPasswordInput } from "@/features/auth/NewPasswordInput";
+import { useIsOnline } from "@/api/connectivity";
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
+  const isOnline = useIsOnline();
   const form = useForm({
     resolver: createFormResolver(changePasswordFormSchema),
     defaultValues: { password: "", newPassword: "" },
@@ -37,7 +39,9 @@ export function ChangePasswordScreen(): ReactElement {
   return (
     <Screen
       title={t("auth.changePassword")}
-      footer={<SubmitButton label={t("common.save")} submission={submission} />}
+      footer={
+        <SubmitButton label={t("common.save")} submission={submission} disabled={!isOnline} />
+      }
     >
       <FormInput
         control={form.control}
@@ -49,13 +53,10 @@ export function ChangePasswordScreen(): ReactElement {
         {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus("newPassword")}
       />
-      <FormInput
+      <NewPasswordInput
         control={form.control}
         name="newPassword"
         label={t("auth.newPassword")}
-        hint={t("auth.passwordHint", { min: LIMITS.MIN_PASSWORD_LENGTH })}
-        secureTextEntry
-        autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

@@ -19,10 +19,12 @@ import { createFormResolver } from "@/utils/createFormResolver";
 import { useUpdateProfileMutation } from "../mutations";
 import { editProfileFormSchema } from "../schemas";
 import { AvatarField } from "./AvatarField";
+import { useIsOnline } from "@/api/connectivity";
 
 export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
+  const isOnline = useIsOnline();
   const regionOptions = useRegionOptions();
   const form = useForm({
     resolver: createFormResolver(editProfileFormSchema),
@@ -45,7 +47,9 @@ export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement
   return (
     <Screen
       title={t("profile.edit.title")}
-      footer={<SubmitButton label={t("common.save")} submission={submission} />}
+      footer={
+        <SubmitButton label={t("common.save")} submission={submission} disabled={!isOnline} />
+      }
     >
       <AvatarField nickname={user.nickname} value={avatar.value} onChange={avatar.onChange} />
       <FormInput

@@ -4,10 +4,13 @@ import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 
 import { useBlockMutation, type Author } from "./queries";
+import { useIsOnline } from "@/api/connectivity";
+import type { MenuItem } from "@/components/OverflowMenu";
 
-/** Returns a function that signs a guest in, asks for confirmation and blocks `rider`. */
-export function useBlockRider(onBlocked?: (rider: Author) => void): (rider: Author) => void {
+/** Returns a function that creates the menu item which blocks `rider`. A guest signs in first. */
+export function useBlockItem(onBlocked?: (rider: Author) => void): (rider: Author) => MenuItem {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const requireAccount = useRequireAccount();
   const runConfirmedAction = useConfirmedAction();
   const { mutateAsync } = useBlockMutation();
@@ -25,5 +28,11 @@ export function useBlockRider(onBlocked?: (rider: Author) => void): (rider: Auth
     });
   }
 
-  return (rider) => requireAccount(() => confirmAndBlock(rider));
+  return (rider) => ({
+    label: t("moderation.block.action"),
+    icon: "account-cancel-outline",
+    destructive: true,
+    disabled: !isOnline,
+    onPress: () => requireAccount(() => confirmAndBlock(rider)),
+  });
 }
