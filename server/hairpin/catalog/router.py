@@ -1,6 +1,10 @@
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, FastAPI, Query
+from sqlalchemy.exc import DBAPIError
 
 from hairpin.catalog import service
 from hairpin.catalog.schemas import (
@@ -14,7 +18,20 @@ from hairpin.catalog.schemas import (
 from hairpin.database import SessionDep
 from hairpin.path_parameters import PathId
 
-router = APIRouter(tags=["catalog"])
+logger = logging.getLogger(__name__)
+
+
+@asynccontextmanager
+async def preload_search_index(app: FastAPI) -> AsyncIterator[None]:
+    """Build the index before the worker accepts requests, so that no search waits for it."""
+    try:
+        await app.state.database.run_transaction(service.load_search_index)
+    except DBAPIError:
+        logger.warning("The catalogue is unreadable at startup; the first search builds its index")
+    yield
+
+
+router = APIRouter(tags=["catalog"], lifespan=preload_search_index)
 
 
 @router.get("/models")

@@ -51,16 +51,27 @@ class SearchIndex:
 class SearchIndexCache:
     def __init__(self) -> None:
         self._lock = threading.Lock()
+        self._is_rebuilding = False
         self._token: UUID | None = None
         self._index: SearchIndex | None = None
 
     def get_index(self, session: Session) -> SearchIndex:
-        """Return the index, rebuilt first if any worker has imported since it was built."""
+        """Return the index, rebuilt first if any worker has imported since it was built.
+
+        While another thread rebuilds it, return the previous index. Waiting would hold a database
+        connection, and enough waiting searches would stall every other request.
+        """
         token = session.scalar(select(CatalogRevision.token))
+        if self._index is not None and self._is_rebuilding:
+            return self._index
         with self._lock:
             if self._index is None or token != self._token:
-                self._index = build_search_index(session)
-                self._token = token
+                self._is_rebuilding = True
+                try:
+                    self._index = build_search_index(session)
+                    self._token = token
+                finally:
+                    self._is_rebuilding = False
             return self._index
 
 

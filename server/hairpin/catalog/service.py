@@ -20,6 +20,10 @@ from hairpin.errors import NotFoundError
 _index_cache = SearchIndexCache()
 
 
+def load_search_index(session: Session) -> None:
+    _index_cache.get_index(session)
+
+
 def search_models(session: Session, *, query: ModelSearchQuery) -> ModelSearchResponse:
     page = search.search_models(_index_cache.get_index(session), query)
     models = list_models_by_id(session, model_ids=page.model_ids)
