@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
-from hairpin.clock import get_current_time
+from hairpin.clock import get_latest_local_date
 from hairpin.errors import FieldErrorCode
 from hairpin.limits import catalog as limits
 from hairpin.motorcycle_categories import MotorcycleCategory
@@ -14,18 +14,19 @@ from hairpin.schemas import ApiModel, ErrorResponse, SingleLineText
 
 
 def get_max_model_year() -> int:
-    return get_current_time().year + 1
+    return get_latest_local_date().year + 1
 
 
-def validate_max_year(year: int) -> int:
-    if year > get_max_model_year():
+def validate_model_year(year: int) -> int:
+    max_year = get_max_model_year()
+    if year > max_year:
         raise PydanticCustomError(
-            FieldErrorCode.OUT_OF_RANGE.value, "Year must not be later than next year"
+            FieldErrorCode.OUT_OF_RANGE.value, "Year must be <= {max_year}", {"max_year": max_year}
         )
     return year
 
 
-YearBound = Annotated[int, Field(ge=limits.MIN_MODEL_YEAR), AfterValidator(validate_max_year)]
+YearBound = Annotated[int, Field(ge=limits.MIN_MODEL_YEAR), AfterValidator(validate_model_year)]
 PriceBound = Annotated[int, Field(ge=0, le=limits.MAX_MODEL_PRICE_KRW)]
 DisplacementBound = Annotated[int, Field(ge=0, le=limits.MAX_MODEL_DISPLACEMENT_CC)]
 

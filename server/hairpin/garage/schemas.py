@@ -1,13 +1,10 @@
-from datetime import datetime, timedelta, timezone
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
-from pydantic_core import PydanticCustomError
 
-from hairpin.catalog.schemas import ModelResponse
-from hairpin.clock import get_current_time
-from hairpin.errors import FieldErrorCode
+from hairpin.catalog.schemas import ModelResponse, validate_model_year
 from hairpin.garage.models import VehicleKind
 from hairpin.limits.garage import (
     MAX_VEHICLE_BRAND_LENGTH,
@@ -19,19 +16,6 @@ from hairpin.limits.garage import (
 from hairpin.motorcycle_categories import MotorcycleCategory
 from hairpin.photos.schemas import PhotoResponse
 from hairpin.schemas import ApiModel, SingleLineText
-
-# A year starts here first, so the server never refuses a year that the phone's form allows.
-EARLIEST_TIME_ZONE = timezone(timedelta(hours=14))
-
-
-def validate_model_year(year: int) -> int:
-    max_year = get_current_time().astimezone(EARLIEST_TIME_ZONE).year + 1
-    if year > max_year:
-        raise PydanticCustomError(
-            FieldErrorCode.OUT_OF_RANGE.value, "Year must be <= {max_year}", {"max_year": max_year}
-        )
-    return year
-
 
 Brand = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_VEHICLE_BRAND_LENGTH)]
 ModelName = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_VEHICLE_MODEL_LENGTH)]

@@ -25,7 +25,7 @@ def check_mileage(
     session: Session, vehicle: Vehicle, entry_id: UUID, request: LogEntryRequest
 ) -> None:
     """Entries of one date may have any order, because they have no time."""
-    earlier, later = _find_neighbours(session, vehicle, entry_id, request.occurred_on)
+    earlier, later = _find_adjacent_readings(session, vehicle, entry_id, request.occurred_on)
     if any(mileage_km > request.mileage_km for _, mileage_km in earlier):
         raise MileageBelowEarlierEntryError
     if any(mileage_km < request.mileage_km for _, mileage_km in later):
@@ -36,7 +36,7 @@ def check_mileage(
         raise MileageJumpError
 
 
-def _find_neighbours(
+def _find_adjacent_readings(
     session: Session, vehicle: Vehicle, entry_id: UUID, occurred_on: date
 ) -> tuple[list[Reading], list[Reading]]:
     """Return each log's last reading before occurred_on, and its first one after."""

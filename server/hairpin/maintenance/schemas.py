@@ -5,16 +5,16 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
-from hairpin.clock import get_current_time
+from hairpin.clock import get_latest_local_date
 from hairpin.errors import FieldErrorCode
-from hairpin.garage.schemas import EARLIEST_TIME_ZONE, MileageKm
+from hairpin.garage.schemas import MileageKm
 from hairpin.limits import maintenance as limits
 from hairpin.maintenance.models import ServiceType
 from hairpin.schemas import ApiModel, MultilineText, SingleLineText, Timestamp
 
 
 def validate_entry_date(value: date) -> date:
-    max_date = get_current_time().astimezone(EARLIEST_TIME_ZONE).date()
+    max_date = get_latest_local_date()
     if value.year < limits.MIN_ENTRY_YEAR or value > max_date:
         raise PydanticCustomError(
             FieldErrorCode.OUT_OF_RANGE.value,

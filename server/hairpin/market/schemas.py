@@ -8,9 +8,8 @@ from pydantic_core import PydanticCustomError
 
 from hairpin.accounts.authors import AuthorResponse
 from hairpin.catalog.normalization import build_name_key
-from hairpin.catalog.schemas import ModelResponse
+from hairpin.catalog.schemas import ModelResponse, validate_model_year
 from hairpin.errors import FieldErrorCode
-from hairpin.garage.schemas import validate_model_year
 from hairpin.limits import market as limits
 from hairpin.limits.catalog import MAX_MODEL_BRAND_LENGTH, MAX_MODEL_NAME_LENGTH
 from hairpin.maintenance.schemas import ServiceRecord

@@ -1,5 +1,8 @@
+from datetime import UTC, datetime
+
 import pytest
 
+from hairpin import clock
 from hairpin.catalog.schemas import ModelSort, get_max_model_year
 from tests.catalog.factories import import_models
 
@@ -139,3 +142,9 @@ def test_import_between_pages_does_not_shift_the_next_page(client, session):
     import_models(session, {"brand": "Aprilia", "name": "RS 660"})
 
     assert search_names(client, cursor=cursor) == expected_names
+
+
+def test_search_accepts_next_year_once_new_year_starts_in_korea(client, monkeypatch):
+    monkeypatch.setattr(clock, "get_current_time", lambda: datetime(2030, 12, 31, 16, tzinfo=UTC))
+
+    assert client.get("/models", params={"maxYear": 2032}).status_code == 200
