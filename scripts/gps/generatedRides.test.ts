@@ -81,6 +81,40 @@ it("ignores spikes that scatter in different directions", () => {
   );
 });
 
+describe("with fixes 5 s apart", () => {
+  const generateSparseFixes = (options: Omit<FixOptions, "durationSeconds">) =>
+    generateFixes({ ...options, durationSeconds: DURATION_SECONDS }).fixes.filter(
+      (_, index) => index % 5 === 0,
+    );
+
+  it("ignores a spike of 150 m in any direction", () => {
+    const sparseRides = fc
+      .record({ ...receivers, speedMps: fc.integer({ min: 5, max: 15 }) })
+      .map(generateSparseFixes);
+    const spikeIndexes = fc.integer({ min: 5, max: 40 });
+    fc.assert(
+      fc.property(sparseRides, spikeIndexes, fc.nat(6), (fixes, spikeIndex, angle) => {
+        const spike = moveFix(fixes[spikeIndex]!, 150 * Math.sin(angle), 150 * Math.cos(angle));
+
+        const { figures } = replayFixes(fixes.with(spikeIndex, spike));
+
+        expect(figures).toEqual(replayFixes(fixes.toSpliced(spikeIndex, 1)).figures);
+      }),
+      RUNS,
+    );
+  });
+
+  it("keeps every fix of a winding road at 126 km/h", () => {
+    fc.assert(
+      fc.property(receivers.seed, (seed) => {
+        const fixes = generateSparseFixes({ seed, speedMps: 35 });
+        expect(replayFixes(fixes).points).toHaveLength(fixes.length);
+      }),
+      RUNS,
+    );
+  });
+});
+
 it("treats a position that freezes at speed as a tunnel", () => {
   fc.assert(
     fc.property(rides, fc.integer({ min: 1, max: 120 }), ({ fixes }, length) => {

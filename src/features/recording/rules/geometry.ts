@@ -34,6 +34,19 @@ export function calculateSpeedMps(from: TimedPosition, to: TimedPosition): numbe
   return seconds > 0 ? calculateDistanceM(from, to) / seconds : 0;
 }
 
+/** Where a vehicle that leaves `origin` with the velocity between two fixes is at `timeMs`. */
+export function predictPosition(
+  [first, second]: readonly [TimedPosition, TimedPosition],
+  origin: TimedPosition,
+  timeMs: number,
+): Position {
+  const ratio = (timeMs - origin.timeMs) / (second.timeMs - first.timeMs);
+  return {
+    lat: origin.lat + (second.lat - first.lat) * ratio,
+    lng: origin.lng + (second.lng - first.lng) * ratio,
+  };
+}
+
 /** Applies `calculate` to each pair of consecutive `items`. */
 export function mapLegs<Item>(
   items: readonly Item[],

@@ -6,13 +6,14 @@ import {
   calculateSpeedMps,
   getAccuracyM,
   MAX_SPEED_MPS,
+  predictPosition,
 } from "./geometry";
 
 const MAX_ACCURACY_M = 30;
 const MAX_ACCELERATION_MPS2 = 10;
 /** A vehicle that was faster than this cannot be at exactly the same position on the next fix. */
 const MAX_STOPPING_SPEED_MPS = 5;
-const SIGNAL_LOSS_SECONDS = 10;
+export const SIGNAL_LOSS_SECONDS = 10;
 /** Consistent fixes that confirm a position at the start of a segment or after a signal loss. */
 const CONFIRMATION_COUNT = 3;
 /** Consistent fixes that overrule the trusted track; a shorter excursion is a spike. */
@@ -22,7 +23,7 @@ const MAX_CLOCK_JUMP_INTERVAL_MS = 2000;
 /** A vehicle that is faster than this cannot stop within the distance between two fixes. */
 const MIN_CLOCK_JUMP_SPEED_MPS = 8;
 
-type FixPair = [LocationFix, LocationFix];
+export type FixPair = [LocationFix, LocationFix];
 
 export interface OutlierFilter {
   /** The last two fixes that passed, which give a position and a velocity. */
@@ -52,21 +53,17 @@ function isReachable(from: LocationFix, to: LocationFix): boolean {
 }
 
 /** Whether a vehicle at `origin`, with the velocity between two fixes, can get to `fix`. */
-function isPlausible([first, second]: FixPair, origin: LocationFix, fix: LocationFix): boolean {
+function isPlausible(pair: FixPair, origin: LocationFix, fix: LocationFix): boolean {
   const seconds = calculateElapsedSeconds(origin, fix);
-  const pairSeconds = calculateElapsedSeconds(first, second);
-  const ratio = seconds / pairSeconds;
-  const predicted = {
-    lat: origin.lat + (second.lat - first.lat) * ratio,
-    lng: origin.lng + (second.lng - first.lng) * ratio,
-  };
+  const pairSeconds = calculateElapsedSeconds(...pair);
+  const predicted = predictPosition(pair, origin, fix.timeMs);
   // The velocity is the mean over pairSeconds, so it is already half of that time old at origin.
   const accelerationErrorM = (MAX_ACCELERATION_MPS2 * seconds * (seconds + pairSeconds)) / 2;
   const toleranceM = getAccuracyM(origin) + getAccuracyM(fix) + accelerationErrorM;
   return isReachable(origin, fix) && calculateDistanceM(predicted, fix) <= toleranceM;
 }
 
-function getLastPair(fixes: readonly LocationFix[]): FixPair | null {
+export function getLastPair(fixes: readonly LocationFix[]): FixPair | null {
   const [first, second] = fixes.slice(-2);
   return first && second ? [first, second] : null;
 }
@@ -143,7 +140,7 @@ export function measureClockJumpMs({ trusted }: OutlierFilter, fix: LocationFix)
   if (jumpMs < MIN_CLOCK_JUMP_MS || intervalMs > MAX_CLOCK_JUMP_INTERVAL_MS) return 0;
 
   const speedMps = Math.min(calculateSpeedMps(previous, last), fix.speedMps || Infinity);
-  const predicted = { lat: 2 * last.lat - previous.lat, lng: 2 * last.lng - previous.lng };
+  const predicted = predictPosition(trusted, last, last.timeMs + intervalMs);
   const isNextStep = calculateDistanceM(predicted, fix) <= calculateDistanceM(previous, last) / 2;
   return speedMps >= MIN_CLOCK_JUMP_SPEED_MPS && isNextStep ? jumpMs : 0;
 }

@@ -19,16 +19,19 @@ import {
   removeClockJump,
   type RideClock,
 } from "./rideClock";
+import { filterSparseSpikes } from "./sparseSpikeFilter";
 import { addPoint, convertToFigures, EMPTY_STATISTICS, type RideStatistics } from "./statistics";
 import type { RideFigures, RidePoint, RideState } from "./types";
 
 /** Finishing a shorter ride asks whether to discard it. */
 export const MIN_RIDE_DISTANCE_M = 100;
 
-/** The whole state of an active ride. It is stored as JSON: a change of shape needs a migration. */
+/** The whole state of an active ride. It is stored as JSON: a new required field needs a migration. */
 export interface RideSession {
   state: RideState;
   clock: RideClock;
+  /** A possible spike, which the next fix confirms or drops. */
+  suspectFix?: LocationFix;
   outliers: OutlierFilter;
   drift: DriftFilter;
   statistics: RideStatistics;
@@ -107,11 +110,28 @@ function splitAtJump(step: RideStep): void {
   else step.session.drift = createDriftFilter(startTimeMs);
 }
 
+function appendUnlessOutlier(step: RideStep, fix: LocationFix): void {
+  const { filter, isJump, passed } = filterOutliers(step.session.outliers, fix);
+  step.session.outliers = filter;
+  if (isJump) splitAtJump(step);
+  appendMovement(step, passed);
+}
+
+function appendFix(step: RideStep, fix: LocationFix): void {
+  const { session } = step;
+  const track = [...(session.outliers.trusted ?? []), ...session.outliers.candidates];
+  const { suspectFix, passed } = filterSparseSpikes(track, session.suspectFix, fix);
+  session.suspectFix = suspectFix;
+  for (const passedFix of passed) appendUnlessOutlier(step, passedFix);
+}
+
 function stopRecording(session: RideSession, state: RideState): RideStep {
   const step: RideStep = { session: { ...session, state }, points: [] };
   if (session.state === "recording") {
-    appendMovement(step, flushCandidates(session.outliers));
+    if (session.suspectFix) appendUnlessOutlier(step, session.suspectFix);
+    appendMovement(step, flushCandidates(step.session.outliers));
     closeSegment(step, getRideTimeMs(session.clock));
+    step.session.suspectFix = undefined;
     step.session.outliers = EMPTY_OUTLIER_FILTER;
   }
   return step;
@@ -147,13 +167,10 @@ export function addFixes(
     step.session.clock = clock;
     if (timeMs === null) continue;
 
-    const jumpMs = measureClockJumpMs(step.session.outliers, sanitizeFix(fix, timeMs));
+    const { outliers, suspectFix } = step.session;
+    const jumpMs = suspectFix ? 0 : measureClockJumpMs(outliers, sanitizeFix(fix, timeMs));
     if (jumpMs > 0) step.session.clock = removeClockJump(clock, jumpMs);
-
-    const result = filterOutliers(step.session.outliers, sanitizeFix(fix, timeMs - jumpMs));
-    step.session.outliers = result.filter;
-    if (result.isJump) splitAtJump(step);
-    appendMovement(step, result.passed);
+    appendFix(step, sanitizeFix(fix, timeMs - jumpMs));
   }
   return step;
 }
