@@ -8,12 +8,21 @@ from sqlalchemy.orm import Session
 
 from hairpin.accounts.models import User
 from hairpin.database import fetch_rows
+from hairpin.pagination import AnyRow
 from hairpin.photos.models import Photo
 from hairpin.photos.schemas import PhotoResponse, build_photo_response
 from hairpin.schemas import ApiModel
 
+# Select them from users, outer-joined to User.avatar.
+AUTHOR_COLUMNS = [
+    User.nickname,
+    Photo.id.label("avatar_id"),
+    Photo.width.label("avatar_width"),
+    Photo.height.label("avatar_height"),
+    Photo.url_key.label("avatar_url_key"),
+]
 SELECT_AUTHORS = (
-    select(User.id, User.nickname, Photo.id, Photo.width, Photo.height, Photo.url_key)
+    select(User.id, *AUTHOR_COLUMNS)
     .outerjoin(User.avatar)
     .where(User.id.in_(bindparam("user_ids")))
 )
@@ -32,11 +41,12 @@ def load_authors(
 ) -> dict[UUID | None, AuthorResponse]:
     """Load a page's authors in one query. `.get(author_id)` is None for a deleted account."""
     rows = fetch_rows(session, SELECT_AUTHORS, {"user_ids": list(set(user_ids) - {None})})
-    return {
-        user_id: AuthorResponse(
-            id=user_id,
-            nickname=nickname,
-            avatar=build_photo_response(photo_id, width, height, url_key) if photo_id else None,
-        )
-        for user_id, nickname, photo_id, width, height, url_key in rows
-    }
+    return {row.id: build_author(row.id, row) for row in rows}
+
+
+def build_author(user_id: UUID, row: AnyRow) -> AuthorResponse:
+    """`row` has AUTHOR_COLUMNS."""
+    avatar = row.avatar_id and build_photo_response(
+        row.avatar_id, row.avatar_width, row.avatar_height, row.avatar_url_key
+    )
+    return AuthorResponse(id=user_id, nickname=row.nickname, avatar=avatar)

@@ -1,17 +1,19 @@
-"""Reads posts as one viewer sees them. A page takes three queries: posts, authors and photos."""
+"""Reads posts as one viewer sees them. A page takes two queries: its posts and their photos."""
 
 from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, false, func, literal, select
+from sqlalchemy import ColumnElement, bindparam, case, exists, false, func, literal, select
 from sqlalchemy.orm import Session
 
-from hairpin.accounts.authors import load_authors
+from hairpin.accounts.authors import AUTHOR_COLUMNS, build_author
+from hairpin.accounts.models import User
 from hairpin.community.models import Comment, Post, PostPhoto, Reaction, ReactionType, SavedPost
 from hairpin.community.schemas import PostListQuery, PostResponse, ReactionCounts
 from hairpin.database import fetch_rows
 from hairpin.errors import NotFoundError
+from hairpin.moderation.content import build_unblocked_condition
 from hairpin.moderation.models import Block
 from hairpin.pagination import AnyRow, Page, PageQuery, PageResult, Paginator, RowSelect
 from hairpin.photos.links import load_photo_responses
@@ -35,8 +37,29 @@ POST_COLUMNS = [
     Post.edited_at,
 ]
 
+
+def _build_blocked_comment_count() -> ColumnElement[int]:
+    """Reads the shorter list, the post's comments or the viewer's blocks. Either can be long."""
+    is_viewers_block = Block.blocker_id == VIEWER_ID
+    block_count = select(func.count()).where(is_viewers_block).scalar_subquery()
+    count_comments = select(func.count()).where(
+        Comment.post_id == Post.id, Comment.build_public_condition()
+    )
+    by_comment = count_comments.where(~build_unblocked_condition(VIEWER_ID, Comment.author_id))
+    by_block = count_comments.where(is_viewers_block, Comment.author_id == Block.blocked_id)
+    return case(
+        (Post.comment_count == 0, 0),
+        (Post.comment_count <= block_count, by_comment.scalar_subquery()),
+        else_=by_block.scalar_subquery(),
+    )
+
+
 # The statements are built once, because building one costs as much as running it.
-SELECT_POSTS = join_post_ride(select(*POST_COLUMNS))
+SELECT_POSTS = join_post_ride(
+    select(*POST_COLUMNS, *AUTHOR_COLUMNS)
+    .outerjoin_from(Post, User, User.id == Post.author_id)
+    .outerjoin(User.avatar)
+)
 
 SELECT_FOR_GUEST: RowSelect = SELECT_POSTS.add_columns(
     literal(None).label("my_reactions"),
@@ -52,11 +75,7 @@ SELECT_FOR_RIDER: RowSelect = SELECT_POSTS.add_columns(
     .where(SavedPost.post_id == Post.id, SavedPost.user_id == VIEWER_ID)
     .correlate(Post)
     .label("is_saved"),
-    select(func.count())
-    .join_from(Block, Comment, Comment.author_id == Block.blocked_id)
-    .where(Block.blocker_id == VIEWER_ID, Comment.post_id == Post.id)
-    .where(Post.comment_count > 0, Comment.build_public_condition())
-    .label("blocked_comment_count"),
+    _build_blocked_comment_count().label("blocked_comment_count"),
 ).where(Post.build_visible_condition(VIEWER_ID))
 
 SAVED_POSTS = Paginator(
@@ -130,12 +149,11 @@ def build_post_page(session: Session, page: PageResult[AnyRow]) -> Page[PostResp
 
 
 def build_post_responses(session: Session, rows: Sequence[AnyRow]) -> list[PostResponse]:
-    authors = load_authors(session, user_ids=(row.author_id for row in rows))
     photos = load_photo_responses(session, PostPhoto, parent_ids=(row.id for row in rows))
     return [
         PostResponse(
             id=row.id,
-            author=authors.get(row.author_id),
+            author=build_author(row.author_id, row) if row.author_id else None,
             category=row.category,
             title=row.title,
             body=row.body,

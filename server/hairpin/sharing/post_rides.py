@@ -19,4 +19,11 @@ def join_post_ride(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ..
 
 
 def build_post_ride(row: Row[*tuple[Any, ...]]) -> PostRideResponse | None:
-    return None if row.show_route is None else PostRideResponse.model_validate(row)
+    if row.show_route is None:
+        return None
+    return PostRideResponse(
+        distance_km=row.distance_km,
+        moving_minutes=row.moving_minutes,
+        show_route=row.show_route,
+        thumbnail_route=row.thumbnail_route,
+    )

@@ -56,3 +56,16 @@ def test_blocked_riders_comments_leave_the_list_and_the_count(rider, other_rider
     assert list_ids(rider.client, f"/posts/{post_id}/comments") == [comment_id]
     assert get_post(rider.client, post_id)["commentCount"] == 1
     assert get_post(client, post_id)["commentCount"] == 2
+
+
+def test_comment_count_excludes_blocked_riders_when_blocks_outnumber_comments(
+    rider, other_rider, create_rider
+):
+    post_id = create_post(rider)
+    create_comment(other_rider, post_id)
+    create_comment(rider, post_id)
+
+    for blocked_rider in [other_rider, create_rider(), create_rider()]:
+        rider.client.put(f"/blocks/{blocked_rider.id}").raise_for_status()
+
+    assert get_post(rider.client, post_id)["commentCount"] == 1

@@ -68,7 +68,7 @@ def test_feed_reads_no_ride_table(app, rider, client):
     list_ids(client, "/posts")
     event.remove(app.state.database.engine, "before_cursor_execute", record_statement)
 
-    assert len(statements) == 3
+    assert len(statements) == 2
     assert not [text for text in statements if " rides" in text or "track_chunks" in text]
 
 
