@@ -1,4 +1,4 @@
-"""Converts every exception to the one error body."""
+"""Converts every exception to the one error body, or for a browser to a page."""
 
 import logging
 from collections.abc import Mapping, Sequence
@@ -6,7 +6,7 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from pymysql.constants import CR, ER
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -15,6 +15,7 @@ from starlette.exceptions import HTTPException
 from hairpin import errors
 from hairpin.errors import ApiError, FieldErrorCode
 from hairpin.limits.requests import MAX_REPORTED_FIELD_ERRORS
+from hairpin.pages.error_page import is_browser_navigation, render_error_page
 from hairpin.schemas import ErrorResponse, normalize_single_line_text
 
 logger = logging.getLogger(__name__)
@@ -110,12 +111,14 @@ def _is_transient_database_failure(exception: Exception) -> bool:
     return isinstance(exception, PoolTimeoutError)
 
 
-async def _handle_exception(request: Request, exception: Exception) -> JSONResponse:
+async def _handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
+    if is_browser_navigation(request):
+        return render_error_page(request, error)
     return JSONResponse(build_error_body(error), error.status_code, error.headers)
 
 
-async def _handle_database_exception(request: Request, exception: Exception) -> JSONResponse:
+async def _handle_database_exception(request: Request, exception: Exception) -> Response:
     if not _is_transient_database_failure(exception):
         raise exception
     logger.warning("Database unavailable: %s", type(exception).__name__)

@@ -2,6 +2,7 @@ import type { Schemas } from "@/api/client";
 import { LIMITS } from "@/api/generated/limits";
 import { buildOverview } from "@/features/rides/buildOverview";
 
+import { TEST_USER } from "./accounts";
 import { createApiError, type FakeApi, type FakeRequest } from "./FakeApi";
 import { installFakeStatistics } from "./fakeStatistics";
 import { buildVehicle, installFakeVehicles } from "./fakeVehicles";
@@ -23,6 +24,7 @@ export interface StoredRide {
 export function createServerRide(overrides: Partial<RideDetail> = {}): RideDetail {
   return {
     id: "00000000-0000-4000-8000-00000000a001",
+    ownerId: TEST_USER.id,
     vehicleId: null,
     vehicleName: "Yamaha MT-07",
     state: "finished",

@@ -8,6 +8,7 @@ export const TEST_USER: CurrentUser = {
   phoneNumber: null,
   region: null,
   avatar: null,
+  avatarUrl: null,
   createdAt: "2026-03-01T00:00:00Z",
 };
 

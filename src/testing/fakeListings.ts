@@ -9,6 +9,7 @@ import { createServerPhoto } from "./fakePhotos";
 export const OWN_LISTING_FIELDS = { sellerId: TEST_USER.id, seller: TEST_USER };
 
 export function buildListing(overrides: Partial<Listing> = {}): Listing {
+  const { photos = [createServerPhoto("cover")] } = overrides;
   return {
     id: randomUUID(),
     sellerId: OTHER_ACCOUNT_ID,
@@ -23,7 +24,9 @@ export function buildListing(overrides: Partial<Listing> = {}): Listing {
     mileageKm: 18_200,
     priceKrw: 7_400_000,
     region: "seoul",
-    photos: [createServerPhoto("cover")],
+    status: "active",
+    photoIds: photos.map((photo) => photo.id),
+    photos,
     accidentDeclaration: "none",
     accidentHistory: "",
     maintenanceNotes: "",

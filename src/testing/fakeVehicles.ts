@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import type { Schemas } from "@/api/client";
 
+import { TEST_USER } from "./accounts";
 import { createApiError, type FakeApi, type FakeRequest } from "./FakeApi";
 import { createServerPhoto } from "./fakePhotos";
 
@@ -12,6 +13,7 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   const { brand = "Yamaha", model = "MT-07" } = overrides;
   return {
     id: randomUUID(),
+    ownerId: TEST_USER.id,
     kind: "owned",
     name: `${brand} ${model}`,
     brand,

@@ -36,6 +36,10 @@ class User(Base):
     suspended_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
+    @property
+    def avatar_url(self) -> str | None:
+        return self.avatar.url if self.avatar else None
+
 
 class AccountTombstone(Base):
     """Tells a phone that still holds a deleted account's data to erase it."""

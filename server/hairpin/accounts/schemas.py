@@ -21,6 +21,7 @@ class UserResponse(ApiModel):
     phone_number: str | None
     region: Region | None
     avatar: PhotoResponse | None
+    avatar_url: str | None
     created_at: datetime
 
 

@@ -112,6 +112,8 @@ def list_members(session: Session, *, crew_id: UUID, viewer_id: UUID) -> list[Me
     riders = load_authors(session, user_ids=(row.user_id for row in rows))
     return [
         MemberResponse(
+            crew_id=crew_id,
+            user_id=user_id,
             rider=riders[user_id],
             role="leader" if user_id == crew.leader_id else "member",
             joined_at=joined_at,

@@ -137,7 +137,9 @@ def build_detail_response(
     ).all()
     riders = load_authors(session, user_ids=(answer.user_id for answer in answers))
     attendees = [
-        AttendeeResponse(rider=riders[user_id], status=status)
+        AttendeeResponse(
+            schedule_id=schedule.id, user_id=user_id, rider=riders[user_id], status=status
+        )
         for user_id, status in answers
         # The account may have been deleted between the two queries.
         if user_id in riders

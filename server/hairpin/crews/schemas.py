@@ -42,7 +42,7 @@ class CreateCrewRequest(CrewFields):
 
 
 class CrewSearchQuery(PageQuery):
-    q: Annotated[SingleLineText, Field(max_length=200)] = ""
+    q: Annotated[SingleLineText, Field(max_length=limits.MAX_CREW_SEARCH_LENGTH)] = ""
     region: Region | None = None
     style: CrewStyle | None = None
 
@@ -63,6 +63,8 @@ class TransferLeadershipRequest(ApiModel):
 
 
 class MemberResponse(ApiModel):
+    crew_id: UUID
+    user_id: UUID
     rider: AuthorResponse
     role: Literal["leader", "member"]
     joined_at: datetime
@@ -120,6 +122,8 @@ class ScheduleResponse(ApiModel):
 
 
 class AttendeeResponse(ApiModel):
+    schedule_id: UUID
+    user_id: UUID
     rider: AuthorResponse
     status: AttendanceStatus
 

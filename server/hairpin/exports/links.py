@@ -11,7 +11,7 @@ from hairpin.accounts.access_tokens import ALGORITHM, AccessClaims
 from hairpin.clock import get_current_time
 from hairpin.config import Settings
 from hairpin.exports.errors import ExportLinkExpiredError
-from hairpin.exports.schemas import ExportLinkResponse
+from hairpin.exports.schemas import CreateExportRequest, ExportLinkResponse
 from hairpin.limits.exports import EXPORT_LINK_LIFETIME_SECONDS
 
 
@@ -22,7 +22,7 @@ class ExportGrant:
 
 
 def create_link(
-    settings: Settings, *, path: str, claims: AccessClaims, time_zone: str
+    settings: Settings, *, path: str, claims: AccessClaims, request: CreateExportRequest
 ) -> ExportLinkResponse:
     """The token's audience is `path`, so it opens no other download and is no access token."""
     expires_at = get_current_time() + timedelta(seconds=EXPORT_LINK_LIFETIME_SECONDS)
@@ -31,10 +31,11 @@ def create_link(
         "sid": str(claims.auth_session_id),
         "aud": path,
         "exp": expires_at,
-        "zone": time_zone,
+        "zone": request.time_zone,
     }
     token = jwt.encode(payload, _load_signing_key(settings), ALGORITHM)
-    return ExportLinkResponse(url=f"{path}?token={token}", expires_at=expires_at)
+    url = f"{path}?language={request.language}&token={token}"
+    return ExportLinkResponse(url=url, expires_at=expires_at)
 
 
 def decode_token(settings: Settings, *, path: str, token: str) -> ExportGrant:

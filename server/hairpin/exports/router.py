@@ -53,7 +53,7 @@ def create_ride_export_link(
     if not get_ride(session, owner_id=user.id, ride_id=ride_id).is_upload_complete:
         raise RideNotUploadedError
     path = RIDE_PATH.format(id=ride_id)
-    return create_link(settings, path=path, claims=claims, time_zone=body.time_zone)
+    return create_link(settings, path=path, claims=claims, request=body)
 
 
 @router.get(
@@ -90,7 +90,7 @@ def create_account_export_link(
     rate_limiter: RateLimiterDep,
 ) -> ExportLinkResponse:
     rate_limiter.consume(ACCOUNT_EXPORT_LINK_RATE, user.id)
-    return create_link(settings, path=ACCOUNT_PATH, claims=claims, time_zone=body.time_zone)
+    return create_link(settings, path=ACCOUNT_PATH, claims=claims, request=body)
 
 
 @router.get(

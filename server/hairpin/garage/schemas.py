@@ -62,6 +62,7 @@ class VehicleResponse(ApiModel):
     """name, brand and model are the catalogue model's or else the manual ones."""
 
     id: UUID
+    owner_id: UUID
     kind: VehicleKind
     name: str
     brand: str

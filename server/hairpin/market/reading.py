@@ -48,13 +48,15 @@ def get_listing(session: Session, *, viewer_id: UUID | None, listing_id: UUID) -
     seller = row and load_authors(session, user_ids=[row.seller_id]).get(row.seller_id)
     if not row or not seller:
         raise NotFoundError(f"The listing {listing_id} does not exist.")
+    photos = list_photos(session, ListingPhoto, parent_id=row.id)
     return ListingResponse.model_validate(
         {
             **row._asdict(),
             "seller": seller,
             "vehicle_id": row.vehicle_id if row.seller_id == viewer_id else None,
             "catalog_model": row.model_id and session.get(CatalogModel, row.model_id),
-            "photos": list_photos(session, ListingPhoto, parent_id=row.id),
+            "photo_ids": [photo.id for photo in photos],
+            "photos": photos,
         }
     )
 

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
@@ -122,6 +122,8 @@ class ListingResponse(ListingFields):
     model_id: UUID | None
     catalog_model: ModelResponse | None
     vehicle_id: UUID | None = Field(description="Null for everyone but the seller.")
+    status: Literal["active"] = Field(default="active", description="A deleted listing is a 404.")
+    photo_ids: list[UUID]
     photos: list[PhotoResponse]
     accident_history: str
     maintenance_notes: str

@@ -1,4 +1,4 @@
-"""The HTML pages that the app stores require. They use no script and no cookie."""
+"""The server's HTML pages, which use no script and no cookie."""
 
 from http import HTTPStatus
 from pathlib import Path

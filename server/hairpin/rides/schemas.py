@@ -123,6 +123,7 @@ class PointListResponse(ApiModel):
 
 class RideResponse(ApiModel):
     id: UUID
+    owner_id: UUID
     vehicle_id: UUID | None
     vehicle_name: str
     state: RideState

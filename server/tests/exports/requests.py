@@ -1,9 +1,9 @@
-def post_link(rider, path="/exports/account"):
-    return rider.client.post(path, json={"timeZone": "Asia/Seoul"})
+def post_link(rider, path="/exports/account", **fields):
+    return rider.client.post(path, json={"timeZone": "Asia/Seoul"} | fields)
 
 
-def create_link(rider, path="/exports/account"):
-    return post_link(rider, path).raise_for_status().json()["url"]
+def create_link(rider, path="/exports/account", **fields):
+    return post_link(rider, path, **fields).raise_for_status().json()["url"]
 
 
 def download_ride(rider, client, ride_id):

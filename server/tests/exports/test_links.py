@@ -44,7 +44,7 @@ def test_link_ends_with_the_account(session, rider, client, path):
 
 
 def test_token_opens_only_its_own_path(rider, client):
-    token = create_link(rider, f"/exports/rides/{upload_ride(rider)}").partition("=")[2]
+    token = create_link(rider, f"/exports/rides/{upload_ride(rider)}").partition("token=")[2]
 
     assert client.get("/exports/account", params={"token": token}).status_code == 410
     assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401

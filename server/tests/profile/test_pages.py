@@ -28,7 +28,7 @@ def test_page_names_the_operator(client, settings, path, language):
     assert settings.operator_contact in html
 
 
-@pytest.mark.parametrize("section", ["pages", "deletion", "errors"])
+@pytest.mark.parametrize("section", ["pages", "deletion", "errors", "error_pages"])
 def test_languages_have_the_same_texts(section):
     english, korean = load_texts("pages.en.toml"), load_texts("pages.ko.toml")
 

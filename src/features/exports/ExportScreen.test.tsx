@@ -15,6 +15,16 @@ it("opens the link in the browser", async () => {
   expect(services.openUrl).toHaveBeenCalledWith(FAKE_API_URL + url);
 });
 
+it("asks for a link in the rider's language", async () => {
+  const { api } = await renderWithRides(<ExportScreen />);
+  api.handle("post", "/exports/account", () => ({ url: "/", expiresAt: new Date().toISOString() }));
+  pressButton("Download zip");
+  await screen.findByText("The download opened in your browser.");
+  expect(api.listRequests("post", "/exports/account")).toMatchObject([
+    { body: { language: "en" } },
+  ]);
+});
+
 it("explains a refusal and opens nothing", async () => {
   const { api, services } = await renderWithRides(<ExportScreen />);
   api.handle("post", "/exports/account", () => Promise.reject(createApiError(429, "rate_limited")));

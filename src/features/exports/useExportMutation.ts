@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useServices } from "@/services/ServicesContext";
 import { getTimeZone } from "@/utils/getTimeZone";
 
@@ -9,10 +10,11 @@ import { getTimeZone } from "@/utils/getTimeZone";
 export function useExportMutation(rideId?: string): UseMutationResult<void, Error, void> {
   const api = useApi();
   const { apiUrl, openUrl } = useServices();
+  const language = useLanguage();
 
   return useMutation({
     async mutationFn() {
-      const body = { timeZone: getTimeZone() };
+      const body = { timeZone: getTimeZone(), language };
       const { url } = await readData(
         rideId === undefined
           ? api.POST("/exports/account", { body })

@@ -6,6 +6,7 @@ import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./upload
 function convertLocalRide(ride: FinishedLocalRide): ServerRideDetail {
   return {
     id: ride.id,
+    ownerId: ride.ownerId,
     vehicleId: ride.vehicleId,
     vehicleName: ride.vehicleName,
     state: "finished",

@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>{{ texts.pages[page] }} · Hairpin</title>
+    <title>{% block title %}{{ texts.pages[page] }}{% endblock %} · Hairpin</title>
     <style>
       {% include "style.css" %}
     </style>
@@ -16,15 +16,19 @@
         <circle cx="35.5" cy="13" r="2.6" fill="#9184d9" />
       </svg>
       <strong>Hairpin</strong>
+      {% block language_link %}
       <a href="?language={{ texts.other_language.code }}" lang="{{ texts.other_language.code }}">{{ texts.other_language.name }}</a>
+      {% endblock %}
     </header>
     <main>{% block content %}{% endblock %}</main>
     <footer>
+      {% block page_links %}
       <nav>
         {% for path, title in texts.pages.items() %}
         <a href="{{ path }}?language={{ language }}">{{ title }}</a>
         {% endfor %}
       </nav>
+      {% endblock %}
       <p>{{ operator_name }} · {{ operator_contact }}</p>
     </footer>
   </body>
