@@ -1,7 +1,7 @@
-"""Two worker processes that share MySQL and the Redis at REDIS_URL: `npm run test:workers`."""
+"""Two worker processes that share MySQL and a Redis of their own: `npm run test:workers`."""
 
-import os
 import socket
+from contextlib import contextmanager
 
 import httpx
 import pytest
@@ -9,14 +9,25 @@ import pytest
 from tests.crews.factories import build_schedule_fields, create_crew, list_messages
 from tests.crews.sockets import connect_socket, wait_until  # noqa: F401 - a fixture
 from tests.worker_process import WorkerProcess
+from tests.workers.redis_process import RedisProcess
+
+# python-socketio waits up to 60 s between attempts to subscribe.
+SUBSCRIPTION_TIMEOUT_SECONDS = 90
 
 
 @pytest.fixture(scope="module")
-def worker_urls(settings):
-    redis_url = os.environ.get("REDIS_URL") or pytest.fail("REDIS_URL must be set", pytrace=False)
+def redis_process(tmp_path_factory):
+    process = RedisProcess(tmp_path_factory.mktemp("redis"))
+    process.start()
+    yield process
+    process.kill()
+
+
+@pytest.fixture(scope="module")
+def worker_urls(settings, redis_process):
     with (
-        WorkerProcess(settings, REDIS_URL=redis_url) as first,
-        WorkerProcess(settings, REDIS_URL=redis_url) as second,
+        WorkerProcess(settings, REDIS_URL=redis_process.url) as first,
+        WorkerProcess(settings, REDIS_URL=redis_process.url) as second,
     ):
         yield first.url, second.url
 
@@ -44,11 +55,29 @@ def request_first_worker(worker_urls):
         ).raise_for_status()
 
 
-def test_messages_cross_workers_in_both_directions(
-    worker_urls, join_board, crew_id, rider, other_rider
-):
+@pytest.fixture
+def clients(worker_urls, redis_process, join_board, rider, other_rider):
+    """One member on each worker."""
     clients = [join_board(worker_urls[0], rider), join_board(worker_urls[1], other_rider)]
+    wait_for_subscriptions(redis_process)
+    return clients
 
+
+def wait_for_subscriptions(redis_process):
+    wait_until(lambda: redis_process.count_subscribers() == 2, SUBSCRIPTION_TIMEOUT_SECONDS)
+
+
+@contextmanager
+def interrupt_redis(redis_process):
+    redis_process.kill()
+    try:
+        yield
+    finally:
+        redis_process.start()
+    wait_for_subscriptions(redis_process)
+
+
+def test_messages_cross_workers_in_both_directions(clients, crew_id):
     for index in range(10):
         clients[index % 2].send(crew_id, str(index))
 
@@ -94,6 +123,32 @@ def test_delivery_stops_on_the_other_worker(
     wait_until(current.list_texts)
     current.flush_events()
     assert former.list_texts() == []
+
+
+@pytest.mark.parametrize("outage_message_count", [0, 2])
+def test_open_sockets_receive_messages_after_redis_restarts(
+    clients, redis_process, crew_id, outage_message_count
+):
+    # Each worker then holds a publishing connection that the restart breaks.
+    for client in clients:
+        client.send(crew_id, "before")
+    with interrupt_redis(redis_process):
+        for client in clients[:outage_message_count]:
+            client.send(crew_id, "during")
+
+    for client in clients:
+        client.send(crew_id, "after")
+
+    wait_until(lambda: all(client.list_texts().count("after") == 2 for client in clients))
+
+
+def test_message_sent_while_redis_is_down_shows_in_last_seq(clients, redis_process, crew_id):
+    sender, receiver = clients
+
+    with interrupt_redis(redis_process):
+        message = sender.send(crew_id, "during")
+
+        assert receiver.join(crew_id)["lastSeq"] == message["seq"]
 
 
 def test_worker_without_redis_stores_and_delivers_locally(
