@@ -7,7 +7,7 @@ import { useIsOnline } from "@/api/connectivity";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { MapMarker } from "@/services/map";
 import { useServices } from "@/services/ServicesContext";
-import { OVERLAID_ROUTE_STROKES, ROUTE_STROKES } from "@/theme/routeStyle";
+import { OVERLAID_ROUTE_STROKES, ROUTE_MARKERS, ROUTE_STROKES } from "@/theme/routeStyle";
 import { colors, spacing } from "@/theme/tokens";
 import {
   calculateMetersPerPoint,
@@ -23,7 +23,7 @@ import { DotGrid } from "./DotGrid";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { RouteLayer } from "./RouteLayer";
-import { ScaleBar } from "./ScaleBar";
+import { SCALE_BAR_TOP, ScaleBar } from "./ScaleBar";
 import { Text } from "./Text";
 
 interface RouteMapProps {
@@ -52,6 +52,8 @@ interface RouteMapProps {
 
 const FOLLOW_ZOOM = 14;
 const FIT_PADDING = 32;
+/** Added to the bottom padding, so that a marker stays above the scale bar. */
+const SCALE_BAR_INSET = SCALE_BAR_TOP + 2 * ROUTE_MARKERS.start.radius - FIT_PADDING;
 
 function fitCameraToView(route: Route, size: Size, insets: MapInsets): MapCamera | null {
   return fitCamera(route, {
@@ -83,7 +85,7 @@ export function RouteMap({
   const isFollowing = mode === "follow";
   // Tiles may be missing offline. A live ride keeps its map, so that weak signal causes no flicker.
   const hasTiles = MapView !== null && (isOnline || isFollowing);
-  const insets = { top: topInset, bottom: bottomInset };
+  const insets = { top: topInset, bottom: bottomInset + (hasTiles ? 0 : SCALE_BAR_INSET) };
   const segments = useMemo(() => route.filter((segment) => segment.length > 0), [route]);
   const start = segments[0]?.[0];
   const end = position ?? segments.at(-1)?.at(-1);
@@ -121,7 +123,7 @@ export function RouteMap({
         />
       );
     }
-    const origin = { x: viewSize.width / 2, y: (topInset + viewSize.height - bottomInset) / 2 };
+    const origin = { x: viewSize.width / 2, y: (topInset + viewSize.height - insets.bottom) / 2 };
     return (
       <>
         <DotGrid {...viewSize} />

@@ -7,6 +7,8 @@ import { formatNumber } from "@/utils/formatNumber";
 import { Text } from "./Text";
 
 const MAX_WIDTH = 80;
+/** From the map's bottom inset to the top of the label at its largest text size. */
+export const SCALE_BAR_TOP = 36;
 
 interface ScaleBarProps {
   metersPerPoint: number;
@@ -19,7 +21,7 @@ export function ScaleBar({ metersPerPoint, bottomInset }: ScaleBarProps): ReactE
   const lengthM = magnitude * ([5, 2].find((step) => step * magnitude <= maxLengthM) ?? 1);
   return (
     <View aria-hidden style={[styles.container, { bottom: bottomInset + spacing.md }]}>
-      <Text variant="small" tabular>
+      <Text variant="small" tabular maxFontSizeMultiplier={1.3}>
         {lengthM < 1000 ? `${lengthM} m` : `${formatNumber(lengthM / 1000)} km`}
       </Text>
       <View style={[styles.bar, { width: lengthM / metersPerPoint }]} />
