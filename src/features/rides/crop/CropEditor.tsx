@@ -1,30 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { createStore, useStore, type StoreApi } from "zustand";
 
 import { useIsOnline } from "@/api/connectivity";
 import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
-import { Figure } from "@/components/Figure";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { showToast } from "@/components/showToast";
 import { calculateFigures } from "@/features/recording/rules/statistics";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useThrottledValue } from "@/hooks/useThrottledValue";
 import { spacing } from "@/theme/tokens";
-import { formatStopwatch } from "@/utils/formatDuration";
-import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
 
 import type { RideDetail } from "../types";
 import { useRideTitle } from "../useRideTitle";
+import { CropFigures } from "./CropFigures";
 import { CropMap } from "./CropMap";
 import { CropRangeCard } from "./CropRangeCard";
 import { calculateRangeFigures, type IndexedTrack, type PointRange } from "./indexedTrack";
 import { useCropMutation } from "./queries";
 
-/** At the default text size, the width that a long ride's three figures need in one row. */
-const MIN_MEDIUM_FIGURES_WIDTH = 340;
+/** Redrawing the route costs more than the rest of a drag's frame. */
+const MAP_UPDATE_INTERVAL_MS = 100;
 
 interface Props {
   ride: RideDetail;
@@ -41,19 +41,16 @@ export function CropEditor({ ride, track }: Props): ReactElement {
   const getTitle = useRideTitle();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const figureSize = width / fontScale < MIN_MEDIUM_FIGURES_WIDTH ? "small" : "medium";
   const mutation = useCropMutation(ride.id);
 
   const wholeRange = { first: 0, last: track.points.length - 1 };
   const savedRange = ride.crop
     ? { first: ride.crop.fromSeq, last: ride.crop.stopSeq - 1 }
     : wholeRange;
-  const [range, setRange] = useState(savedRange);
-  const mapRange = useDeferredValue(range);
-  const isChanged = !isSameRange(range, savedRange);
+  // A store, so that a drag renders only CropControls.
+  const [rangeStore] = useState(() => createStore<PointRange>(() => savedRange));
+  const isChanged = useStore(rangeStore, (range) => !isSameRange(range, savedRange));
   const { allowLeave } = useDiscardPrompt(isChanged);
-  const figures = calculateRangeFigures(track, range);
 
   function saveRange({ first, last }: PointRange): void {
     const isWhole = isSameRange({ first, last }, wholeRange);
@@ -88,7 +85,7 @@ export function CropEditor({ ride, track }: Props): ReactElement {
           label={t("rides.crop.save")}
           disabled={!isChanged || !isOnline}
           loading={mutation.isPending}
-          onPress={() => saveRange(range)}
+          onPress={() => saveRange(rangeStore.getState())}
         />
       )}
     </>
@@ -96,29 +93,8 @@ export function CropEditor({ ride, track }: Props): ReactElement {
 
   return (
     <Screen title={t("rides.crop.title")} subtitle={getTitle(ride)} padded={false} footer={footer}>
-      <CropMap points={track.points} range={mapRange} />
-      <View style={styles.content}>
-        <View style={styles.figures}>
-          <Figure
-            size={figureSize}
-            label={t("rides.crop.distance")}
-            value={formatDistanceKm(figures.distanceM)}
-            unit={t("common.units.km")}
-            testID="crop-distance"
-          />
-          <Figure
-            size={figureSize}
-            label={t("rides.detail.movingTime")}
-            value={formatStopwatch(figures.movingSeconds)}
-          />
-          <Figure
-            size={figureSize}
-            label={t("rides.detail.maxSpeed")}
-            value={formatSpeedKmh(figures.maxSpeedKmh)}
-            unit={t("common.units.kmh")}
-          />
-        </View>
-        <CropRangeCard track={track} range={range} onChange={setRange} />
+      <CropControls track={track} rangeStore={rangeStore} />
+      <View style={styles.notices}>
         <Notice plain icon="gesture-swipe-horizontal" message={t("rides.crop.instruction")} />
         <Notice plain icon="restore" message={t("rides.crop.effects")} />
       </View>
@@ -126,8 +102,27 @@ export function CropEditor({ ride, track }: Props): ReactElement {
   );
 }
 
+interface ControlsProps {
+  track: IndexedTrack;
+  rangeStore: StoreApi<PointRange>;
+}
+
+function CropControls({ track, rangeStore }: ControlsProps): ReactElement {
+  const range = useStore(rangeStore);
+  const mapRange = useThrottledValue(range, MAP_UPDATE_INTERVAL_MS);
+
+  return (
+    <>
+      <CropMap points={track.points} range={mapRange} />
+      <View style={styles.controls}>
+        <CropFigures figures={calculateRangeFigures(track, range)} />
+        <CropRangeCard track={track} range={range} onChange={rangeStore.setState} />
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
-  // No wrapping, which would move the handles under the thumb when a figure gains a digit.
-  figures: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  notices: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -54,6 +55,7 @@ interface UnavailableScreenProps extends Pick<ComponentProps<typeof EmptyView>, 
 
 function UnavailableScreen({ reason, icon }: UnavailableScreenProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen title={t("rides.crop.title")}>
       <EmptyView
@@ -61,6 +63,7 @@ function UnavailableScreen({ reason, icon }: UnavailableScreenProps): ReactEleme
         icon={icon}
         title={t(`rides.crop.${reason}.title`)}
         message={t(`rides.crop.${reason}.message`)}
+        action={{ label: t("common.goBack"), onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

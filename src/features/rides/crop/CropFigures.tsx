@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Figure } from "@/components/Figure";
+import type { RideFigures } from "@/features/recording/rules/types";
+import { spacing } from "@/theme/tokens";
+import { formatStopwatch } from "@/utils/formatDuration";
+import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
+
+/** At the default text size, the width that a long ride's three figures need in one row. */
+const MIN_MEDIUM_FIGURES_WIDTH = 340;
+
+export function CropFigures({ figures }: { figures: RideFigures }): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const size = width / fontScale < MIN_MEDIUM_FIGURES_WIDTH ? "small" : "medium";
+
+  return (
+    <View style={styles.figures}>
+      <Figure
+        size={size}
+        label={t("rides.crop.distance")}
+        value={formatDistanceKm(figures.distanceM)}
+        unit={t("common.units.km")}
+        testID="crop-distance"
+      />
+      <Figure
+        size={size}
+        label={t("rides.detail.movingTime")}
+        value={formatStopwatch(figures.movingSeconds)}
+      />
+      <Figure
+        size={size}
+        label={t("rides.detail.maxSpeed")}
+        value={formatSpeedKmh(figures.maxSpeedKmh)}
+        unit={t("common.units.kmh")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // No wrapping, which would move the handles under the thumb when a figure gains a digit.
+  figures: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+});
