@@ -2,6 +2,7 @@ import { readData } from "@/api/client";
 
 import { holdPosition, setLocation, travelDistance } from "../support/location";
 import { createRider, signInRider } from "../support/riders";
+import { failRequests } from "../support/rides";
 import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
 
@@ -65,4 +66,24 @@ test("Home while it loads", async ({ phone, page, rider, t, saveScreenshot }) =>
   await phone.launch(rider);
   await expect(page.getByRole("tab", { name: t("home.tab") })).toBeVisible();
   await saveScreenshot("home-loading");
+});
+
+test("Home when the server fails", async ({ phone, page, rider, t, saveScreenshot }) => {
+  await failRequests(page, /\/(rides|statistics|vehicles)(\?|$)/, 500, "internal_error");
+  await phone.launch(rider);
+  await expect(phone.getText(t("statistics.loadFailed"))).toBeVisible();
+  await saveScreenshot("home-failed");
+});
+
+test("a launch that fails", async ({ phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
+  await expect(phone.getText(t("garage.start.emptyTitle"))).toBeVisible();
+  await phone.setDeviceState("storage", { isFull: true });
+  await phone.restart();
+  await expect(phone.getText(t("common.crashTitle"))).toBeVisible();
+  await saveScreenshot("crash");
+
+  await phone.setDeviceState("storage", { isFull: false });
+  await phone.pressButton(t("common.retry"));
+  await expect(phone.getText(t("garage.start.emptyTitle"))).toBeVisible();
 });

@@ -65,3 +65,37 @@ test("session that ends during a ride", async ({ phone, rider, t, saveScreenshot
   await phone.pressButton(t("recording.returnToRide"));
   await expect(phone.getButton(t("recording.resume"))).toBeVisible();
 });
+
+test("the ride screen without a bike", async ({ phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
+  await expect(phone.getText(t("garage.start.emptyTitle"))).toBeVisible();
+  await phone.setDeviceState("links", { url: "hairpin://ride" });
+  await expect(phone.getText(t("recording.ready.noVehicleTitle"))).toBeVisible();
+  await saveScreenshot("ride-ready-no-vehicle");
+});
+
+test("faults during a ride", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider);
+  await phone.launch(rider);
+  await holdPosition(phone);
+  await phone.pressButton(t("recording.start"));
+  await travelDistance(phone, 600);
+
+  await phone.setDeviceState("storage", { isFull: true });
+  await expect(phone.getText(t("recording.writeError.title"))).toBeVisible();
+  await saveScreenshot("ride-write-failed");
+  await phone.pressButton(t("recording.minimize"));
+  await saveScreenshot("ride-write-failed-bar");
+  await phone.pressButton(t("recording.returnToRide"));
+  await phone.pressButton(t("recording.pause"));
+  await expect(phone.getText(t("recording.failures.change"))).toBeVisible();
+  await saveScreenshot("ride-pause-failed");
+
+  await phone.setDeviceState("storage", { isFull: false });
+  await expect(phone.page.getByText(t("recording.writeError.title"))).toHaveCount(0);
+  await phone.restart();
+  await phone.pressButton(t("recording.returnToRide"));
+  await setLocation(phone, { access: "denied" });
+  await expect(phone.getButton(t("recording.resume"))).toBeVisible();
+  await saveScreenshot("ride-location-lost");
+});

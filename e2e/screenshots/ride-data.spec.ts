@@ -1,4 +1,4 @@
-import { holdPosition, travelDistance } from "../support/location";
+import { holdPosition, setLocation, travelDistance } from "../support/location";
 import {
   dragHandle,
   failRequests,
@@ -64,6 +64,30 @@ test("statistics", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("statistics-failed");
 });
 
+test("statistics of a new rider", async ({ phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
+  await phone.pressButton(new RegExp(`^${t("statistics.title")},`));
+  await expect(phone.getText(t("statistics.empty.currentTitle"))).toBeVisible();
+  await saveScreenshot("statistics-new-rider");
+});
+
+test("a ride without a route", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider, {
+    manualBrand: "Harley-Davidson",
+    manualModel: "CVO Road Glide Limited Anniversary Edition",
+  });
+  await phone.launch(rider);
+  await setLocation(phone, { signal: "tunnel" });
+  await phone.pressButton(t("recording.start"));
+  await finishRide(phone, [t("recording.finish"), t("recording.finishSheet.save")]);
+  await expect(phone.getText(t("uploads.uploaded"))).toBeVisible();
+  await saveScreenshot("ride-no-route");
+
+  await selectRideAction(phone, t("rides.crop.title"), t("common.more"));
+  await expect(phone.getText(t("rides.crop.noRoute.title"))).toBeVisible();
+  await saveScreenshot("crop-nothing");
+});
+
 test("crop and export", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider);
   await uploadRide(rider, { vehicle, startedAt: NOW, durationSeconds: 1900, title: TITLE });
@@ -75,7 +99,16 @@ test("crop and export", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.setOffline(true);
   await selectAction(t("rides.crop.title"));
   await saveScreenshot("crop-offline");
+  await phone.page.route(/\/points\?/, () => undefined);
   await phone.setOffline(false);
+  await saveScreenshot("crop-loading");
+  await phone.pressButton(t("common.back"));
+  await failRequests(phone.page, /\/points\?/, 500, "internal_error");
+  await selectAction(t("rides.crop.title"));
+  await expect(phone.getText(t("rides.detail.loadFailed"))).toBeVisible();
+  await saveScreenshot("crop-load-failed");
+  await phone.page.unrouteAll();
+  await phone.pressButton(t("common.retry"));
   await dragHandle(phone, t("rides.crop.last.label"), -70);
   await dragHandle(phone, t("rides.crop.first.label"), 30);
   await saveScreenshot("crop");
@@ -95,6 +128,11 @@ test("crop and export", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("profile.open"));
   await phone.pressButton(t("exports.title"));
   await saveScreenshot("export");
+  await failRequests(phone.page, /\/exports\/account$/, 429, "rate_limited");
+  await phone.pressButton(t("exports.download"));
+  await expect(phone.page.getByRole("alert")).toBeVisible();
+  await saveScreenshot("export-failed");
+  await phone.page.unrouteAll();
   await phone.pressButton(t("exports.download"));
   await expect(phone.getText(t("exports.opened"))).toBeVisible();
   await saveScreenshot("export-opened");

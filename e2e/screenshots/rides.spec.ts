@@ -69,6 +69,7 @@ test("uploaded rides", async ({ phone, rider, t, saveScreenshot }) => {
 
 test("a ride that waits and is refused", async ({ phone, rider, t, saveScreenshot }) => {
   await createVehicle(rider, { mileageKm: 0 });
+  await createVehicle(rider, { manualBrand: "Honda", manualModel: "PCX 125" });
   await phone.launch(rider);
   await expect(phone.getButton(t("recording.start"))).toBeVisible();
   await phone.setOffline(true);
@@ -92,6 +93,11 @@ test("a ride that waits and is refused", async ({ phone, rider, t, saveScreensho
   await phone.page.unrouteAll();
   await phone.pressButton(t("rides.refusal.saveAsNew"));
   await expect(phone.getText(t("uploads.uploaded"))).toBeVisible();
+
+  await phone.pressButton(t("common.back"));
+  await phone.pressButton("Honda PCX 125");
+  await expect(phone.getText(t("rides.list.emptyVehicleTitle"))).toBeVisible();
+  await saveScreenshot("rides-list-empty-vehicle");
 });
 
 test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) => {
@@ -127,18 +133,46 @@ test("rides that cannot be shown", async ({ phone, rider, t, saveScreenshot }) =
   await saveScreenshot("rides-list-empty");
 });
 
-test("a ride that is still loading", async ({ phone, rider, saveScreenshot }) => {
+test("a ride whose points are on another phone", async ({ phone, rider, t, saveScreenshot }) => {
+  const vehicle = await createVehicle(rider);
+  const now = new Date();
+  const body = {
+    vehicleId: vehicle.id,
+    vehicleName: vehicle.name,
+    state: "finished",
+    startedAt: subHours(now, 11).toISOString(),
+    endedAt: now.toISOString(),
+    distanceM: 1_024_600,
+    movingSeconds: 36_900,
+    maxSpeedKmh: 148,
+  } as const;
+  await readData(rider.api.PUT("/rides/{id}", { params: { path: { id: randomUUID() } }, body }));
+  await phone.launch(rider);
+  await phone.getText(t("uploads.waiting")).click();
+  await expect(phone.getText(t("rides.detail.routePending"))).toBeVisible();
+  await saveScreenshot("ride-route-pending");
+});
+
+test("a ride that loads slowly or fails", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider);
   const id = await uploadRide(rider, { vehicle, startedAt: new Date(), title: TITLE });
   await phone.page.route(`**/rides/${id}`, () => undefined);
   await phone.launch(rider);
   await phone.pressButton(new RegExp(TITLE));
+  await phone.getButton(t("rides.mileage.confirm")).scrollIntoViewIfNeeded();
   await saveScreenshot("ride-detail-loading");
+
+  await phone.pressButton(t("common.back"));
+  await failRequests(phone.page, new RegExp(`/rides/${id}$`), 500, "internal_error");
+  await phone.pressButton(new RegExp(TITLE));
+  await phone.getButton(t("common.retry")).scrollIntoViewIfNeeded();
+  await saveScreenshot("ride-detail-failed");
 });
 
 test("a ride list that fails", async ({ phone, rider, t, saveScreenshot }) => {
   await failRequests(phone.page, /\/rides(\?|$)/, 500, "internal_error");
   await phone.launch(rider);
+  await phone.getButton(t("common.retry")).scrollIntoViewIfNeeded();
   await expect(phone.getText(t("rides.list.loadFailed"))).toBeVisible();
   await saveScreenshot("rides-list-failed");
 });

@@ -1,10 +1,8 @@
-import { openDatabaseAsync } from "expo-sqlite";
-
-import { DATABASE_NAME, wrapSqliteDatabase } from "@/native/database";
 import type { Services } from "@/services/Services";
 
 import { API_URL } from "../apiUrl";
 import { openUrl } from "./browser";
+import { openPreviewDatabase } from "./database";
 import { dateTimePicker } from "./dateTimePicker";
 import { FakeMapView } from "./FakeMapView";
 import { subscribeToLinks } from "./links";
@@ -19,7 +17,7 @@ import { updateWidget } from "./widget";
 export async function createPreviewServices(): Promise<Services> {
   return {
     apiUrl: API_URL,
-    database: wrapSqliteDatabase(await openDatabaseAsync(DATABASE_NAME)),
+    database: await openPreviewDatabase(),
     MapView: FakeMapView,
     location: createPreviewLocation(),
     network,
