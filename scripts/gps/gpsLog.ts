@@ -13,11 +13,11 @@ import {
 import type { RideFigures, RidePoint } from "@/features/recording/rules/types";
 import type { LocationFix } from "@/services/location";
 
-export interface GpsLogRow extends LocationFix {
+interface GpsLogRow extends LocationFix {
   segment: number;
 }
 
-export interface ReplayResult {
+interface ReplayResult {
   figures: RideFigures & { segmentCount: number };
   points: RidePoint[];
 }

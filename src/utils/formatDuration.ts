@@ -32,12 +32,6 @@ export function formatHoursMinutes(totalSeconds: number): string {
   return `${hours}:${padTwoDigits(minutes)}`;
 }
 
-/** Returns "34:05", for a Figure whose unit is minutes. */
-export function formatMinutesSeconds(totalSeconds: number): string {
-  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
-  return `${hours * 60 + minutes}:${padTwoDigits(seconds)}`;
-}
-
 /** Returns "2 h 48 min" or "2시간 48분". Seconds appear only under a minute. */
 export function formatDuration(totalSeconds: number, language: Language): string {
   const { hours, minutes, seconds } = splitSeconds(totalSeconds);

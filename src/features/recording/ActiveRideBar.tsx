@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFormat } from "@/hooks/useFormat";
 import { colors, sizes, spacing } from "@/theme/tokens";
 import { formatStopwatch } from "@/utils/formatDuration";
@@ -26,6 +27,7 @@ export function ActiveRideBar(): ReactElement | null {
       ? null
       : t("recording.gap.title", { duration: format.duration(gapMs / 1000) });
   });
+  useAnnouncement(problem);
   if (!ride) return null;
 
   const isPaused = ride.state === "paused";

@@ -30,7 +30,7 @@ const CHECKPOINT_INTERVAL_MS = 4000;
 /** Restored updates count as stopped when the app has not run for longer than this. */
 const MAX_DOWNTIME_MS = 30_000;
 
-export interface RecorderDependencies {
+interface RecorderDependencies {
   database: Database;
   location: LocationService;
   createRideId(): string;

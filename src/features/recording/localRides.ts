@@ -97,14 +97,6 @@ export function findRecordingRide(database: SqlExecutor): Promise<LocalRide | nu
   return database.selectFirst(`${SELECT_RIDES} WHERE state = 'recording'`);
 }
 
-/** Newest first. */
-export function listFinishedRides(database: SqlExecutor, ownerId: string): Promise<LocalRide[]> {
-  return database.selectAll(
-    `${SELECT_RIDES} WHERE owner_id = ? AND state = 'finished' ORDER BY started_at_ms DESC`,
-    [ownerId],
-  );
-}
-
 /** Also deletes the ride's points. */
 export async function deleteLocalRide(
   database: SqlExecutor,

@@ -9,7 +9,7 @@ import { getRideTimeMs } from "./rules/rideClock";
 const SIGNAL_TIMEOUT_MS = 8000;
 const GOOD_ACCURACY_M = 12;
 
-export type GpsQuality = "good" | "weak" | "searching";
+type GpsQuality = "good" | "weak" | "searching";
 
 export interface RecorderState {
   /** A new object on every fix: select single fields, so that a fix renders only what shows it. */

@@ -5,7 +5,7 @@ import { useServices } from "@/services/ServicesContext";
 
 const ACCESS_QUERY_KEY = ["locationAccess"];
 
-export type AccessProblem = Exclude<LocationAccess, "granted" | "undetermined">;
+type AccessProblem = Exclude<LocationAccess, "granted" | "undetermined">;
 
 /** What the rider must change in Settings. It is checked again whenever the app returns. */
 export function useAccessProblem(): AccessProblem | null {

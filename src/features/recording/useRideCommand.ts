@@ -10,7 +10,7 @@ interface RideCommandRunner {
   isPending: boolean;
 }
 
-/** Runs a recorder command with a vibration that gloves let through, and shows its failure. */
+/** Runs a recorder command with a vibration strong enough for gloves, and shows its failure. */
 export function useRideCommand(failure: "start" | "change"): RideCommandRunner {
   const { t } = useTranslation();
   const { reportError } = useServices();

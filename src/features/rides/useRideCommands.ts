@@ -8,7 +8,7 @@ import { useServices } from "@/services/ServicesContext";
 import { createRideCommands, type RideCommands } from "./upload/rideCommands";
 
 /** Resolves to false, after telling the rider, when the phone could not store the command. */
-export type RunRideCommand = (run: (commands: RideCommands) => Promise<void>) => Promise<boolean>;
+type RunRideCommand = (run: (commands: RideCommands) => Promise<void>) => Promise<boolean>;
 
 export function useRideCommands(rideId: string): RunRideCommand {
   const { t } = useTranslation();

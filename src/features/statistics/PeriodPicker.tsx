@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { sizes, spacing } from "@/theme/tokens";
 
 import { isInPeriod, shiftPeriod, type Period } from "./periods";
@@ -17,6 +18,7 @@ interface Props {
 export function PeriodPicker({ period, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const title = usePeriodTitle(period);
+  useAnnouncement(title);
   const { kind } = period;
 
   return (
@@ -28,7 +30,7 @@ export function PeriodPicker({ period, onChange }: Props): ReactElement {
           onPress={() => onChange(shiftPeriod(period, -1))}
         />
       )}
-      <Text variant="heading" role="heading" aria-live="polite" align="center" style={styles.title}>
+      <Text variant="heading" role="heading" align="center" style={styles.title}>
         {title}
       </Text>
       {kind !== "all" && (

@@ -8,7 +8,6 @@ import { Divider } from "@/components/Divider";
 import { Figure } from "@/components/Figure";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
-import { formatHoursMinutes } from "@/utils/formatDuration";
 import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
 
 import { listBucketDays, type Period } from "./periods";
@@ -71,11 +70,7 @@ export function TotalsCard({ period, statistics }: Props): ReactElement {
       <Divider />
       <View style={styles.figures}>
         <Figure label={t("statistics.rides")} value={formatNumber(rideCount)} />
-        <Figure
-          label={t("rides.detail.movingTime")}
-          value={formatHoursMinutes(movingSeconds)}
-          unit={t("common.units.hours")}
-        />
+        <Figure label={t("rides.detail.movingTime")} value={format.duration(movingSeconds)} />
         <Figure
           label={t("statistics.perRide")}
           value={formatDistanceKm(distanceM / rideCount)}

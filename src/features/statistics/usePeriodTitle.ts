@@ -13,7 +13,10 @@ export function usePeriodTitle(period: Period): string {
   switch (period.kind) {
     case "week": {
       const lastDay = addDays(parseISO(shiftPeriod(period, 1).firstDay), -1);
-      return `${format.date(period.firstDay)} – ${format.date(lastDay)}`;
+      // No-break spaces make the title wrap between the dates, not inside one.
+      return [period.firstDay, lastDay]
+        .map((day) => format.date(day).replaceAll(" ", "\u00a0"))
+        .join(" – ");
     }
     case "month":
       return format.dateAs(period.firstDay, "monthYear");

@@ -12,7 +12,7 @@ export const systemClock: Clock = {
   },
 };
 
-export interface Backoff {
+interface Backoff {
   recordFailure(itemId: number): void;
   forgetItem(itemId: number): void;
   getFailureCount(itemId: number): number;

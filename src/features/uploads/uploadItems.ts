@@ -1,7 +1,7 @@
 import { ApiError } from "@/api/errors";
 import type { SqlExecutor } from "@/services/database";
 
-export interface NewUploadItem<Payload = unknown> {
+interface NewUploadItem<Payload = unknown> {
   ownerId: string;
   /** Items with the same subject, such as one ride, are sent in the order they were inserted. */
   subjectId: string;

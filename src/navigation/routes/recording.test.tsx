@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { findActiveRide, listFinishedRides } from "@/features/recording/localRides";
+import { findActiveRide } from "@/features/recording/localRides";
 import type { LocationAccess } from "@/services/location";
 import { TEST_USER } from "@/testing/accounts";
 import { createTestServices } from "@/testing/createTestServices";
@@ -67,6 +68,16 @@ it("shows the live figures", async () => {
   expect(screen.getByLabelText("Moving time 0:00:20")).toBeOnTheScreen();
 });
 
+it("announces a pause to screen readers", async () => {
+  await recordRide(20);
+
+  await findAndPressButton("Pause");
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Paused"),
+  );
+});
+
 it("keeps recording until Finish is confirmed", async () => {
   const { readRide } = await recordRide(20);
 
@@ -82,7 +93,9 @@ it("opens the finished ride", async () => {
   await findAndPressButton("Finish");
   await findAndPressButton("Finish ride");
 
-  const [ride] = await listFinishedRides(database, TEST_USER.id);
+  const ride = await database.selectFirst<{ id: string }>(
+    "SELECT id FROM local_rides WHERE state = 'finished'",
+  );
   expect(onNavigate.mock.lastCall?.[0].payload).toEqual({
     name: "RideDetail",
     params: { rideId: ride?.id },

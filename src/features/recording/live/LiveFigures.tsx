@@ -15,7 +15,7 @@ import { useRecorderState } from "../RecorderContext";
 /** About the width of a large figure's character, with its share of the unit and the gaps. */
 const CHARACTER_WIDTH = 22;
 
-/** It takes the speed's place, because a rider who forgets to resume loses the rest of the ride. */
+/** It replaces the speed, because a rider who forgets to resume loses the rest of the ride. */
 function PausedIndicator(): ReactElement {
   const { t } = useTranslation();
   return (

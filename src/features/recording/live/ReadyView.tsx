@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useAccountId } from "@/api/ApiContext";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EmptyView } from "@/components/EmptyView";
@@ -44,10 +42,8 @@ export function ReadyView<Vehicle extends RideVehicle>({
   confirmStart,
 }: ReadyViewProps<Vehicle>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { location, reportError } = useServices();
-  const isGuest = useAccountId() === null;
   const problem = useAccessProblem();
   const { startRide, isStarting } = useStartRide(confirmStart);
   const [selectedId, setSelectedId] = useState(vehicleId);
@@ -55,19 +51,6 @@ export function ReadyView<Vehicle extends RideVehicle>({
   const isSelectionUnknown = selectedId !== undefined && vehicle && vehicle.id !== selectedId;
 
   function renderMissingVehicle(): ReactElement {
-    if (isGuest) {
-      return (
-        <EmptyView
-          icon="account-outline"
-          title={t("recording.ready.guestTitle")}
-          message={t("recording.ready.guestMessage")}
-          action={{
-            label: t("recording.ready.signIn"),
-            onPress: () => navigation.navigate("SignIn"),
-          }}
-        />
-      );
-    }
     if (vehiclesQuery.data === undefined) return <QueryFallback query={vehiclesQuery} />;
     return (
       <EmptyView

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 
 import { useRecorderState } from "../RecorderContext";
@@ -20,10 +21,13 @@ export function RideStatus(): ReactElement | null {
   const isPaused = useRecorderState(({ ride }) => ride?.state === "paused");
   const vehicleName = useRecorderState(({ ride }) => ride?.vehicleName);
   const gpsQuality = useRecorderState((state) => state.gpsQuality);
+  const stateText = t(isPaused ? "recording.states.paused" : "recording.states.recording");
+  const gpsText = t(`recording.gps.${gpsQuality}`);
+  // A weak signal comes and goes too often to announce.
+  useAnnouncement(!isPaused && gpsQuality === "searching" ? `${stateText}, ${gpsText}` : stateText);
   if (vehicleName === undefined) return null;
 
-  const status = `${t(isPaused ? "recording.states.paused" : "recording.states.recording")} · ${vehicleName}`;
-  const gpsText = t(`recording.gps.${gpsQuality}`);
+  const status = `${stateText} · ${vehicleName}`;
 
   return (
     <View

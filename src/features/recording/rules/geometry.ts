@@ -1,6 +1,6 @@
 import type { LocationFix } from "@/services/location";
 
-export interface Position {
+interface Position {
   lat: number;
   lng: number;
 }

@@ -32,7 +32,7 @@ export interface OutlierFilter {
   candidates: LocationFix[];
 }
 
-export interface OutlierResult {
+interface OutlierResult {
   filter: OutlierFilter;
   passed: LocationFix[];
   /** Whether `passed` is confirmed but cannot be reached from the previous fix at 300 km/h. */

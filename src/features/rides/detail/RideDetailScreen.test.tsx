@@ -33,7 +33,7 @@ async function renderLocalRide() {
 
 it("shows a server ride's figures and story", async () => {
   await renderServerRide({ story: "Cold start, empty roads." });
-  for (const label of ["142.6 km", "Moving time 2:48 h", "Average 51 km/h", "Max 97 km/h"]) {
+  for (const label of ["142.6 km", "Moving time 2:48:00", "Average 51 km/h", "Max 97 km/h"]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
   expect(screen.getByText("Cold start, empty roads.")).toBeOnTheScreen();

@@ -105,8 +105,9 @@ function RideContent({
     if (overview) return <SpeedCard overview={overview} maxSpeedKmh={ride.maxSpeedKmh} />;
     const skeleton = <Skeleton height={116} />;
     if (ride.isLocal) return skeleton;
-    if (query.isPaused)
+    if (query.isPaused) {
       return <Notice plain icon="cloud-off-outline" message={t("rides.detail.partial")} />;
+    }
     return (
       <QueryFallback query={query} skeleton={skeleton} errorTitle={t("rides.detail.loadFailed")} />
     );
@@ -136,12 +137,11 @@ function RideContent({
       onPress: () => void confirmDeletion(),
     },
   ];
-  const timeRange = `${format.time(ride.startedAt)} – ${format.time(ride.endedAt ?? ride.startedAt)}`;
 
   return (
     <Screen
       title={getTitle(ride)}
-      subtitle={[format.date(ride.startedAt), timeRange, ride.vehicleName].join(" · ")}
+      subtitle={format.date(ride.startedAt)}
       actions={
         <>
           {actions}

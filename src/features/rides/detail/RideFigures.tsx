@@ -5,15 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Tag } from "@/components/Tag";
+import { Text } from "@/components/Text";
 import { KMH_PER_MPS } from "@/features/recording/rules/geometry";
+import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
-import { formatHoursMinutes, formatMinutesSeconds } from "@/utils/formatDuration";
+import { formatStopwatch } from "@/utils/formatDuration";
 import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
 
 import type { RideDetail } from "../types";
 import { UploadStateTag } from "../UploadStateTag";
-
-const SECONDS_PER_HOUR = 3600;
 
 interface RideFiguresProps {
   ride: RideDetail;
@@ -22,12 +22,10 @@ interface RideFiguresProps {
 
 export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { distanceM, movingSeconds, maxSpeedKmh } = ride;
   const averageSpeedKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
-  const movingTime =
-    movingSeconds < SECONDS_PER_HOUR
-      ? { value: formatMinutesSeconds(movingSeconds), unit: t("rides.detail.minuteUnit") }
-      : { value: formatHoursMinutes(movingSeconds), unit: t("common.units.hours") };
+  const timeRange = `${format.time(ride.startedAt)} – ${format.time(ride.endedAt ?? ride.startedAt)}`;
   const speedProps = { unit: t("common.units.kmh"), style: styles.figure };
 
   return (
@@ -45,8 +43,15 @@ export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactEle
           <UploadStateTag ride={ride} />
         </View>
       </View>
+      <Text variant="label" color="textSecondary" style={styles.details}>
+        {`${timeRange} · ${ride.vehicleName}`}
+      </Text>
       <Card style={styles.figures}>
-        <Figure label={t("rides.detail.movingTime")} {...movingTime} style={styles.figure} />
+        <Figure
+          label={t("rides.detail.movingTime")}
+          value={formatStopwatch(movingSeconds)}
+          style={styles.figure}
+        />
         <Figure
           label={t("rides.detail.averageSpeed")}
           value={formatSpeedKmh(averageSpeedKmh)}
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, maxWidth: "100%" },
+  details: { marginTop: -spacing.xs },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   figure: { flexGrow: 1 },
 });

@@ -27,15 +27,19 @@ function Odometer() {
   return vehicle && <Text>{`+${vehicle.mileageKm - TEST_VEHICLE.mileageKm} km`}</Text>;
 }
 
+const RIDE_OFFERS = (
+  <>
+    <Odometer />
+    {RIDE_IDS.map((id) => (
+      <RideOffer key={id} rideId={id} />
+    ))}
+  </>
+);
+
 /** Confirms two rides of 1.4 km while the server cannot apply them. */
 async function confirmRides() {
   const app = await renderWithRides(
-    <>
-      <Odometer />
-      {RIDE_IDS.map((id) => (
-        <RideOffer key={id} rideId={id} />
-      ))}
-    </>,
+    RIDE_OFFERS,
     RIDE_IDS.map((id) => ({ id, distanceM: 1400 })),
   );
   const buttons = [];
@@ -49,6 +53,17 @@ async function confirmRides() {
   }
   return { changeServerVehicle };
 }
+
+it("makes no offer for a ride under 100 m", async () => {
+  await renderWithRides(
+    RIDE_OFFERS,
+    RIDE_IDS.map((id) => ({ id, distanceM: id === "first" ? 40 : 1400 })),
+  );
+
+  await screen.findByRole("button", { name: "Add second" });
+
+  expect(screen.queryByRole("button", { name: "Add first" })).toBeNull();
+});
 
 it("shows queued mileage on the odometer, rounded once", async () => {
   await confirmRides();

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useAccountId } from "@/api/ApiContext";
 import type { Vehicle } from "@/features/garage/queries";
+import { MIN_RIDE_DISTANCE_M } from "@/features/recording/rules/rideSession";
 import { useServices } from "@/services/ServicesContext";
 import { DEVICE_OWNER_ID, readValue, writeValue } from "@/storage/keyValues";
 
@@ -21,6 +22,7 @@ export interface MileageOffer {
 
 /** Decided from the vehicle, because the server has not seen a local ride or a queued edit. */
 function canAddMileage(ride: Ride, vehicle: Vehicle): boolean {
+  if (ride.distanceM < MIN_RIDE_DISTANCE_M) return false;
   const isConfirmed = ride.mileageStatus === "added" || ride.isMileagePending;
   return vehicle.kind === "owned" && !isConfirmed && !isCoveredByReading(ride, vehicle);
 }

@@ -1,4 +1,4 @@
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import { MILEAGE_ITEM_KIND } from "@/features/garage/queuedMileage";
 import type { LocalRide } from "@/features/recording/localRides";
 
@@ -24,5 +24,5 @@ export type RideEdit =
   { title: string | null } | { story: string | null } | { vehicleId: string; vehicleName: string };
 
 export function isRideDeletedError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === "ride_deleted";
+  return hasErrorCode(error, "ride_deleted");
 }
