@@ -16,3 +16,7 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 beforeEach(async () => {
   await jest.requireActual("@/locales/i18n").i18n.changeLanguage("en");
 });
+
+// The library's own cleanup first yields to the event loop, where the timers of a list or a query
+// would update the still mounted screen outside act().
+afterEach(() => jest.requireActual("@testing-library/react-native/pure").cleanupAsync());

@@ -36,14 +36,15 @@ const feedAndSavedPosts = (
 );
 
 it("counts a reaction before the server answers", async () => {
-  const { api } = await renderFeed();
+  const { api, waitUntilIdle } = await renderFeed();
   const response = createDeferred();
   api.handle("put", "/posts/{id}/reactions/{type}", () => response.promise);
 
   pressButton("Like 3");
 
   expect(await screen.findByLabelText("Like 4")).toBeSelected();
-  await act(async () => response.resolve());
+  response.resolve();
+  await waitUntilIdle();
 });
 
 it("rolls a refused reaction back and says why", async () => {
