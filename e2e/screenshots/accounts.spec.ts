@@ -21,6 +21,9 @@ test("sign-in and sign-up", async ({ phone, rider, t, saveScreenshot }) => {
 
   await phone.pressButton(t("auth.readTerms"));
   await saveScreenshot("auth-terms");
+  await phone.pressButton(t("common.back"));
+  await phone.pressButton(t("common.back"));
+  await saveScreenshot("auth-sign-up-discard");
 });
 
 test("phone sign-in", async ({ phone, t, saveScreenshot }) => {
@@ -33,6 +36,10 @@ test("phone sign-in", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(t("auth.sendCode"));
   const code = await waitForCode(phoneNumber.e164);
   await saveScreenshot("auth-phone-code");
+
+  await phone.getInput(t("auth.code")).fill(code === "000000" ? "111111" : "000000");
+  await expect(phone.getText(t("auth.fieldErrors.incorrect_code"))).toBeVisible();
+  await saveScreenshot("auth-phone-code-refused");
 
   await phone.getInput(t("auth.code")).fill(code);
   await expect(phone.getInput(t("auth.nickname"))).toBeVisible();

@@ -1,9 +1,17 @@
 import type { Page } from "@playwright/test";
 
 import { uploadDemoPhoto } from "../support/photos";
-import { createPost, getPostCard, hideByReports } from "../support/posts";
+import {
+  createComment,
+  createPost,
+  getPostCard,
+  hideByReports,
+  removeAsOperator,
+} from "../support/posts";
 import { createRider, signInRider } from "../support/riders";
 import { expect, test } from "../support/screenshots";
+import { readData } from "@/api/client";
+import { failRequests } from "../support/rides";
 
 const SEEDED_TITLE = "해 지기 전에 다녀온 북한강 한 바퀴";
 const FEED_URL = /\/posts\?category=/;
@@ -50,6 +58,10 @@ test("feed, post and search", async ({ phone, page, t, saveScreenshot }) => {
   await phone.pressButton(t("moderation.report.action"));
   await page.getByRole("radio", { name: t("moderation.reasons.dangerous") }).click();
   await saveScreenshot("community-report");
+  await failRequests(page, /\/reports$/, 429, "rate_limited");
+  await phone.pressButton(t("moderation.report.submit"));
+  await expect(phone.getText(t("errors.rate_limited"))).toBeVisible();
+  await saveScreenshot("community-report-failed");
   await phone.pressButton(t("common.close"));
   await phone.pressButton(/커브타는하은/);
   await saveScreenshot("community-rider");
@@ -67,9 +79,7 @@ test("feed states", async ({ phone, page, rider, t, saveScreenshot }) => {
   await phone.openTab(t("community.categories.advice"));
   await saveScreenshot("community-feed-empty");
 
-  await page.route(FEED_URL, (route) =>
-    route.fulfill({ headers: CORS_HEADERS, status: 500, json: { code: "internal_error" } }),
-  );
+  await failRequests(page, FEED_URL, 500, "internal_error");
   await phone.openTab(t("community.categories.maintenance"));
   await expect(phone.getText(t("community.loadFailed"))).toBeVisible();
   await saveScreenshot("community-feed-failed");
@@ -96,6 +106,9 @@ test("compose and own posts", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.getInput(t("community.compose.body")).fill("안개가 걷히는 걸 보고 왔어요.");
   await phone.pressButton(t("community.compose.submit"));
   await saveScreenshot("community-compose-errors");
+  await phone.pressButton(t("community.compose.discard"));
+  await saveScreenshot("community-compose-discard");
+  await phone.pressButton(t("common.keepEditing"));
   await phone.pressButton(t("common.close"));
 
   await phone.openTab(t("home.tab"));
@@ -109,6 +122,7 @@ test("compose and own posts", async ({ phone, rider, t, saveScreenshot }) => {
   await getPostCard(phone, post)
     .getByRole("button", { name: t("community.post.menu") })
     .click();
+  await saveScreenshot("community-own-post-menu");
   await phone.pressButton(t("common.edit"));
   await saveScreenshot("community-edit");
   await phone.pressButton(t("common.close"));
@@ -116,6 +130,64 @@ test("compose and own posts", async ({ phone, rider, t, saveScreenshot }) => {
   await getPostCard(phone, post).getByText(post.title).click();
   await expect(phone.getText(t("community.post.notFoundTitle"))).toBeVisible();
   await saveScreenshot("community-post-not-found");
+});
+
+test("a removed post", async ({ phone, rider, t, saveScreenshot }) => {
+  const post = await createPost(rider, { title: "고속도로 우회로 최고 속도 기록" });
+  await removeAsOperator(post.id);
+  await phone.launch(rider);
+  await phone.pressButton(t("profile.open"));
+  await phone.pressButton(t("profile.myPosts"));
+  await expect(phone.getText(t("moderation.notice.removed"))).toBeVisible();
+  await saveScreenshot("community-post-removed");
+  await phone.pressButton(t("community.post.menu"));
+  await phone.pressButton(t("common.delete"));
+  await saveScreenshot("community-post-delete");
+  await phone.pressButton(t("common.delete"));
+  await expect(phone.getText(t("community.rider.myEmptyMessage"))).toBeVisible();
+  await expect(phone.getText(t("community.delete.post.done"))).toBeHidden();
+  await saveScreenshot("community-my-posts-empty");
+  await phone.pressButton(t("common.back"));
+  await phone.pressButton(t("profile.savedPosts"));
+  await saveScreenshot("community-saved-empty");
+});
+
+test("comment states", async ({ phone, page, rider, t, saveScreenshot }) => {
+  const post = await createPost(await createRider("Seoyeon"), { title: "체인 루브 추천해 주세요" });
+  const formerRider = await createRider();
+  await createComment(formerRider, post.id, "왁스 타입이 덜 튀어요.");
+  const body = { password: formerRider.password, deletesPosts: false };
+  await readData(formerRider.api.POST("/me/deletion", { body }));
+  const comment = await createComment(rider, post.id, "제 가게에서 싸게 팔아요.");
+  await hideByReports(comment.id, "comment");
+  await phone.launch(rider);
+  await phone.openTab(t("community.title"));
+  await phone.openTab(t("community.categories.maintenance"));
+  await getPostCard(phone, post).getByText(post.title).click();
+  await expect(phone.getText(t("moderation.notice.hidden"))).toBeVisible();
+  await scrollDown(page);
+  await saveScreenshot("community-comment-hidden");
+
+  await failRequests(page, /\/comments$/, 500, "internal_error");
+  await phone.getInput(t("community.comments.placeholder")).fill("저도 궁금해요.");
+  await phone.pressButton(t("community.comments.send"));
+  await expect(phone.getText(t("errors.internal_error"))).toBeVisible();
+  await saveScreenshot("community-comment-failed");
+});
+
+test("search states", async ({ phone, page, rider, t, saveScreenshot }) => {
+  await page.route(/\/posts\/search/, (route) =>
+    route.fulfill({ headers: CORS_HEADERS, json: { items: [], nextCursor: "older" } }),
+  );
+  await phone.launch(rider);
+  await phone.openTab(t("community.title"));
+  await phone.pressButton(t("community.search.title"));
+  await page.getByRole("searchbox").fill("캬브레터");
+  await expect(phone.getButton(t("community.search.older"))).toBeVisible();
+  await saveScreenshot("community-search-older");
+  await page.getByRole("searchbox").fill("체인 ".repeat(30));
+  await expect(phone.getText(t("community.search.tooLongTitle"))).toBeVisible();
+  await saveScreenshot("community-search-too-long");
 });
 
 test("blocking", async ({ phone, rider, t, saveScreenshot }) => {

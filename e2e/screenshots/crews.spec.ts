@@ -1,12 +1,14 @@
 import type { Route } from "@playwright/test";
 
-import { readData } from "@/api/client";
+import { readData, type Schemas } from "@/api/client";
 
 import { createCrew, createSchedule, openCrew, sendMessages } from "../support/crews";
 import { createRider, signInRider } from "../support/riders";
 import { expect, test } from "../support/screenshots";
+import { failRequests } from "../support/rides";
 
 const DEMO_CREW = "한강 투어러즈";
+const SEARCH_URL = /\/crews\?/;
 const SERVER_ERROR = {
   status: 500,
   json: { code: "internal_error" },
@@ -38,6 +40,19 @@ test("a leader's crew", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(t("crews.leave.action"));
   await saveScreenshot("crews-leader-leave");
   await phone.pressButton(t("common.cancel"));
+  await phone.pressButton(t("common.more"));
+  await phone.pressButton(t("crews.delete.action"));
+  await saveScreenshot("crews-delete");
+  await phone.pressButton(t("common.cancel"));
+  await phone.pressButton(t("crews.members.menu", { nickname: "서연라이드" }));
+  await saveScreenshot("crews-member-menu");
+  await phone.pressButton(t("crews.members.transfer"));
+  await saveScreenshot("crews-transfer");
+  await phone.pressButton(t("common.cancel"));
+  await phone.pressButton(t("common.more"));
+  await phone.pressButton(t("crews.edit"));
+  await saveScreenshot("crews-edit");
+  await phone.pressButton(t("common.close"));
 
   await phone.openTab(t("crews.tabs.schedules"));
   await expect(phone.getText("춘천 닭갈비 투어")).toBeVisible();
@@ -45,6 +60,10 @@ test("a leader's crew", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(/청평호/);
   await expect(phone.page.getByTestId("attendees-going")).toBeVisible();
   await saveScreenshot("crews-schedule");
+  await phone.pressButton(t("common.more"));
+  await phone.pressButton(t("crews.schedule.cancel.action"));
+  await saveScreenshot("crews-schedule-cancel");
+  await phone.pressButton(t("crews.schedule.cancel.keep"));
   await phone.pressButton(t("common.back"));
   await phone.pressButton(/속초/);
   await saveScreenshot("crews-schedule-cancelled");
@@ -57,6 +76,8 @@ test("a leader's crew", async ({ phone, t, saveScreenshot }) => {
 test("finding and creating a crew", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.launch(rider);
   await phone.openTab(t("crews.title"));
+  await expect(phone.getText(t("crews.discover"))).toBeVisible();
+  await saveScreenshot("crews-discover");
   await phone.page.getByPlaceholder(t("crews.searchPlaceholder")).fill("갈매기");
   await expect(phone.getText(t("crews.results"))).toBeVisible();
   await saveScreenshot("crews-search");
@@ -125,6 +146,48 @@ test("failures", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("crews.removals.title"));
   await expect(phone.getText(t("crews.removals.allow"))).toBeVisible();
   await saveScreenshot("crews-removed-members");
+});
+
+test("a member's crew", async ({ phone, page, rider, t, saveScreenshot }) => {
+  const leader = await createRider("Minjun");
+  const reporters = await Promise.all(Array.from({ length: 5 }, () => createRider()));
+  const crew = await createCrew(leader, [rider, ...reporters]);
+  const schedule = await createSchedule(leader, crew.id);
+  const [message] = await sendMessages(rider, crew.id, ["헬멧 공동구매 하실 분?"]);
+  const contentId = (message as Schemas["MessageResponse"]).id;
+  const body = { contentType: "crew_message", contentId, reason: "spam" } as const;
+  await Promise.all(reporters.map(({ api }) => readData(api.POST("/reports", { body }))));
+  await openCrew(phone, rider, crew.name);
+  await expect(phone.getText(t("crews.board.hidden"))).toBeVisible();
+  await saveScreenshot("crews-board-hidden");
+  await phone.pressButton(t("common.more"));
+  await phone.pressButton(t("crews.leave.action"));
+  await saveScreenshot("crews-leave");
+  await phone.pressButton(t("common.cancel"));
+
+  await phone.pressButton(new RegExp(schedule.title));
+  await failRequests(page, /\/attendance$/, 500, "internal_error");
+  await page.getByRole("radio").first().click();
+  await expect(phone.getText(t("errors.internal_error"))).toBeVisible();
+  await saveScreenshot("crews-answer-failed");
+  await readData(leader.api.DELETE("/crews/{id}", { params: { path: { id: crew.id } } }));
+  await expect(phone.getText(t("crews.schedule.notFoundTitle"))).toBeVisible();
+  await saveScreenshot("crews-schedule-not-found");
+});
+
+test("list states", async ({ phone, page, rider, t, saveScreenshot }) => {
+  await failRequests(page, SEARCH_URL, 500, "internal_error");
+  await phone.launch(rider);
+  await phone.openTab(t("crews.title"));
+  await expect(phone.getText(t("crews.loadFailed"))).toBeVisible();
+  await saveScreenshot("crews-failed");
+
+  await page.route(SEARCH_URL, (route) =>
+    route.fulfill({ headers: SERVER_ERROR.headers, json: { items: [], nextCursor: null } }),
+  );
+  await phone.pressButton(t("common.retry"));
+  await expect(phone.getText(t("crews.empty.title"))).toBeVisible();
+  await saveScreenshot("crews-empty");
 });
 
 test("losing access", async ({ phone, rider, t, saveScreenshot }) => {

@@ -3,6 +3,8 @@ import { setNextPhotos } from "../support/photos";
 import { createRider } from "../support/riders";
 import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
+import { holdPosition, travelDistance } from "../support/location";
+import { failRequests, finishRide } from "../support/rides";
 
 test("My and its forms", async ({ phone, t, saveScreenshot }) => {
   const rider = await createRider("강원도고갯길을달리는라이더");
@@ -37,6 +39,9 @@ test("My and its forms", async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot("profile-deletion-refused");
   await phone.pressButton(t("common.back"));
   await saveScreenshot("profile-my-end");
+  await phone.getText(t("profile.signOut.action")).click();
+  await saveScreenshot("profile-sign-out");
+  await phone.pressButton(t("common.cancel"));
 
   await phone.pressButton(t("common.back"));
   await saveScreenshot("profile-home");
@@ -46,6 +51,34 @@ test("My and its forms", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(t("profile.open"));
   await phone.getText(t("profile.signOut.action")).click();
   await saveScreenshot("profile-sign-out-warning");
+  await phone.pressButton(t("common.cancel"));
+  await phone.getText(t("profile.deletion.title")).click();
+  await saveScreenshot("profile-deletion-active-ride");
+});
+
+test("signing out before a ride has uploaded", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider);
+  await phone.launch(rider);
+  await expect(phone.getButton(t("recording.start"))).toBeVisible();
+  await phone.setOffline(true);
+  await holdPosition(phone);
+  await phone.pressButton(t("recording.start"));
+  await travelDistance(phone, 500);
+  await finishRide(phone, [t("recording.finish"), t("recording.finishSheet.confirm")]);
+  await expect(phone.getButton(t("sharing.title"))).toBeVisible();
+  await phone.pressButton(t("common.back"));
+  await phone.pressButton(t("profile.open"));
+  await phone.getText(t("profile.signOut.action")).click();
+  await expect(phone.getText(t("profile.signOut.pendingUploads"))).toBeVisible();
+  await saveScreenshot("profile-sign-out-pending-uploads");
+});
+
+test("a profile that fails to load", async ({ phone, page, rider, t, saveScreenshot }) => {
+  await failRequests(page, /\/me$/, 500, "internal_error");
+  await phone.launch(rider);
+  await phone.pressButton(t("profile.open"));
+  await expect(phone.getText(t("profile.loadFailed"))).toBeVisible();
+  await saveScreenshot("profile-failed");
 });
 
 test("a guest's My", async ({ phone, t, saveScreenshot }) => {

@@ -6,6 +6,7 @@ import { promisify } from "node:util";
 
 import { expect } from "@playwright/test";
 import serveStatic from "serve-static";
+import { randomUUID } from "node:crypto";
 
 const PREVIEW_DIRECTORY = "dev/preview/dist";
 const SERVER_START_TIMEOUT_MS = 180_000;
@@ -63,6 +64,8 @@ async function exportPreview(): Promise<void> {
 
 /** Starts the real server on a temporary, seeded database, and serves a fresh preview build. */
 export default async function startServers(): Promise<() => Promise<unknown>> {
+  // The server and the tests both read it.
+  process.env.ADMIN_KEY = randomUUID();
   const [apiServer] = await Promise.all([startApiServer(), exportPreview()]);
   const previewServer = await startFileServer(PREVIEW_DIRECTORY);
   process.env.E2E_API_URL = apiServer.url;

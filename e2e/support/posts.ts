@@ -5,7 +5,7 @@ import type { Locator } from "@playwright/test";
 import { readData, type Schemas } from "@/api/client";
 
 import type { Phone } from "./Phone";
-import { createRider, type Rider } from "./riders";
+import { createRider, createServerClient, type Rider } from "./riders";
 
 type Post = Schemas["PostResponse"];
 
@@ -38,10 +38,34 @@ export async function listOwnPosts(rider: Rider): Promise<Post[]> {
   return (await readData(rider.api.GET("/posts", { params: { query } }))).items;
 }
 
-export async function hideByReports(postId: string): Promise<void> {
-  const body = { contentType: "post", contentId: postId, reason: "spam" } as const;
+export async function hideByReports(
+  contentId: string,
+  contentType: Schemas["ContentType"] = "post",
+): Promise<void> {
+  const body = { contentType, contentId, reason: "spam" } as const;
   const reporters = await Promise.all(Array.from({ length: 5 }, () => createRider()));
   await Promise.all(reporters.map(({ api }) => readData(api.POST("/reports", { body }))));
+}
+
+export async function removeAsOperator(postId: string): Promise<void> {
+  await readData(
+    createServerClient().POST("/admin/content/{type}/{id}/remove", {
+      params: { path: { type: "post", id: postId } },
+      headers: { "X-Admin-Key": process.env.ADMIN_KEY },
+      body: { reason: "dangerous" },
+    }),
+  );
+}
+
+export function createComment(
+  rider: Rider,
+  postId: string,
+  text: string,
+): Promise<Schemas["CommentResponse"]> {
+  const body = { id: randomUUID(), body: text };
+  return readData(
+    rider.api.POST("/posts/{id}/comments", { params: { path: { id: postId } }, body }),
+  );
 }
 
 export function getPostCard(phone: Phone, post: Post): Locator {

@@ -21,6 +21,7 @@ function BrowserPickerView(props: DateTimeViewProps): ReactElement {
   return (
     <input
       data-testid="date-time-picker"
+      aria-label={mode}
       type={mode}
       defaultValue={fields[mode]}
       min={minimumDate && toLocalDate(minimumDate)}
