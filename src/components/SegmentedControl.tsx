@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
@@ -16,6 +16,8 @@ interface SegmentedControlProps<Value extends string> {
 }
 
 const MAX_EQUAL_WIDTH_OPTIONS = 3;
+/** At a larger scale, a word such as "Schedules" breaks within a third of a small phone. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.3;
 
 /** Up to three segments share the width equally. More take their labels' widths and can scroll. */
 export function SegmentedControl<Value extends string>({
@@ -26,7 +28,15 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactElement {
   const hasEqualWidths = options.length <= MAX_EQUAL_WIDTH_OPTIONS;
-  const segments = options.map((option) => {
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** Scrolls to the end on the segment's side, so that a half-hidden one shows in full. */
+  function revealSegment(index: number): void {
+    if (index < options.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+  }
+
+  const segments = options.map((option, index) => {
     const isSelected = option.value === value;
     return (
       <Touchable
@@ -34,13 +44,17 @@ export function SegmentedControl<Value extends string>({
         role="tab"
         aria-selected={isSelected}
         disabled={disabled}
-        onPress={() => onChange(option.value)}
+        onPress={() => {
+          revealSegment(index);
+          onChange(option.value);
+        }}
         style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
       >
         <Text
           variant={hasEqualWidths ? "label" : "caption"}
           color={isSelected ? "accent" : "text"}
           align="center"
+          maxFontSizeMultiplier={hasEqualWidths ? MAX_EQUAL_WIDTH_FONT_SCALE : undefined}
         >
           {option.label}
         </Text>
@@ -55,6 +69,7 @@ export function SegmentedControl<Value extends string>({
         <View style={styles.row}>{segments}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.row}

@@ -3,6 +3,8 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Button } from "./Button";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { Text } from "./Text";
+import { ScrollView } from "react-native";
+import { SegmentedControl } from "./SegmentedControl";
 
 it("ignores presses on a loading button", () => {
   const onPress = jest.fn();
@@ -32,4 +34,13 @@ it("reports a render error and renders the children again on retry", () => {
   expect(onError).toHaveBeenCalledTimes(1);
   expect(screen.getByText("Home")).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+it("scrolls a pressed segment of the second half into view", () => {
+  const options = ["Rides", "Advice", "Tests", "Service"].map((label) => ({ value: label, label }));
+  render(<SegmentedControl options={options} value="Rides" onChange={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole("tab", { name: "Tests" }));
+
+  expect(jest.mocked(ScrollView.prototype.scrollToEnd)).toHaveBeenCalledTimes(1);
 });

@@ -6,19 +6,28 @@ import { Text } from "@/components/Text";
 import { PhotoImage } from "@/features/photos/PhotoImage";
 import { colors, radii, spacing } from "@/theme/tokens";
 
-import { PostRouteThumbnail } from "./ride/PostRouteThumbnail";
 import type { Post } from "./types";
+import { useDecodedRoute } from "@/features/rides/useDecodedRoute";
+import { RouteThumbnail } from "@/components/RouteThumbnail";
+import { useTranslation } from "react-i18next";
+
+const NO_ROUTE: string[] = [];
 
 /** A card's picture strip: the cover photo, with the number of photos, and a shared route. */
 export function PostMedia({ post }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
   const [cover] = post.photos;
-  const polylines = post.ride?.thumbnailRoute ?? [];
-  const hasRoute = polylines.length > 0;
+  const route = useDecodedRoute(post.ride?.thumbnailRoute ?? NO_ROUTE);
+  const hasRoute = route.length > 0;
   if (!cover && !hasRoute) return null;
   return (
     <View style={styles.strip}>
       {cover && (
-        <View style={styles.cover}>
+        <View
+          role="img"
+          aria-label={t("community.post.photoCount", { count: post.photos.length })}
+          style={styles.cover}
+        >
           <PhotoImage photo={cover} style={StyleSheet.absoluteFill} />
           {post.photos.length > 1 && (
             <View style={styles.count}>
@@ -30,7 +39,16 @@ export function PostMedia({ post }: { post: Post }): ReactElement | null {
           )}
         </View>
       )}
-      {hasRoute && <PostRouteThumbnail polylines={polylines} style={styles.route} />}
+      {hasRoute && (
+        <View role="img" aria-label={t("common.routeMap")} style={styles.route}>
+          <RouteThumbnail
+            variant="panel"
+            route={route}
+            style={StyleSheet.absoluteFill}
+            testID="post-route"
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -2,5 +2,5 @@ const MAX_EXCERPT_LENGTH = 240;
 
 /** More than a card shows, as one paragraph, so that a row never lays out a whole body. */
 export function getExcerpt(body: string): string {
-  return body.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, " ");
+  return body.replace(/\s+/g, " ").slice(0, MAX_EXCERPT_LENGTH);
 }

@@ -11,6 +11,7 @@ import { FeedScreen } from "./FeedScreen";
 import { PostLoader } from "./PostLoader";
 import { PostSearchResults } from "./PostSearchResults";
 import type { Post } from "./types";
+import { createServerPhoto } from "@/testing/fakePhotos";
 
 function createServer(posts: Post[]) {
   const api = createFakeApi();
@@ -30,6 +31,20 @@ describe("feed", () => {
     fireEvent.press(screen.getByText("Maintenance"));
 
     expect(await screen.findByText("Chain care")).toBeOnTheScreen();
+  });
+
+  it("names a card's photos for screen readers", async () => {
+    const photos = ["first", "second"].map((id) => createServerPhoto(id));
+    await renderScreen(<FeedScreen />, createServer([buildPost({ photos })]));
+
+    expect(await screen.findByLabelText("2 photos")).toBeOnTheScreen();
+  });
+
+  it("shows the text that follows many blank lines", async () => {
+    const post = buildPost({ body: `Look:${"\n".repeat(300)}a new helmet` });
+    await renderScreen(<FeedScreen />, createServer([post]));
+
+    expect(await screen.findByText("Look: a new helmet")).toBeOnTheScreen();
   });
 
   it("keeps its posts and disables writing while offline", async () => {

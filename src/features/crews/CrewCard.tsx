@@ -60,16 +60,16 @@ export function MyCrewCard({ crew }: { crew: MyCrew }): ReactElement {
           size={16}
           color={nextSchedule ? "accent" : "textSecondary"}
         />
-        <Text
-          variant="caption"
-          color={nextSchedule ? "text" : "textSecondary"}
-          numberOfLines={2}
-          style={styles.text}
-        >
-          {nextSchedule
-            ? `${formatStart(nextSchedule.startsAt, format)} · ${nextSchedule.title}`
-            : t("crews.noSchedule")}
-        </Text>
+        <View style={styles.text}>
+          {nextSchedule && (
+            <Text variant="caption" color="text" numberOfLines={1}>
+              {nextSchedule.title}
+            </Text>
+          )}
+          <Text variant="caption">
+            {nextSchedule ? formatStart(nextSchedule.startsAt, format) : t("crews.noSchedule")}
+          </Text>
+        </View>
       </View>
     </CrewCardFrame>
   );

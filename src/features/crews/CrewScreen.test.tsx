@@ -6,6 +6,8 @@ import { fillInput, pressButton } from "@/testing/interactions";
 import { renderScreen } from "@/testing/render";
 
 import { CrewScreen } from "./CrewScreen";
+import { AccessibilityInfo } from "react-native";
+import { TEST_USER } from "@/testing/accounts";
 
 let server: FakeCrewServer;
 
@@ -54,6 +56,17 @@ it("shows messages with equal timestamps exactly once after a disconnection", as
   await waitFor(() =>
     expect(listTexts()).toEqual(["text 1", "text 2", "text 3", "text 4", "text 5"]),
   );
+});
+
+it("announces another member's new message, and not the rider's own", async () => {
+  const socketServer = await openBoard();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  act(() => server.postMessage());
+  act(() => socketServer.broadcast("message:new", server.storeMessage({ authorId: TEST_USER.id })));
+  await screen.findByText("text 3");
+
+  expect(announce.mock.calls).toEqual([["Seoyeon: text 2"]]);
 });
 
 it("fetches a message whose broadcast was lost", async () => {

@@ -1,12 +1,13 @@
 import type { TFunction } from "i18next";
 
 import type { Crew } from "./types";
+import { joinDetails } from "@/utils/joinDetails";
 
 /** Returns "Seoul · Touring · 24 members". */
 export function formatCrewSummary({ region, style, memberCount }: Crew, t: TFunction): string {
-  return [
+  return joinDetails([
     t(`common.regions.${region}`),
     t(`crews.styles.${style}`),
     t("crews.memberCount", { count: memberCount }),
-  ].join(" · ");
+  ]);
 }

@@ -1,18 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api/client";
 import { useIsOnline } from "@/api/connectivity";
 import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { showToast } from "@/components/showToast";
-import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
-import { spacing } from "@/theme/tokens";
 
-import { AuthorAvatar } from "./AuthorAvatar";
+import { RiderRow } from "./RiderRow";
 import { useUnblockMutation } from "./queries";
 
 export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }): ReactElement {
@@ -31,14 +27,10 @@ export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }):
   }
 
   return (
-    <Card style={styles.row}>
-      <AuthorAvatar author={block.rider} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {nickname}
-        </Text>
-        <Text variant="caption">{format.date(block.createdAt)}</Text>
-      </View>
+    <RiderRow
+      rider={block.rider}
+      subtitle={t("moderation.blocked.since", { date: format.date(block.createdAt) })}
+    >
       <Button
         size="small"
         variant="neutral"
@@ -48,11 +40,6 @@ export function BlockedRiderRow({ block }: { block: Schemas["BlockResponse"] }):
         disabled={!isOnline}
         onPress={unblockRider}
       />
-    </Card>
+    </RiderRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 },
-});

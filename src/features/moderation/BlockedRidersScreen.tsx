@@ -18,7 +18,7 @@ export function BlockedRidersScreen(): ReactElement {
         query={query}
         keyExtractor={({ rider }) => rider.id}
         renderItem={(block) => <BlockedRiderRow block={block} />}
-        skeleton={<SkeletonList thumbnailSize={44} />}
+        skeleton={<SkeletonList thumbnailSize={40} />}
         errorTitle={t("moderation.blocked.loadFailed")}
         empty={
           <EmptyView

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useErrorMessage } from "@/api/useErrorMessage";
 import { Button } from "@/components/Button";
@@ -12,6 +12,8 @@ import { showToast } from "@/components/showToast";
 import { Text } from "@/components/Text";
 
 import { useReportMutation, type Report, type ReportReason } from "./queries";
+import { useIsOnline } from "@/api/connectivity";
+import { spacing } from "@/theme/tokens";
 
 const REASONS: readonly ReportReason[] = [
   "spam",
@@ -34,6 +36,7 @@ interface ReportSheetProps {
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const { mutate, isPending, error } = useReportMutation();
 
@@ -42,8 +45,21 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     onClose();
   }
 
+  const footer = (
+    <View style={styles.footer}>
+      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <Button
+        variant="filled"
+        label={t("moderation.report.submit")}
+        loading={isPending}
+        disabled={reason === null || !isOnline}
+        onPress={() => reason && mutate({ ...target, reason }, { onSuccess: handleSent })}
+      />
+    </View>
+  );
+
   return (
-    <Sheet isOpen title={t("moderation.report.title")} onClose={onClose}>
+    <Sheet isOpen title={t("moderation.report.title")} footer={footer} onClose={onClose}>
       <Text variant="caption">{t("moderation.report.hint")}</Text>
       <View role="radiogroup">
         {REASONS.map((option) => (
@@ -63,14 +79,10 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
           />
         ))}
       </View>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        variant="filled"
-        label={t("moderation.report.submit")}
-        loading={isPending}
-        disabled={reason === null}
-        onPress={() => reason && mutate({ ...target, reason }, { onSuccess: handleSent })}
-      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
+});

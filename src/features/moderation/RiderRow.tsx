@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
-import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
-import type { Author } from "@/features/moderation/queries";
+import { AuthorAvatar } from "./AuthorAvatar";
+import type { Author } from "./queries";
 import { sizes, spacing } from "@/theme/tokens";
 
 interface RiderRowProps {
@@ -24,9 +24,7 @@ export function RiderRow({
     <View style={styles.row}>
       <AuthorAvatar author={rider} size={40} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption">{subtitle}</Text>
       </View>
       <View style={styles.trailing}>{children}</View>

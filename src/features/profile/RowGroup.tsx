@@ -6,7 +6,7 @@ import { Divider } from "@/components/Divider";
 import { SectionHeading } from "@/components/SectionHeading";
 
 interface RowGroupProps {
-  title?: string;
+  title: string;
   /** ListRows. */
   children: ReactNode;
 }
@@ -14,7 +14,7 @@ interface RowGroupProps {
 export function RowGroup({ title, children }: RowGroupProps): ReactElement {
   return (
     <>
-      {title ? <SectionHeading title={title} /> : null}
+      <SectionHeading title={title} />
       <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={(row as ReactElement).key}>

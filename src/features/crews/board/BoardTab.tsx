@@ -16,6 +16,7 @@ import { MessageMenu } from "./MessageMenu";
 import { useBoard } from "./useBoard";
 import { useReadPosition } from "./useReadPosition";
 import { useUnsentMessages } from "./useUnsentMessages";
+import { useMessageAnnouncements } from "./useMessageAnnouncements";
 
 const NO_MESSAGES: readonly Message[] = [];
 
@@ -28,6 +29,7 @@ export function BoardTab({ crewId }: { crewId: string }): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [menuMessage, setMenuMessage] = useState<Message | null>(null);
   useReadPosition(crewId, query.data?.syncedSeq ?? 0);
+  useMessageAnnouncements(crewId);
 
   return (
     <>

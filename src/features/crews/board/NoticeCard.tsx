@@ -36,9 +36,8 @@ export function NoticeCard({ notice }: { notice: Schemas["ScheduleNotice"] }): R
           {t(`crews.board.notice.${notice.kind}`)}
         </Text>
         <Text variant="bodyStrong">{notice.title}</Text>
-        <Text variant="caption">
-          {formatStart(notice.startsAt, format)} · {notice.meetPoint}
-        </Text>
+        <Text variant="caption">{formatStart(notice.startsAt, format)}</Text>
+        <Text variant="caption">{notice.meetPoint}</Text>
       </View>
       <Icon name="chevron-right" />
     </Card>

@@ -11,12 +11,14 @@ import { spacing } from "@/theme/tokens";
 import { useCrewChat } from "../CrewChatContext";
 import { Bubble } from "./Bubble";
 import type { UnsentMessage } from "./messageOutbox";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export function UnsentMessageRow({ message }: { message: UnsentMessage }): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useCrewChat();
   const isOnline = useIsOnline();
   const { id, text, errorCode } = message;
+  useAnnouncement(errorCode === null ? null : t("crews.board.failed"));
 
   if (errorCode === null) {
     return (
@@ -58,5 +60,5 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingTop: spacing.md },
-  actions: { flexDirection: "row", justifyContent: "flex-end", gap: spacing.sm },
+  actions: { flexDirection: "row", justifyContent: "flex-end", gap: spacing.xl },
 });

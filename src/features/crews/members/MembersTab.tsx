@@ -18,7 +18,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useRemoveMemberMutation, useTransferLeadershipMutation } from "../mutations";
 import { useMembersQuery } from "../queries";
 import type { Crew } from "../types";
-import { RiderRow } from "./RiderRow";
+import { RiderRow } from "@/features/moderation/RiderRow";
 
 export function MembersTab({ crew }: { crew: Crew }): ReactElement {
   const { t } = useTranslation();

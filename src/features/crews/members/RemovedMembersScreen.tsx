@@ -14,7 +14,7 @@ import { useFormat } from "@/hooks/useFormat";
 
 import { useAllowRejoiningMutation } from "../mutations";
 import { useRemovalsQuery } from "../queries";
-import { RiderRow } from "./RiderRow";
+import { RiderRow } from "@/features/moderation/RiderRow";
 
 export function RemovedMembersScreen({ crewId }: { crewId: string }): ReactElement {
   const { t } = useTranslation();

@@ -31,7 +31,7 @@ export function AttendancePicker({ schedule }: { schedule: Schedule }): ReactEle
 
   return (
     <>
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" aria-label={t("crews.schedule.question")} style={styles.row}>
         {ATTENDANCE_STATUSES.map((status) => {
           const isSelected = status === selected;
           const tone = SELECTED_TONES[status];

@@ -29,27 +29,25 @@ export function ScheduleSummary({ schedule }: { schedule: Schedule }): ReactElem
         </View>
       </View>
       <Divider />
-      <Detail
+      <DetailRow
         icon="map-marker-outline"
         label={t("crews.schedule.meetPoint")}
         text={schedule.meetPoint}
       />
       {schedule.note !== "" && (
-        <Detail icon="routes" label={t("crews.schedule.note")} text={schedule.note} />
+        <DetailRow icon="routes" label={t("crews.schedule.note")} text={schedule.note} />
       )}
     </Card>
   );
 }
 
-function Detail({
-  icon,
-  label,
-  text,
-}: {
+interface DetailRowProps {
   icon: IconName;
   label: string;
   text: string;
-}): ReactElement {
+}
+
+function DetailRow({ icon, label, text }: DetailRowProps): ReactElement {
   return (
     <View style={styles.detail}>
       <Icon name={icon} color="accent" />

@@ -13,9 +13,12 @@ import { CodeConfirmation } from "./CodeConfirmation";
 import { DeletionEffects } from "./DeletionEffects";
 import { PasswordConfirmation } from "./PasswordConfirmation";
 import { useDeleteAccount } from "./useDeleteAccount";
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "@/components/Button";
 
 export function DeleteAccountScreen({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const deleteAccount = useDeleteAccount(user.id);
   const hasActiveRide = useRecorderState(({ ride }) => ride !== null);
   const [deletesPosts, setDeletesPosts] = useState(false);
@@ -24,6 +27,13 @@ export function DeleteAccountScreen({ user }: { user: CurrentUser }): ReactEleme
     <Screen title={t("profile.deletion.title")}>
       {hasActiveRide && <Notice tone="warning" message={t("profile.deletion.activeRide")} />}
       <DeletionEffects deletesPosts={deletesPosts} />
+      <Button
+        variant="neutral"
+        size="small"
+        icon="tray-arrow-down"
+        label={t("profile.deletion.exportFirst")}
+        onPress={() => navigation.navigate("Export")}
+      />
       <Checkbox
         label={t("profile.deletion.deletePosts")}
         value={deletesPosts}

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { CURRENT_USER_KEY } from "@/api/currentUser";
 import { TEST_USER } from "@/testing/accounts";
@@ -72,4 +73,15 @@ describe("ChangePasswordScreen", () => {
     expect(await screen.findByText("That isn’t your current password.")).toBeOnTheScreen();
     expect(screen.getByDisplayValue("another long password")).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ["EditProfileScreen", <EditProfileScreen key="profile" user={TEST_USER} />],
+  ["ChangePasswordScreen", <ChangePasswordScreen key="password" />],
+])("disables Save on %s while offline", async (_, element) => {
+  await renderScreen(element);
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
