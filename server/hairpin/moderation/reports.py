@@ -30,6 +30,27 @@ def create_report(session: Session, *, reporter_id: UUID, request: CreateReportR
         set_moderation_state(session, content, state=ModerationState.HIDDEN, reason=reason)
 
 
+def withdraw_open_reports(session: Session, *, reporter_id: UUID) -> None:
+    """For account deletion. Restores hidden content that has no other open report.
+
+    Such content would be absent from the review queue, and so stay hidden indefinitely.
+    """
+    reports = session.scalars(
+        select(Report)
+        .where(Report.reporter_id == reporter_id, ~Report.is_reviewed)
+        # One lock order, in which comments precede posts.
+        .order_by(Report.content_type, Report.content_id)
+    )
+    for report in reports.all():
+        model = CONTENT_MODELS[report.content_type]
+        content = session.get(model, report.content_id, with_for_update=True)
+        session.delete(report)
+        if content is None or content.moderation_state is not ModerationState.HIDDEN:
+            continue
+        if not count_open_reports(session, content):
+            set_moderation_state(session, content, state=ModerationState.VISIBLE, reason=None)
+
+
 def count_open_reports(session: Session, content: ModeratedContent) -> Counter[ReportReason]:
     return Counter(session.scalars(select(Report.reason).where(build_open_condition(content))))
 

@@ -19,6 +19,7 @@ from hairpin.crews.message_model import CrewMessage
 from hairpin.garage.models import Vehicle
 from hairpin.market.models import Listing
 from hairpin.moderation.models import ContentType, Report
+from hairpin.moderation.reports import withdraw_open_reports
 from hairpin.photos.service import delete_owner_photos
 from hairpin.rides.models import Ride
 from hairpin.sharing.models import PrivacyZone
@@ -46,6 +47,7 @@ def erase_account(
     for recipient in filter(None, [user.email, user.phone_number]):
         delete_recipient_codes(session, settings, recipient=recipient)
 
+    withdraw_open_reports(session, reporter_id=user_id)
     # Anonymizing a suspended rider's content would bring it back into view.
     is_suspended = user.suspended_at is not None
     if deletes_posts or is_suspended:

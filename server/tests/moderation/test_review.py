@@ -8,6 +8,7 @@ from tests.community.factories import (
     list_ids,
     post_report,
 )
+from tests.concurrency import run_concurrently
 
 
 def list_queue(admin_client):
@@ -88,7 +89,45 @@ def test_removed_post_remains_for_its_author_only(rider, other_rider, admin_clie
     assert list_queue(admin_client) == []
 
 
-def test_suspension_ends_sessions_for_good(rider, admin_client):
+def delete_accounts(admin_client, riders):
+    def delete_account(rider):
+        body = {"email": rider.user.email, "deletesPosts": False}
+        admin_client.post("/admin/account-deletions", json=body).raise_for_status()
+
+    run_concurrently(delete_account, riders)
+
+
+def test_hidden_post_returns_when_every_reporter_is_deleted(
+    rider, create_rider, admin_client, client
+):
+    post_id = create_post(rider)
+
+    delete_accounts(admin_client, hide_by_reports(create_rider, post_id))
+
+    assert list_ids(client, "/posts") == [post_id]
+
+
+def test_hidden_post_awaits_review_while_one_reporter_remains(rider, create_rider, admin_client):
+    post_id = create_post(rider)
+
+    delete_accounts(admin_client, hide_by_reports(create_rider, post_id)[1:])
+
+    assert [item["moderationState"] for item in list_queue(admin_client)] == ["hidden"]
+
+
+def test_removed_post_stays_removed_when_every_reporter_is_deleted(
+    rider, create_rider, admin_client, client
+):
+    post_id = create_post(rider)
+    reporters = hide_by_reports(create_rider, post_id)
+    admin_client.post(f"/admin/content/post/{post_id}/remove", json={"reason": "abuse"})
+
+    delete_accounts(admin_client, reporters)
+
+    assert list_ids(client, "/posts") == []
+
+
+def test_lifting_a_suspension_restores_no_session(rider, admin_client):
     admin_client.put(f"/admin/users/{rider.id}/suspension").raise_for_status()
     admin_client.delete(f"/admin/users/{rider.id}/suspension").raise_for_status()
 
