@@ -41,7 +41,7 @@ def protect_track(session: Session, *, owner_id: UUID, track: Track) -> None:
         .limit(MAX_POSTS_REPUBLISHED_PER_REQUEST)
     )
     for shared_ride in newest_stale.all():
-        _republish(session, shared_ride)
+        _republish_post(session, shared_ride)
 
 
 def republish_ride(session: Session, *, ride: Ride) -> None:
@@ -63,7 +63,7 @@ def republish_stale_posts(session: Session) -> None:
             # None if the post or the account was deleted, or another worker republished it.
             shared_ride = post_session.scalar(statement.where(SharedRide.post_id == post_id))
             if shared_ride is not None:
-                _republish(post_session, shared_ride)
+                _republish_post(post_session, shared_ride)
 
 
 def calculate_public_ride(session: Session, *, owner_id: UUID, track: Track) -> PublicRide:
@@ -89,7 +89,7 @@ def store_public_ride(session: Session, shared_ride: SharedRide, track: Track) -
     shared_ride.min_lng, shared_ride.max_lng = bounds.min_lng, bounds.max_lng
 
 
-def _republish(session: Session, shared_ride: SharedRide) -> None:
+def _republish_post(session: Session, shared_ride: SharedRide) -> None:
     ride = session.get_one(Ride, shared_ride.ride_id)
     store_public_ride(session, shared_ride, read_visible_track(session, ride=ride))
 

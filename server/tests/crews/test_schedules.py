@@ -29,14 +29,19 @@ def test_switching_the_answer_moves_the_count(schedule, other_rider):
     assert maybe["counts"] == {"going": 0, "maybe": 1, "no": 0}
 
 
-def test_schedule_names_attendees_and_the_viewers_own_answer(schedule, rider, other_rider):
+def test_schedule_names_attendees_in_the_order_of_their_answers(schedule, rider, other_rider):
     set_attendance(other_rider, schedule, "going")
 
     detail = set_attendance(rider, schedule, "no").json()
 
     names = [(item["rider"]["nickname"], item["status"]) for item in detail["attendees"]]
     assert names == [("코너장인", "going"), ("바람돌이", "no")]
-    assert detail["myStatus"] == "no"
+
+
+def test_my_status_is_the_viewers_own_answer(schedule, rider, other_rider):
+    set_attendance(other_rider, schedule, "going")
+
+    assert set_attendance(rider, schedule, "no").json()["myStatus"] == "no"
 
 
 def test_member_who_leaves_is_not_counted(schedule, crew_id, rider, other_rider):

@@ -159,14 +159,19 @@ def test_revoked_session_receives_nothing_and_is_disconnected(
     assert receiver.list_texts() == []
 
 
-def test_deleted_crew_is_announced_and_takes_no_message(
-    join_board, request_worker, crew_id, rider, other_rider
-):
+def test_deleted_crew_is_announced(join_board, request_worker, crew_id, rider, other_rider):
     client = join_board(other_rider)
 
     request_worker(rider.client, "DELETE", f"/crews/{crew_id}")
 
     wait_until(lambda: client.events == [("crew:changed", {"crewId": crew_id})])
+
+
+def test_deleted_crew_takes_no_message(join_board, request_worker, crew_id, rider, other_rider):
+    client = join_board(other_rider)
+
+    request_worker(rider.client, "DELETE", f"/crews/{crew_id}")
+
     assert client.send(crew_id, "hello")["error"]["code"] == "not_found"
 
 

@@ -141,12 +141,19 @@ def test_only_the_seller_deletes(rider, other_rider):
     assert other_rider.client.delete(f"/listings/{create_listing(rider)}").status_code == 404
 
 
-def test_deleted_listing_keeps_its_row_and_leaves_every_response(rider, client, session):
+def test_deleted_listing_keeps_its_row(rider, session):
     listing_id = create_listing(rider)
 
     rider.client.delete(f"/listings/{listing_id}").raise_for_status()
 
     assert session.get(Listing, UUID(listing_id)).deleted_at is not None
+
+
+def test_deleted_listing_leaves_every_response(rider, client):
+    listing_id = create_listing(rider)
+
+    rider.client.delete(f"/listings/{listing_id}").raise_for_status()
+
     assert rider.client.get(f"/listings/{listing_id}").status_code == 404
     assert list_all_ids(client) == list_all_ids(client, q="MT-07") == []
     assert list_ids(rider.client, "/listings/mine") == []

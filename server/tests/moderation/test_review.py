@@ -134,14 +134,21 @@ def test_lifting_a_suspension_restores_no_session(rider, admin_client):
     assert rider.client.get("/blocks").status_code == 401
 
 
-def test_suspension_hides_posts_and_comments(rider, other_rider, admin_client, client):
+def test_suspension_hides_posts(rider, other_rider, admin_client, client):
     create_post(rider)
+    post_id = create_post(other_rider)
+
+    admin_client.put(f"/admin/users/{rider.id}/suspension").raise_for_status()
+
+    assert list_ids(client, "/posts") == [post_id]
+
+
+def test_suspension_hides_comments(rider, other_rider, admin_client, client):
     post_id = create_post(other_rider)
     create_comment(rider, post_id)
 
     admin_client.put(f"/admin/users/{rider.id}/suspension").raise_for_status()
 
-    assert list_ids(client, "/posts") == [post_id]
     assert list_ids(client, f"/posts/{post_id}/comments") == []
     assert get_post(client, post_id)["commentCount"] == 0
 

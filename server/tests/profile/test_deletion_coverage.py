@@ -35,7 +35,7 @@ PRIVATE_TEXT = "우리집앞"
 def fill_account(session, rider, *, other_rider, post_id, crew_id):
     """Adds a row of `rider` to every table. `post_id` and `crew_id` belong to `other_rider`."""
 
-    def put(path, **options):
+    def send_put(path, **options):
         rider.client.put(path, **options).raise_for_status()
 
     photo_id = upload_photo(rider)["id"]
@@ -43,7 +43,7 @@ def fill_account(session, rider, *, other_rider, post_id, crew_id):
     rider.client.post("/auth/password-reset/code", json={"email": EMAIL}).raise_for_status()
 
     vehicle = create_vehicle(session, rider, model=PRIVATE_TEXT)
-    put(f"/vehicles/{vehicle.id}/photos/{photo_id}")
+    send_put(f"/vehicles/{vehicle.id}/photos/{photo_id}")
     for collection in ("service-entries", "fuel-entries", "reminders"):
         save_record(rider, vehicle, collection)
     ride_id = upload_path(rider)
@@ -53,22 +53,22 @@ def fill_account(session, rider, *, other_rider, post_id, crew_id):
 
     create_post(rider, rideId=ride_id, showRoute=True, photoIds=[photo_id])
     create_comment(rider, post_id)
-    put(f"/posts/{post_id}/reactions/like")
-    put(f"/posts/{post_id}/save")
+    send_put(f"/posts/{post_id}/reactions/like")
+    send_put(f"/posts/{post_id}/save")
     post_report(rider, post_id).raise_for_status()
 
     listing_id = create_listing(rider, description=PRIVATE_TEXT)
     post_report(other_rider, listing_id, "listing").raise_for_status()
     rider.client.delete(f"/listings/{create_listing(rider)}").raise_for_status()
 
-    put(f"/crews/{crew_id}/membership")
+    send_put(f"/crews/{crew_id}/membership")
     insert_messages(session, crew_id, rider, 1)
     own_crew_id = create_crew(rider, other_rider, name=PRIVATE_TEXT)
-    put(f"/crews/{own_crew_id}/removals/{other_rider.id}")
+    send_put(f"/crews/{own_crew_id}/removals/{other_rider.id}")
     schedule = create_schedule(rider, own_crew_id, meetPoint=PRIVATE_TEXT)
-    put(f"/schedules/{schedule['id']}/attendance", json={"status": "going"})
+    send_put(f"/schedules/{schedule['id']}/attendance", json={"status": "going"})
 
-    put(f"/blocks/{other_rider.id}")
+    send_put(f"/blocks/{other_rider.id}")
     other_rider.client.put(f"/blocks/{rider.id}").raise_for_status()
 
 
@@ -130,10 +130,10 @@ def test_deletion_removes_exactly_the_riders_files(session, settings, rider, oth
 
 @pytest.mark.usefixtures("initial_keys")
 def test_failure_at_the_last_step_deletes_nothing(session, settings, rider, monkeypatch):
-    def fail(*arguments, **options):
+    def raise_error(*arguments, **options):
         raise RuntimeError("simulated crash")
 
-    monkeypatch.setattr(erase_account, "add_tombstone", fail)
+    monkeypatch.setattr(erase_account, "add_tombstone", raise_error)
     keys, files = read_keys(session), list_media_files(settings)
 
     with pytest.raises(RuntimeError, match="simulated crash"):

@@ -75,14 +75,21 @@ def test_range_of_all_points_removes_the_crop(rider, ride_id):
     assert put_crop(rider, ride_id, 0, 100).json() == original
 
 
-def test_vehicle_totals_and_added_mileage_follow(rider, vehicle, ride_id):
+def test_vehicle_figures_follow_a_crop(rider, vehicle, ride_id):
     rider.client.post(f"/rides/{ride_id}/mileage")
 
     put_crop(rider, ride_id, 10, 60, distanceM=4000)
+
     cropped = fetch_vehicle(rider, vehicle)
+    assert (cropped["mileageKm"], cropped["recordedDistanceM"]) == (104, 4000)
+
+
+def test_removing_the_crop_restores_the_added_mileage(rider, vehicle, ride_id):
+    rider.client.post(f"/rides/{ride_id}/mileage")
+    put_crop(rider, ride_id, 10, 60, distanceM=4000).raise_for_status()
+
     rider.client.delete(f"/rides/{ride_id}/crop")
 
-    assert (cropped["mileageKm"], cropped["recordedDistanceM"]) == (104, 4000)
     assert fetch_vehicle(rider, vehicle)["mileageKm"] == 109
 
 

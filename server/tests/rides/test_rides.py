@@ -90,13 +90,20 @@ def test_edit_keeps_text_as_typed(rider):
     assert fetch_ride(rider, ride_id).items() >= texts.items()
 
 
-def test_edit_clears_a_blank_title_and_keeps_the_omitted_story(rider):
+def test_edit_clears_a_blank_title(rider):
     ride_id = upload_ride(rider)
-    rider.client.patch(f"/rides/{ride_id}", json={"title": "Title", "story": "Story"})
+    rider.client.patch(f"/rides/{ride_id}", json={"title": "Title"})
 
-    ride = rider.client.patch(f"/rides/{ride_id}", json={"title": " "}).json()
+    assert rider.client.patch(f"/rides/{ride_id}", json={"title": " "}).json()["title"] is None
 
-    assert (ride["title"], ride["story"]) == (None, "Story")
+
+def test_edit_keeps_an_omitted_story(rider):
+    ride_id = upload_ride(rider)
+    rider.client.patch(f"/rides/{ride_id}", json={"story": "Story"})
+
+    assert (
+        rider.client.patch(f"/rides/{ride_id}", json={"title": "Title"}).json()["story"] == "Story"
+    )
 
 
 def test_edit_rejects_another_riders_vehicle(rider, other_rider, session):

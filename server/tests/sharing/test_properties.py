@@ -26,7 +26,7 @@ def generate_offsets_m(rng, distances_m):
 
 
 @st.composite
-def rides_with_zones(draw):
+def generate_rides_with_zones(draw):
     """A winding ride with tunnels, stops and pauses; zones on its endpoints and along it."""
     rng = np.random.default_rng(draw(seeds))
     origin = draw(origins)
@@ -81,7 +81,7 @@ def build_all_lines(track, zone_centers):
 
 
 @seeded
-@given(rides_with_zones())
+@given(generate_rides_with_zones())
 def test_no_public_line_is_within_200_m_of_the_start_or_end(ride):
     track, zone_centers = ride
 
@@ -92,7 +92,7 @@ def test_no_public_line_is_within_200_m_of_the_start_or_end(ride):
 
 
 @seeded
-@given(rides_with_zones())
+@given(generate_rides_with_zones())
 def test_no_public_line_enters_a_zone(ride):
     track, zone_centers = ride
 
@@ -103,7 +103,7 @@ def test_no_public_line_enters_a_zone(ride):
 
 
 @seeded
-@given(rides_with_zones(), seeds)
+@given(generate_rides_with_zones(), seeds)
 def test_rides_that_differ_only_inside_zones_publish_identical_results(ride, seed):
     track, zone_centers = ride
 
@@ -113,7 +113,7 @@ def test_rides_that_differ_only_inside_zones_publish_identical_results(ride, see
 
 
 @seeded
-@given(rides_with_zones())
+@given(generate_rides_with_zones())
 def test_no_public_vertex_is_from_the_first_or_last_200_m(ride):
     track, zone_centers = ride
     step_distances_m = calculate_step_distances_m(track) * ~find_segment_breaks(track)

@@ -15,13 +15,13 @@ from tests.sharing.tracks import (
 )
 
 
-def publish(track, *other_centers_m):
+def publish_track(track, *other_centers_m):
     centers = np.concatenate([find_endpoints(track), convert_to_positions(other_centers_m)])
     return build_public_ride(track, centers)
 
 
 def test_figures_exclude_the_zones():
-    public_ride = publish(build_track(build_path((0, 0), (10_000, 0), step_m=10)))
+    public_ride = publish_track(build_track(build_path((0, 0), (10_000, 0), step_m=10)))
 
     # 9.2 km at 10 m/s.
     assert (public_ride.distance_km, public_ride.moving_minutes) == (9, 15)
@@ -31,7 +31,7 @@ def test_figures_exclude_a_pause():
     track = build_track(build_path((0, 0), (3400, 0)), build_path((9000, 0), (12_400, 0)))
     track["time_ms"] += track["segment"] * 3_600_000
 
-    public_ride = publish(track)
+    public_ride = publish_track(track)
 
     assert (public_ride.distance_km, public_ride.moving_minutes) == (6, 5)
 
@@ -39,17 +39,17 @@ def test_figures_exclude_a_pause():
 def test_pause_splits_the_route():
     track = build_track(build_path((0, 0), (3000, 0)), build_path((3300, 0), (6000, 0)))
 
-    assert len(publish(track).route) == 2
+    assert len(publish_track(track).route) == 2
 
 
 def test_zone_in_the_middle_splits_the_route():
-    assert len(publish(build_track(build_path((0, 0), (6000, 0))), (3000, 100)).route) == 2
+    assert len(publish_track(build_track(build_path((0, 0), (6000, 0))), (3000, 100)).route) == 2
 
 
 def test_tunnel_outside_the_zones_is_drawn_and_counted():
     points_m = np.concatenate([build_path((0, 0), (2400, 0)), build_path((5400, 0), (7400, 0))])
 
-    public_ride = publish(build_track(points_m))
+    public_ride = publish_track(build_track(points_m))
 
     assert (len(public_ride.route), public_ride.distance_km) == (1, 7)
 
@@ -59,14 +59,14 @@ def test_tunnel_under_a_zone_publishes_the_same_as_a_road_through_it():
     tunnel = build_track(np.concatenate([before_m, after_m]))
     road = build_track(np.concatenate([before_m, build_path((2700, 90), (3300, -90)), after_m]))
 
-    assert publish(tunnel, (3000, 0)) == publish(road, (3000, 0))
+    assert publish_track(tunnel, (3000, 0)) == publish_track(road, (3000, 0))
 
 
 def test_simplification_does_not_shortcut_through_a_zone():
     zigzag_m = [(20_000 + 1000 * (index % 2), 3000 * index) for index in range(120)]
     detour_m = [(-20_000, 0), (-450, 0), (-450, 450), (450, 450), (450, 0)]
 
-    public_ride = publish(build_track(build_path(*detour_m, *zigzag_m, step_m=50)), (0, 0))
+    public_ride = publish_track(build_track(build_path(*detour_m, *zigzag_m, step_m=50)), (0, 0))
 
     assert len(public_ride.thumbnail_route) == 2
     assert 400 < calculate_clearance_m(public_ride.thumbnail_route, SEOUL) < 3000
@@ -75,7 +75,7 @@ def test_simplification_does_not_shortcut_through_a_zone():
 def test_many_pauses_are_never_joined():
     segments_m = [build_path((1000 * index, 0), (1000 * index + 500, 0)) for index in range(60)]
 
-    lines = publish(build_track(*segments_m)).thumbnail_route
+    lines = publish_track(build_track(*segments_m)).thumbnail_route
 
     gap_centers = convert_to_positions([(1000 * index + 750, 0) for index in range(60)])
     assert len(lines) == 24
@@ -91,7 +91,7 @@ def test_many_pauses_are_never_joined():
     ],
 )
 def test_position_where_riding_began_or_ended_is_hidden(segments_m):
-    route = publish(build_track(*segments_m)).route
+    route = publish_track(build_track(*segments_m)).route
 
     assert 400 < calculate_clearance_m(route, SEOUL) < 450
 
@@ -102,21 +102,21 @@ def test_position_where_riding_began_or_ended_is_hidden(segments_m):
     ids=["no points", "one point", "990 m outside"],
 )
 def test_ride_with_under_1_km_outside_the_zones_publishes_nothing(track):
-    assert publish(track) == PublicRide()
+    assert publish_track(track) == PublicRide()
 
 
 def test_clock_that_moves_back_adds_no_negative_time():
     track = build_track(build_path((0, 0), (10_000, 0), step_m=10))
     track["time_ms"][500:] -= 86_400_000
 
-    assert publish(track).moving_minutes == 15
+    assert publish_track(track).moving_minutes == 15
 
 
 def test_route_is_split_at_the_antimeridian():
     track = build_track(build_path((-20_000, 0), (20_000, 0)), origin=(-16.8, 180))
     track["lng"] = (track["lng"] + 180) % 360 - 180
 
-    assert len(publish(track).route) == 2
+    assert len(publish_track(track).route) == 2
 
 
 def test_zone_offsets_are_uniform_in_a_disc_of_150_m():

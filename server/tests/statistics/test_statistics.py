@@ -112,11 +112,16 @@ def test_other_riders_rides_stay_hidden(session, rider, other_rider):
     assert get_statistics(other_rider, "/statistics/routes").json() == []
 
 
-def test_half_uploaded_ride_counts_and_an_active_one_does_not(rider):
+def test_partly_uploaded_ride_counts(rider):
     start_ride(rider, state="finished")
-    start_ride(rider, state="recording")
 
     assert fetch_counts(rider) == {"2026-05-03": 1}
+
+
+def test_active_ride_does_not_count(rider):
+    start_ride(rider, state="recording")
+
+    assert fetch_counts(rider) == {}
 
 
 def test_response_lists_the_newest_longest_and_queried_rides(session, rider):
