@@ -13,11 +13,12 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { spacing } from "@/theme/tokens";
 
 import { maintenanceKeys } from "./queries";
+import type { LogType } from "./types";
 
 export const LOG_ICONS = { service: "wrench-outline", fuel: "gas-station-outline" } as const;
 
 interface LogScreenProps<Entry> {
-  log: keyof typeof LOG_ICONS;
+  log: LogType;
   vehicleName: string;
   query: PagedQuery<Entry>;
   /** Scrolls with the list, above the entries. */

@@ -15,7 +15,7 @@ const RECORD_PATHS = {
   reminder: "/vehicles/{id}/reminders/{recordId}",
 } as const;
 
-interface RecordRequests {
+export interface RecordRequests {
   service: Schemas["ServiceEntryRequest"];
   fuel: Schemas["FuelEntryRequest"];
   reminder: Schemas["ReminderRequest"];

@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -20,7 +21,8 @@ export const maintenanceKeys = {
   reminders: ["maintenance", "reminders"] as const,
   getServiceLog: (vehicleId: string) => ["maintenance", "serviceLog", vehicleId] as const,
   getFuelLog: (vehicleId: string) => ["maintenance", "fuelLog", vehicleId] as const,
-  getRunningCosts: (vehicleId: string) => ["maintenance", "runningCosts", vehicleId] as const,
+  getRunningCosts: (vehicleId: string | null) =>
+    ["maintenance", "runningCosts", vehicleId] as const,
 };
 
 /** One request serves the whole garage, and is always persisted for a ride that ends offline. */
@@ -64,16 +66,20 @@ export function useFuelLogQuery(id: string): LogQuery<FuelEntry> {
   });
 }
 
-export function useRunningCostsQuery(id: string): UseQueryResult<RunningCosts> {
+/** Disabled while `id` is null. */
+export function useRunningCostsQuery(id: string | null): UseQueryResult<RunningCosts> {
   const api = useApi();
   return useQuery({
     queryKey: maintenanceKeys.getRunningCosts(id),
-    queryFn: ({ signal }) =>
-      readData(
-        api.GET("/vehicles/{id}/running-costs", {
-          params: { path: { id }, query: { today: toLocalDate(new Date()) } },
-          signal,
-        }),
-      ),
+    queryFn:
+      id === null
+        ? skipToken
+        : ({ signal }) =>
+            readData(
+              api.GET("/vehicles/{id}/running-costs", {
+                params: { path: { id }, query: { today: toLocalDate(new Date()) } },
+                signal,
+              }),
+            ),
   });
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from "@/api/client";
 
+export type LogType = "service" | "fuel";
 export type ServiceType = Schemas["ServiceType"];
 export type ServiceRecord = Schemas["ServiceRecord"];
 export type ServiceEntry = Schemas["ServiceEntryResponse"];

@@ -17,7 +17,7 @@ import type { Reading } from "../types";
 type SaveEntry<Request> = (request: Request & { isJumpConfirmed?: boolean }) => Promise<unknown>;
 
 interface MileagePrompts {
-  /** When the server doubts the mileage, asks the rider and saves again, or rethrows the refusal. */
+  /** After a `mileage_jump` error, asks the rider and then saves again or rethrows it. */
   saveWithJumpPrompt: <Request extends Reading>(
     saveEntry: SaveEntry<Request>,
     request: Request,

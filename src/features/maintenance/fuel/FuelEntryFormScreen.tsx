@@ -9,12 +9,10 @@ import { createFormResolver } from "@/utils/createFormResolver";
 import { toLocalDate } from "@/utils/localDateTime";
 
 import { formatKm } from "../formatMaintenance";
+import { EntryFormScreen } from "../forms/EntryFormScreen";
 import { FieldRow, fieldStyles } from "../forms/FieldRow";
 import { ReadingFields } from "../forms/ReadingFields";
-import { RecordFormScreen } from "../forms/RecordFormScreen";
 import { formatFieldNumber, fuelEntrySchema, MILLILITRES_PER_LITRE } from "../forms/schemas";
-import { useMileagePrompts } from "../forms/useMileagePrompts";
-import { useRecordMutations } from "../mutations";
 import type { FuelEntry } from "../types";
 
 interface FuelEntryFormScreenProps {
@@ -25,8 +23,6 @@ interface FuelEntryFormScreenProps {
 
 export function FuelEntryFormScreen({ vehicle, entry }: FuelEntryFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { saveRecord, deleteRecord } = useRecordMutations("fuel", vehicle.id, entry?.id);
-  const { saveWithJumpPrompt, offerMileageUpdate } = useMileagePrompts(vehicle);
   const form = useForm({
     resolver: createFormResolver(fuelEntrySchema),
     defaultValues: {
@@ -42,21 +38,7 @@ export function FuelEntryFormScreen({ vehicle, entry }: FuelEntryFormScreenProps
   const { control } = form;
 
   return (
-    <RecordFormScreen
-      form={form}
-      title={t(entry ? "maintenance.fuel.edit" : "maintenance.fuel.add")}
-      subtitle={vehicle.name}
-      onSave={(request) => saveWithJumpPrompt(saveRecord, request)}
-      onSaved={offerMileageUpdate}
-      deletion={
-        entry && {
-          label: t("maintenance.entry.delete"),
-          title: t("maintenance.entry.deleteTitle"),
-          message: t("maintenance.fuel.deleteMessage"),
-          deleteRecord,
-        }
-      }
-    >
+    <EntryFormScreen log="fuel" vehicle={vehicle} entryId={entry?.id} form={form}>
       <ReadingFields
         control={control}
         dateName="occurredOn"
@@ -92,6 +74,6 @@ export function FuelEntryFormScreen({ vehicle, entry }: FuelEntryFormScreenProps
         label={t("maintenance.fuel.missedFill")}
         hint={t("maintenance.fuel.missedFillHint")}
       />
-    </RecordFormScreen>
+    </EntryFormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { formatCost, formatKm } from "../formatMaintenance";
 import { MILLILITRES_PER_LITRE } from "../forms/schemas";
@@ -18,7 +19,7 @@ export function FuelEntryRow({ entry }: { entry: FuelEntry }): ReactElement {
   const format = useFormat();
   const litres = entry.volumeMl / MILLILITRES_PER_LITRE;
   const details = [
-    `${formatNumber(litres, 2)}\u00a0${t("maintenance.fuel.litresUnit")}`,
+    `${formatNumber(litres, 2)} ${t("maintenance.fuel.litresUnit")}`,
     t("maintenance.fuel.unitPrice", { price: formatCost(entry.costKrw / litres, t) }),
   ];
 
@@ -43,9 +44,9 @@ export function FuelEntryRow({ entry }: { entry: FuelEntry }): ReactElement {
       </View>
       <View style={styles.row}>
         <Text variant="caption">
-          {`${format.date(entry.occurredOn)} · ${formatKm(entry.mileageKm, t)}`}
+          {joinDetails([format.date(entry.occurredOn), formatKm(entry.mileageKm, t)])}
         </Text>
-        <Text variant="caption">{details.join(" · ")}</Text>
+        <Text variant="caption">{joinDetails(details)}</Text>
       </View>
     </View>
   );

@@ -15,7 +15,7 @@ export function InlineReminder({ vehicle }: { vehicle: Vehicle }): ReactElement 
   if (!nearest) return null;
   return (
     <>
-      {" · "}
+      {"\u00a0· "}
       <Text variant="caption" color={URGENCY_TONES[nearest.urgency]}>
         {formatStatus(nearest, "inline", t)}
       </Text>

@@ -9,12 +9,10 @@ import type { Vehicle } from "@/features/garage/queries";
 import { createFormResolver } from "@/utils/createFormResolver";
 import { toLocalDate } from "@/utils/localDateTime";
 
+import { EntryFormScreen } from "../forms/EntryFormScreen";
 import { ReadingFields } from "../forms/ReadingFields";
-import { RecordFormScreen } from "../forms/RecordFormScreen";
 import { formatFieldNumber, serviceEntrySchema } from "../forms/schemas";
 import { ServiceKindFields } from "../forms/ServiceKindFields";
-import { useMileagePrompts } from "../forms/useMileagePrompts";
-import { useRecordMutations } from "../mutations";
 import { useRemindersQuery } from "../queries";
 import type { ServiceEntry, ServiceKind } from "../types";
 
@@ -32,8 +30,6 @@ export function ServiceEntryFormScreen({
   kind = entry,
 }: ServiceEntryFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { saveRecord, deleteRecord } = useRecordMutations("service", vehicle.id, entry?.id);
-  const { saveWithJumpPrompt, offerMileageUpdate } = useMileagePrompts(vehicle);
   const { data: reminders = [] } = useRemindersQuery(vehicle.id);
   const form = useForm({
     resolver: createFormResolver(serviceEntrySchema),
@@ -49,21 +45,7 @@ export function ServiceEntryFormScreen({
   const { control } = form;
 
   return (
-    <RecordFormScreen
-      form={form}
-      title={t(entry ? "maintenance.service.edit" : "maintenance.service.add")}
-      subtitle={vehicle.name}
-      onSave={(request) => saveWithJumpPrompt(saveRecord, request)}
-      onSaved={offerMileageUpdate}
-      deletion={
-        entry && {
-          label: t("maintenance.entry.delete"),
-          title: t("maintenance.entry.deleteTitle"),
-          message: t("maintenance.service.deleteMessage"),
-          deleteRecord,
-        }
-      }
-    >
+    <EntryFormScreen log="service" vehicle={vehicle} entryId={entry?.id} form={form}>
       <ServiceKindFields
         vehicle={vehicle}
         customNames={reminders.map(({ customName }) => customName).filter(Boolean)}
@@ -83,6 +65,6 @@ export function ServiceEntryFormScreen({
         characterLimit={LIMITS.MAX_SERVICE_NOTE_LENGTH}
         multiline
       />
-    </RecordFormScreen>
+    </EntryFormScreen>
   );
 }

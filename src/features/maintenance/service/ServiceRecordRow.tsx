@@ -6,6 +6,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { formatCost, formatKm, formatServiceName } from "../formatMaintenance";
 import { SERVICE_ICONS } from "../serviceKinds";
@@ -32,7 +33,7 @@ export function ServiceRecordRow({ record }: ServiceRecordRowProps): ReactElemen
           )}
         </View>
         <Text variant="caption">
-          {`${format.dateAs(record.occurredOn, "full")} · ${formatKm(record.mileageKm, t)}`}
+          {joinDetails([format.dateAs(record.occurredOn, "full"), formatKm(record.mileageKm, t)])}
         </Text>
         {record.note ? (
           <Text variant="caption" color="text" numberOfLines={2}>

@@ -12,7 +12,11 @@ export function ServiceHistoryField({ form }: { form: ListingFormApi }): ReactEl
   const { t } = useTranslation();
   const { control } = form;
   const vehicleId = useWatch({ control, name: "vehicleId" });
-  const toggle = (
+  const wasAttached = form.formState.defaultValues?.includesServiceHistory;
+  const { data: costs } = useRunningCostsQuery(wasAttached ? null : vehicleId);
+  if (!wasAttached && !costs?.serviceEntryCount) return null;
+
+  return (
     <FormToggle
       control={control}
       name="includesServiceHistory"
@@ -20,11 +24,4 @@ export function ServiceHistoryField({ form }: { form: ListingFormApi }): ReactEl
       hint={t("maintenance.listing.attachHint")}
     />
   );
-  if (form.formState.defaultValues?.includesServiceHistory) return toggle;
-  return vehicleId ? <IfServiced vehicleId={vehicleId}>{toggle}</IfServiced> : null;
-}
-
-function IfServiced(props: { vehicleId: string; children: ReactElement }): ReactElement | null {
-  const { data: costs } = useRunningCostsQuery(props.vehicleId);
-  return costs?.serviceEntryCount ? props.children : null;
 }
