@@ -1,3 +1,4 @@
+from tests.catalog.factories import create_model
 from tests.garage.factories import create_vehicle
 from tests.photos.factories import upload_photo
 
@@ -28,3 +29,12 @@ def test_albums_are_the_riders_own_vehicles_that_have_photos(session, rider, oth
 
     assert album["name"] == "Yamaha MT-07"
     assert [photo["id"] for photo in album["photos"]] == photo_ids
+
+
+def test_album_has_its_vehicles_catalogue_model(session, rider):
+    model = create_model(session, brand_ko="야마하")
+    add_album_photo(rider, create_vehicle(session, rider, model_id=model.id))
+
+    [album] = rider.client.get("/albums").json()["items"]
+
+    assert album["catalogModel"]["brandKo"] == "야마하"

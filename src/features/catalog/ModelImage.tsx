@@ -12,7 +12,7 @@ interface ModelImageProps {
 }
 
 export function ModelImage({ model, ...imageProps }: ModelImageProps): ReactElement {
-  // The seed equals a garage vehicle's name, so that the bike keeps its colour there.
+  // VehicleImage uses the same seed, so that the bike keeps its colour in the garage.
   const seed = `${model.brand} ${model.name}`;
   return <VehicleIllustration category={model.category} seed={seed} {...imageProps} />;
 }

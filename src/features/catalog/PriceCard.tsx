@@ -11,7 +11,13 @@ import { spacing } from "@/theme/tokens";
 
 import type { CatalogModel } from "./queries";
 
-export function PriceCard({ model }: { model: CatalogModel }): ReactElement {
+interface PriceCardProps {
+  model: CatalogModel;
+  /** `medium` suits a screen whose main figure is another price. */
+  size?: "medium" | "large";
+}
+
+export function PriceCard({ model, size = "large" }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -23,7 +29,7 @@ export function PriceCard({ model }: { model: CatalogModel }): ReactElement {
           {t("catalog.noPrice")}
         </Text>
       ) : (
-        <Figure size="large" value={format.price(model.refPriceKrw)} />
+        <Figure size={size} value={format.price(model.refPriceKrw)} />
       )}
       <Notice
         plain

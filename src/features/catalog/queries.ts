@@ -15,15 +15,15 @@ import { CURSOR_OPTIONS } from "@/api/queryOptions";
 export type CatalogModel = components["schemas"]["ModelResponse"];
 export type Brand = components["schemas"]["BrandResponse"];
 export type ModelSort = components["schemas"]["ModelSort"];
-export type ModelSearchPage = components["schemas"]["ModelSearchResponse"];
+type ModelSearchPage = components["schemas"]["ModelSearchResponse"];
 export type ModelSearch = NonNullable<operations["search_models"]["parameters"]["query"]>;
 
 export const modelKeys = {
   brands: ["catalog", "brands"],
-  search: (search: ModelSearch) => ["catalog", "search", search],
-  count: (search: ModelSearch) => ["catalog", "count", search],
-  detail: (modelId: string) => ["catalog", "detail", modelId],
-  lookup: (modelIds: readonly string[]) => ["catalog", "lookup", modelIds],
+  getSearch: (search: ModelSearch) => ["catalog", "search", search],
+  getCount: (search: ModelSearch) => ["catalog", "count", search],
+  getDetail: (modelId: string) => ["catalog", "detail", modelId],
+  getLookup: (modelIds: readonly string[]) => ["catalog", "lookup", modelIds],
 };
 
 /** Keeps the previous results as placeholder data while the next search loads. */
@@ -32,7 +32,7 @@ export function useModelSearchQuery(
 ): UseInfiniteQueryResult<InfiniteData<ModelSearchPage>> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: modelKeys.search(search),
+    queryKey: modelKeys.getSearch(search),
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/models", { params: { query: { ...search, cursor } }, signal })),
     ...CURSOR_OPTIONS,
@@ -46,7 +46,7 @@ export function useModelCountQuery(search: ModelSearch | null): UseQueryResult<n
   const api = useApi();
   const query = { ...search, limit: 1 };
   return useQuery({
-    queryKey: modelKeys.count(query),
+    queryKey: modelKeys.getCount(query),
     queryFn: async ({ signal }) =>
       (await readData(api.GET("/models", { params: { query }, signal }))).totalCount,
     enabled: search !== null,
@@ -57,7 +57,7 @@ export function useModelCountQuery(search: ModelSearch | null): UseQueryResult<n
 export function useModelQuery(modelId: string): UseQueryResult<CatalogModel> {
   const api = useApi();
   return useQuery({
-    queryKey: modelKeys.detail(modelId),
+    queryKey: modelKeys.getDetail(modelId),
     queryFn: ({ signal }) =>
       readData(api.GET("/models/{id}", { params: { path: { id: modelId } }, signal })),
   });
@@ -68,7 +68,7 @@ export function useModelsQuery(modelIds: readonly string[]): UseQueryResult<Cata
   const api = useApi();
   const query = { id: [...modelIds] };
   return useQuery({
-    queryKey: modelKeys.lookup(modelIds),
+    queryKey: modelKeys.getLookup(modelIds),
     queryFn: async ({ signal }) =>
       (await readData(api.GET("/models/lookup", { params: { query }, signal }))).items,
     enabled: modelIds.length > 0,

@@ -9,7 +9,7 @@ export function useOpenModel(): (model: CatalogModel) => void {
   const queryClient = useQueryClient();
   return (model) => {
     // An updatedAt of 0 marks the copy as stale, so that the screen still refetches it.
-    queryClient.setQueryData(modelKeys.detail(model.id), model, { updatedAt: 0 });
+    queryClient.setQueryData(modelKeys.getDetail(model.id), model, { updatedAt: 0 });
     navigation.navigate("ModelDetail", { modelId: model.id });
   };
 }

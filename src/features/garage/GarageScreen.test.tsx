@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { i18n } from "@/locales/i18n";
+import { createModel } from "@/testing/catalog";
 import { createApiError } from "@/testing/FakeApi";
 import { buildVehicle, installFakeVehicles } from "@/testing/fakeVehicles";
 import { pressButton } from "@/testing/interactions";
@@ -72,4 +74,20 @@ it("loads the garage on a retry after a failure", async () => {
   pressButton("Try again");
 
   expect(await screen.findByText("Yamaha MT-07")).toBeOnTheScreen();
+});
+
+describe("in Korean", () => {
+  beforeEach(() => i18n.changeLanguage("ko"));
+
+  it("shows a catalogue model's brand in Hangul", async () => {
+    await renderWithVehicles(<GarageScreen />, [buildVehicle({ catalogModel: createModel() })]);
+
+    expect(await screen.findByText("야마하 MT-07")).toBeOnTheScreen();
+  });
+
+  it("shows a manual entry as typed", async () => {
+    await renderWithVehicles(<GarageScreen />, [buildVehicle({ catalogModel: null })]);
+
+    expect(await screen.findByText("Yamaha MT-07")).toBeOnTheScreen();
+  });
 });

@@ -49,3 +49,11 @@ it("asks a guest to sign in", async () => {
 
   expect(await screen.findByRole("button", { name: "Sign in to ride" })).toBeOnTheScreen();
 });
+
+it("keeps the mileage out of the labelled button, so that screen readers reach it", async () => {
+  await renderWithVehicles(CARD, [FIRST]);
+
+  const picker = await screen.findByRole("button", { name: "Change bike: Yamaha MT-07" });
+
+  expect(picker).not.toContainElement(screen.getByText("12,480 km"));
+});

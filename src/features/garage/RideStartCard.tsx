@@ -79,22 +79,23 @@ export function RideStartCard({
     <Card glow padded={false}>
       <VehicleImage vehicle={vehicle} variant="cover" style={styles.image} />
       <View style={styles.body}>
-        <Touchable
-          aria-label={t("garage.picker.open", { name: vehicle.name })}
-          onPress={() => setIsPickerOpen(true)}
-          style={styles.picker}
-        >
-          <View style={styles.nameRow}>
+        <View>
+          <Touchable
+            aria-label={t("garage.picker.open", { name: vehicle.name })}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.picker}
+          >
             <Text variant="heading" numberOfLines={2} style={styles.name}>
               {vehicle.name}
             </Text>
             <Icon name="chevron-down" />
-          </View>
+          </Touchable>
+          {/* Outside the button, whose label would hide it from screen readers. */}
           <Text variant="caption">
             {formatMileage(vehicle, t)}
             {renderReminder?.(vehicle)}
           </Text>
-        </Touchable>
+        </View>
         {renderStartButton(vehicle)}
       </View>
       <VehiclePickerSheet
@@ -133,7 +134,14 @@ function PromptCard({ title, message, action }: PromptCardProps): ReactElement {
 const styles = StyleSheet.create({
   image: { aspectRatio: 2.25 },
   body: { padding: spacing.md, gap: spacing.md },
-  picker: { minHeight: sizes.touchTarget, justifyContent: "center" },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  picker: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    // Enlarges the touch target without moving the text.
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
   name: { flexShrink: 1 },
 });

@@ -20,13 +20,13 @@ export function VehicleImage({
   variant = "thumbnail",
   style,
 }: VehicleImageProps): ReactElement {
-  const { signaturePhoto: photo, category, name } = vehicle;
+  const { signaturePhoto: photo, category, brand, model } = vehicle;
 
   if (!photo) {
     return (
       <VehicleIllustration
         category={category ?? "naked"}
-        seed={name}
+        seed={`${brand} ${model}`}
         backdrop={variant !== "thumbnail"}
         style={style}
       />

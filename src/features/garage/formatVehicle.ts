@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import type { Vehicle } from "./queries";
 
@@ -14,13 +15,11 @@ export function formatCardSummary(
   { year, displacementCc, rideCount }: Vehicle,
   t: TFunction,
 ): string {
-  return [
-    year,
-    displacementCc && `${formatNumber(displacementCc)} ${t("common.units.cc")}`,
-    rideCount && t("garage.rideCount", { count: rideCount }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  return joinDetails([
+    year !== null && String(year),
+    displacementCc ? `${formatNumber(displacementCc)} ${t("common.units.cc")}` : null,
+    rideCount > 0 && t("garage.rideCount", { count: rideCount }),
+  ]);
 }
 
 /** Returns "2023 · Naked", without the parts that are unknown. */
@@ -28,7 +27,8 @@ export function formatYearAndCategory(
   { year, category }: Pick<Vehicle, "year" | "category">,
   t: TFunction,
 ): string {
-  return [year, category && t(`common.motorcycleCategories.${category}`)]
-    .filter(Boolean)
-    .join(" · ");
+  return joinDetails([
+    year !== null && String(year),
+    category && t(`common.motorcycleCategories.${category}`),
+  ]);
 }

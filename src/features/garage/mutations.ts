@@ -7,14 +7,14 @@ import {
 
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
-import { ApiError, isNotFoundError } from "@/api/errors";
+import { ApiError, ignoreNotFound, isNotFoundError } from "@/api/errors";
 import { findActiveRide } from "@/features/recording/localRides";
 import { useServices } from "@/services/ServicesContext";
 
 import { vehicleKeys, type Vehicle } from "./queries";
 
-export type NewVehicle = Schemas["CreateVehicleRequest"];
-export type VehicleChanges = Schemas["UpdateVehicleRequest"];
+type NewVehicle = Schemas["CreateVehicleRequest"];
+type VehicleChanges = Schemas["UpdateVehicleRequest"];
 
 /** Shows a change at once. The refetch also cancels a request that predates the change. */
 function updateCachedVehicles(
@@ -35,6 +35,10 @@ export function cacheVehicle(queryClient: QueryClient, saved: Vehicle): void {
   );
 }
 
+function removeCachedVehicle(queryClient: QueryClient, id: string): void {
+  updateCachedVehicles(queryClient, (vehicles) => vehicles.filter((vehicle) => vehicle.id !== id));
+}
+
 export function useCreateVehicleMutation(): UseMutationResult<Vehicle, Error, NewVehicle> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -52,6 +56,9 @@ export function useUpdateVehicleMutation(
   return useMutation({
     mutationFn: (body) => readData(api.PATCH("/vehicles/{id}", { params: { path: { id } }, body })),
     onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
+    onError(error) {
+      if (isNotFoundError(error)) removeCachedVehicle(queryClient, id);
+    },
   });
 }
 
@@ -79,16 +86,10 @@ export function useDeleteVehicleMutation(): UseMutationResult<void, Error, strin
       // The server cannot refuse for a ride that this phone has not uploaded yet.
       const activeRide = accountId ? await findActiveRide(database, accountId) : null;
       if (activeRide?.vehicleId === id) throw new ApiError(409, "vehicle_has_active_ride");
-      try {
-        await readData(api.DELETE("/vehicles/{id}", { params: { path: { id } } }));
-      } catch (error) {
-        // A retry after a lost response finds the vehicle already deleted.
-        if (!isNotFoundError(error)) throw error;
-      }
+      await readData(api.DELETE("/vehicles/{id}", { params: { path: { id } } })).catch(
+        ignoreNotFound,
+      );
     },
-    onSuccess: (_, id) =>
-      updateCachedVehicles(queryClient, (vehicles) =>
-        vehicles.filter((vehicle) => vehicle.id !== id),
-      ),
+    onSuccess: (_, id) => removeCachedVehicle(queryClient, id),
   });
 }

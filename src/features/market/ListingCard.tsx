@@ -10,6 +10,7 @@ import { PhotoImage } from "@/features/photos/PhotoImage";
 import { useFormat } from "@/hooks/useFormat";
 import { colors, radii, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { AccidentTag } from "./AccidentTag";
 import { formatListingName } from "./formatListingName";
@@ -22,7 +23,7 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
   const { coverPhoto, moderationState } = listing;
   const details = [
     t("market.year", { year: listing.year }),
-    `${formatNumber(listing.mileageKm)}\u00a0${t("common.units.km")}`,
+    `${formatNumber(listing.mileageKm)} ${t("common.units.km")}`,
     t(`common.regions.${listing.region}`),
   ];
 
@@ -39,7 +40,7 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
         <Text variant="bodyStrong" numberOfLines={2}>
           {formatListingName(listing, i18n.language)}
         </Text>
-        <Text variant="caption">{details.join(" · ")}</Text>
+        <Text variant="caption">{joinDetails(details)}</Text>
         <Text variant="heading" tabular style={styles.price}>
           {format.price(listing.priceKrw)}
         </Text>

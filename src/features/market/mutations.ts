@@ -15,7 +15,7 @@ function refreshLists(queryClient: QueryClient): void {
 }
 
 async function cacheSavedListing(queryClient: QueryClient, listing: Listing): Promise<void> {
-  const queryKey = listingKeys.detail(listing.id);
+  const queryKey = listingKeys.getDetail(listing.id);
   // A request in flight may predate the write.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, listing);

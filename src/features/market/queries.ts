@@ -17,17 +17,17 @@ import type { Listing, ListingBrand, ListingPages, ListingSearch } from "./types
 
 export const listingKeys = {
   lists: ["listings", "list"] as const,
-  search: (search: ListingSearch) => ["listings", "list", "search", search] as const,
+  getSearch: (search: ListingSearch) => ["listings", "list", "search", search] as const,
   mine: ["listings", "list", "mine"] as const,
   brands: ["listings", "brands"] as const,
-  detail: (listingId: string) => ["listings", "detail", listingId] as const,
+  getDetail: (listingId: string) => ["listings", "detail", listingId] as const,
 };
 
 /** Keeps the previous results as placeholder data while the next search loads. */
 export function useListingsQuery(search: ListingSearch): UseInfiniteQueryResult<ListingPages> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: listingKeys.search(search),
+    queryKey: listingKeys.getSearch(search),
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(api.GET("/listings", { params: { query: { ...search, cursor } }, signal })),
     ...CURSOR_OPTIONS,
@@ -60,7 +60,7 @@ export function useListingQuery(id: string): UseQueryResult<Listing> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: listingKeys.detail(id),
+    queryKey: listingKeys.getDetail(id),
     queryFn: async ({ signal }) => {
       try {
         return await readData(api.GET("/listings/{id}", { params: { path: { id } }, signal }));

@@ -13,7 +13,7 @@ import { isServerPhoto, type Photo, type PhotoSize, type ServerPhoto } from "./t
 /** The URLs of a newer response cannot have expired, so fetching it again would not help. */
 const MIN_REFETCH_AGE_MS = 60_000;
 
-export interface PhotoSource {
+interface PhotoSource {
   /** Null while the photo is looked up, and when the lookup failed. */
   source: ImageSource | null;
   isUnavailable: boolean;

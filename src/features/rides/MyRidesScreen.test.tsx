@@ -25,7 +25,7 @@ it("points a new rider to Home", async () => {
 it("filters by vehicle while offline", async () => {
   const { setConnected } = await renderWithRides(<MyRidesScreen />, SERVER_RIDES);
   await screen.findByText("Coast road");
-  const chip = await screen.findByRole("button", { name: "Honda PCX" });
+  const chip = await screen.findByLabelText("Honda PCX");
   await setConnected(false);
   fireEvent.press(chip);
   await waitFor(() => expect(listTitles()).toEqual(["School road"]));

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-q
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import { isNotFoundError } from "@/api/errors";
+import { useLocalizeVehicleName } from "@/features/garage/useLocalizeVehicleName";
 import { useUploadItems } from "@/features/uploads/UploadQueueContext";
 
 import { applyQueuedChanges, isDeletionPending, listLocalRides } from "./mergeRides";
@@ -21,6 +22,7 @@ export function useRide(rideId: string): RideResult {
   const api = useApi();
   const queryClient = useQueryClient();
   const items = useUploadItems();
+  const localizeVehicleName = useLocalizeVehicleName();
   const localRide = listLocalRides(items).find(({ id }) => id === rideId);
 
   const query = useQuery({
@@ -41,5 +43,5 @@ export function useRide(rideId: string): RideResult {
   if (isDeletionPending(rideId, items)) return { ride: null, query };
   const ride =
     localRide ?? (query.data === undefined ? findListedRide(queryClient, rideId) : query.data);
-  return { ride: ride && applyQueuedChanges(ride, items), query };
+  return { ride: ride && localizeVehicleName(applyQueuedChanges(ride, items)), query };
 }

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
 import { CURSOR_OPTIONS } from "@/api/queryOptions";
+import { useLocalizeVehicleName } from "@/features/garage/useLocalizeVehicleName";
 import { useUploadItems } from "@/features/uploads/UploadQueueContext";
 
 import { mergeRides } from "./mergeRides";
@@ -38,6 +39,7 @@ export function useRides(vehicleId?: string): RideList {
   const unfilteredQuery = useRideListQuery();
   const query = useRideListQuery(vehicleId);
   const items = useUploadItems();
+  const localizeVehicleName = useLocalizeVehicleName();
 
   const rides = useMemo(() => {
     const pages = [...(unfilteredQuery.data?.pages ?? []), ...(query.data?.pages ?? [])];
@@ -45,8 +47,8 @@ export function useRides(vehicleId?: string): RideList {
       pages.flatMap((page) => page.items),
       items,
       vehicleId,
-    );
-  }, [unfilteredQuery.data, query.data, items, vehicleId]);
+    ).map(localizeVehicleName);
+  }, [unfilteredQuery.data, query.data, items, vehicleId, localizeVehicleName]);
 
   const refresh = (): Promise<unknown> =>
     Promise.all([query.refetch(), vehicleId && unfilteredQuery.refetch()]);

@@ -7,6 +7,7 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import type { CatalogModel } from "../queries";
 import { SPECS } from "../specs";
@@ -58,7 +59,7 @@ function SpecRow({
   return (
     <View style={styles.row}>
       <Text variant="overline" role="heading">
-        {label} · {unit}
+        {joinDetails([label, unit])}
       </Text>
       <View style={styles.cells}>
         {compareValues(values, best).map(({ value, ratio, isBest }, index) => {

@@ -11,7 +11,7 @@ export const MAX_COMPARED_MODELS = 4;
 
 const STORAGE_KEY = "comparedModels";
 
-export interface CompareState {
+interface CompareState {
   /** Whole copies rather than ids, so that Compare works offline. */
   models: readonly CatalogModel[];
   /** Returns false, and changes nothing, when the list is full. */

@@ -1,6 +1,6 @@
 export type BestValue = "highest" | "lowest" | null;
 
-export interface ComparedValue {
+interface ComparedValue {
   value: number | null;
   /** The value's share of the largest one, from 0 to 1. */
   ratio: number;

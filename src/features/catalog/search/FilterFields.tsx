@@ -13,8 +13,9 @@ import { Skeleton } from "@/components/Skeleton";
 import { sizes, spacing } from "@/theme/tokens";
 
 import { formatBrand } from "../formatBrand";
+import { getMaxModelYear } from "../getMaxModelYear";
 import { useBrandsQuery } from "../queries";
-import { getMaxModelYear, type FilterFormValues } from "./filterForm";
+import { type FilterFormValues } from "./filterForm";
 import { toggleItem, type ModelFilters, type RangeFilterName } from "./filters";
 
 const COLLAPSED_BRAND_COUNT = 7;

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/hooks/useFormat";
 import { radii, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { formatBrand } from "../formatBrand";
 import { ModelImage } from "../ModelImage";
@@ -29,8 +30,8 @@ export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactEleme
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_SCREEN_WIDTH;
   const brand = formatBrand(model.brand, model.brandKo, i18n.language);
-  // Non-breaking spaces let a long line wrap only after the brand.
-  const figures = `${formatNumber(model.displacementCc)}\u00a0cc\u00a0·\u00a0${model.year}`;
+  const figures = [`${formatNumber(model.displacementCc)} cc`, String(model.year)];
+  const details = isNarrow ? `${brand}\n${joinDetails(figures)}` : joinDetails([brand, ...figures]);
 
   return (
     <Card padded={false} style={styles.card} testID="model-row">
@@ -38,7 +39,7 @@ export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactEleme
         <ModelImage model={model} style={[styles.image, isNarrow && styles.narrowImage]} />
         <View style={styles.text}>
           <Text variant="bodyStrong">{model.name}</Text>
-          <Text variant="caption">{[brand, figures].join(isNarrow ? "\n" : " · ")}</Text>
+          <Text variant="caption">{details}</Text>
           {model.refPriceKrw === null ? (
             <Text variant="caption">{t("catalog.noPrice")}</Text>
           ) : (

@@ -6,6 +6,7 @@ import { Icon } from "@/components/Icon";
 import { OptionSheet } from "@/components/OptionSheet";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { sizes, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 
@@ -35,6 +36,8 @@ export function ResultSummary({
 }: ResultSummaryProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const countLabel = t("catalog.search.count", { count, total: formatNumber(count) });
+  useAnnouncement(countLabel);
 
   // Without text every model is equally relevant, which leaves the order by brand.
   function getSortLabel(value: ModelSort): string {
@@ -44,9 +47,7 @@ export function ResultSummary({
   return (
     <View style={styles.row}>
       <View style={styles.count}>
-        <Text variant="label" aria-live="polite">
-          {t("catalog.search.count", { count, total: formatNumber(count) })}
-        </Text>
+        <Text variant="label">{countLabel}</Text>
         <Text variant="small">{t("catalog.search.priceNotice")}</Text>
       </View>
       <Touchable

@@ -1,4 +1,5 @@
-import { convertFiltersToForm, filterFormSchema, getMaxModelYear } from "./filterForm";
+import { getMaxModelYear } from "../getMaxModelYear";
+import { convertFiltersToForm, filterFormSchema } from "./filterForm";
 import { NO_FILTERS } from "./filters";
 
 function parseRange(name: string, min: string, max: string) {

@@ -1,10 +1,12 @@
 import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
+import type { MotorcycleCategory } from "@/api/motorcycleCategories";
 import { formatNumber } from "@/utils/formatNumber";
 import { parseNumber } from "@/utils/parseNumber";
 
-import type { Category, ModelFilters, Range, RangeFilterName } from "./filters";
+import { getMaxModelYear } from "../getMaxModelYear";
+import type { ModelFilters, Range, RangeFilterName } from "./filters";
 
 interface RangeText {
   min: string;
@@ -16,10 +18,6 @@ export type FilterFormValues = Omit<ModelFilters, RangeFilterName> &
 
 /** A smaller budget was typed in 만원 without the unit, as in "1500". */
 const MIN_BUDGET_KRW = 10_000;
-
-export function getMaxModelYear(): number {
-  return new Date().getFullYear() + 1;
-}
 
 /** An error's message is a translation key. */
 function createRangeSchema(
@@ -38,7 +36,7 @@ function createRangeSchema(
 
 export const filterFormSchema = z.object({
   brands: z.array(z.string()),
-  categories: z.custom<Category[]>(),
+  categories: z.custom<MotorcycleCategory[]>(),
   priceKrw: createRangeSchema(
     (price) => price === 0 || (price >= MIN_BUDGET_KRW && price <= LIMITS.MAX_MODEL_PRICE_KRW),
     "catalog.filters.errors.priceKrw",

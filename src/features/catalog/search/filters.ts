@@ -1,8 +1,7 @@
 import { LIMITS } from "@/api/generated/limits";
+import type { MotorcycleCategory } from "@/api/motorcycleCategories";
 
-import type { CatalogModel, ModelSearch } from "../queries";
-
-export type Category = CatalogModel["category"];
+import type { ModelSearch } from "../queries";
 
 export const RANGE_FILTER_NAMES = ["priceKrw", "displacementCc", "year"] as const;
 export const FILTER_NAMES = ["brands", "categories", ...RANGE_FILTER_NAMES] as const;
@@ -19,7 +18,7 @@ export interface Range {
 export interface ModelFilters extends Record<RangeFilterName, Range> {
   /** Brand keys. */
   brands: string[];
-  categories: Category[];
+  categories: MotorcycleCategory[];
 }
 
 export const NO_FILTERS: ModelFilters = {

@@ -63,6 +63,15 @@ describe("mileage", () => {
     expect(await screen.findByLabelText("0 km")).toBeOnTheScreen();
   });
 
+  it("explains a vehicle that another phone has deleted", async () => {
+    const { vehicles } = await renderDetail();
+    vehicles.clear();
+
+    await saveMileage("100");
+
+    expect(await screen.findByText("This bike is no longer in your garage")).toBeOnTheScreen();
+  });
+
   it("refuses a negative value", async () => {
     await renderDetail();
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/showToast";
+import { formatVehicleName } from "@/features/catalog/formatModelName";
 import type { CatalogModel } from "@/features/catalog/queries";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 
@@ -20,14 +21,14 @@ interface AddVehicleScreenProps {
 }
 
 export function AddVehicleScreen({ kind, model, modelName }: AddVehicleScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
   const createVehicle = useCreateVehicleMutation();
   // One id for every attempt, so that a retry after a lost response adds no second vehicle.
   const [id] = useState(randomUUID);
 
-  function handleSaved({ name }: Vehicle): void {
-    showToast(t(`garage.added.${kind}`, { name }));
+  function handleSaved(vehicle: Vehicle): void {
+    showToast(t(`garage.added.${kind}`, { name: formatVehicleName(vehicle, i18n.language) }));
     goBackIfFocused();
   }
 

@@ -33,8 +33,8 @@ export function EditVehicleScreen({
     });
   }
 
-  function handleSaved({ name }: Vehicle): void {
-    showToast(movesToOwned ? t("garage.added.owned", { name }) : t("garage.saved"));
+  function handleSaved(): void {
+    showToast(movesToOwned ? t("garage.added.owned", { name: vehicle.name }) : t("garage.saved"));
     goBackIfFocused();
   }
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";
 import { FormChips } from "@/components/FormChips";
-import { FormInput } from "@/components/FormInput";
 import { FormNumberInput } from "@/components/FormNumberInput";
+import { ModelNameInputs } from "@/features/catalog/ModelNameInputs";
 
 import type { VehicleFormOutput, VehicleFormValues } from "./vehicleSchema";
 
@@ -20,24 +20,11 @@ export function ManualModelFields({ form }: ManualModelFieldsProps): ReactElemen
 
   return (
     <>
-      <FormInput
-        control={control}
-        name="manualBrand"
-        label={t("garage.form.brand")}
-        placeholder={t("garage.form.brandPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("manualModel")}
-      />
-      <FormInput
-        control={control}
-        name="manualModel"
-        label={t("garage.form.model")}
-        placeholder={t("garage.form.modelPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
+      <ModelNameInputs
+        form={form}
+        brandField="manualBrand"
+        modelField="manualModel"
+        nextField="displacementCc"
       />
       <FormChips
         control={control}

@@ -6,13 +6,13 @@ import { useIsOnline } from "@/api/connectivity";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import { Screen } from "@/components/Screen";
 import { SubmitButton } from "@/components/SubmitButton";
+import { LinkedModelCard } from "@/features/catalog/LinkedModelCard";
 import type { CatalogModel } from "@/features/catalog/queries";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
 
 import type { Vehicle, VehicleKind } from "../queries";
-import { LinkedModelCard } from "./LinkedModelCard";
 import { ManualModelFields } from "./ManualModelFields";
 import {
   vehicleSchema,

@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
 import { MOTORCYCLE_CATEGORIES } from "@/api/motorcycleCategories";
+import { getMaxModelYear } from "@/features/catalog/getMaxModelYear";
 import { createNumberSchema, createOptionalNumberSchema } from "@/utils/createNumberSchema";
 import { createTextSchema } from "@/utils/createTextSchema";
 
@@ -21,7 +22,7 @@ export const vehicleSchema = z.object({
   category: z.enum(MOTORCYCLE_CATEGORIES).nullable(),
   year: createOptionalNumberSchema({
     min: LIMITS.MIN_VEHICLE_YEAR,
-    max: new Date().getFullYear() + 1,
+    max: getMaxModelYear(),
     rangeMessage: "model_year_out_of_range",
   }),
   displacementCc: createOptionalNumberSchema({ min: 0, max: LIMITS.MAX_VEHICLE_DISPLACEMENT_CC }),

@@ -60,3 +60,9 @@ it("keeps the listings and disables selling while offline", async () => {
   expect(screen.getByText("Yamaha MT-07")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sell a bike" })).toBeDisabled();
 });
+
+it("allows no line break before a separator on a card", async () => {
+  await renderMarket();
+
+  expect(screen.getByText(/ km/).props.children).not.toContain(" ·");
+});

@@ -31,7 +31,7 @@ export function ListingDetailScreen({ listing }: { listing: Listing }): ReactEle
     <Screen
       title={t("market.detail.title")}
       padded={false}
-      onRefresh={() => queryClient.refetchQueries({ queryKey: listingKeys.detail(listing.id) })}
+      onRefresh={() => queryClient.refetchQueries({ queryKey: listingKeys.getDetail(listing.id) })}
       actions={
         !isSeller && (
           <ContentMenu

@@ -10,6 +10,7 @@ import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { formatListingName } from "../formatListingName";
 import type { Listing } from "../types";
@@ -52,7 +53,7 @@ export function ListingOverview({ listing }: { listing: Listing }): ReactElement
             <Text variant="label" aria-label={`${t("market.detail.seller")}: ${seller.nickname}`}>
               {seller.nickname}
             </Text>
-            <Text variant="caption">{times.join(" · ")}</Text>
+            <Text variant="caption">{joinDetails(times)}</Text>
           </View>
         </View>
       </Card>

@@ -19,14 +19,14 @@ import {
 } from "./listingSchema";
 
 export function EditListingScreen({ listing }: { listing: Listing }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
   const { mutateAsync: updateListing } = useUpdateListingMutation(listing.id);
   const form = useForm<ListingFormValues, unknown, ListingFormOutput>({
     resolver: createFormResolver(listingSchema),
-    defaultValues: convertListingToValues(listing),
+    defaultValues: convertListingToValues(listing, i18n.language),
   });
-  useLatestFormValues(form, listing, convertListingToValues);
+  useLatestFormValues(form, listing, (latest) => convertListingToValues(latest, i18n.language));
   const { allowLeave } = useDiscardPrompt(form.formState.isDirty);
 
   function handleSaved(): void {

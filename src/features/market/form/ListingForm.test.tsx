@@ -15,7 +15,7 @@ import { EditListingScreen } from "./EditListingScreen";
 import { convertListingToValues } from "./listingSchema";
 
 const DRAFT_KEY = "listingDraft.new";
-const DRAFT = { id: "draft-id", values: convertListingToValues(buildListing()) };
+const DRAFT = { id: "draft-id", values: convertListingToValues(buildListing(), "en") };
 
 async function renderValidDraft() {
   const api = createFakeApi();

@@ -4,19 +4,19 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { Field } from "@/components/Field";
-import { FormInput } from "@/components/FormInput";
+import { formatBrand } from "@/features/catalog/formatBrand";
+import { LinkedModelCard } from "@/features/catalog/LinkedModelCard";
+import { ModelNameInputs } from "@/features/catalog/ModelNameInputs";
 import type { CatalogModel } from "@/features/catalog/queries";
 import { useModelPicker } from "@/features/catalog/useModelPicker";
-import { LinkedModelCard } from "@/features/garage/form/LinkedModelCard";
 
 import type { ListingFormApi } from "./listingSchema";
 
 /** A catalogue model, or a brand and a model as text. */
 export function ModelFields({ form }: { form: ListingFormApi }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const openModelPicker = useModelPicker();
-  const { control } = form;
-  const catalogModel = useWatch({ control, name: "catalogModel" });
+  const catalogModel = useWatch({ control: form.control, name: "catalogModel" });
 
   function setModel(model: CatalogModel | null, brand: string, modelText: string): void {
     const options = { shouldDirty: true };
@@ -28,7 +28,8 @@ export function ModelFields({ form }: { form: ListingFormApi }): ReactElement {
 
   function pickModel(): void {
     openModelPicker({
-      onPick: (model) => setModel(model, model.brand, model.name),
+      onPick: (model) =>
+        setModel(model, formatBrand(model.brand, model.brandKo, i18n.language), model.name),
       onEnterManually: (searchText) =>
         setModel(null, form.getValues("brand"), searchText || form.getValues("modelText")),
     });
@@ -52,28 +53,7 @@ export function ModelFields({ form }: { form: ListingFormApi }): ReactElement {
       <Field hint={t("market.form.manualModel")}>
         <Button icon="magnify" label={t("market.form.findModel")} onPress={pickModel} />
       </Field>
-      <FormInput
-        control={control}
-        name="brand"
-        label={t("market.fields.brand")}
-        placeholder={t("market.form.brandPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("modelText")}
-      />
-      <FormInput
-        control={control}
-        name="modelText"
-        label={t("market.fields.model")}
-        placeholder={t("market.form.modelPlaceholder")}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("year")}
-      />
+      <ModelNameInputs form={form} brandField="brand" modelField="modelText" nextField="year" />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { buildListing } from "@/testing/fakeListings";
 
 import { convertListingToValues, listingSchema, suggestPriceKrw } from "./listingSchema";
 
-const VALID_VALUES = convertListingToValues(buildListing());
+const VALID_VALUES = convertListingToValues(buildListing(), "en");
 
 function listInvalidFields(changes: object) {
   const result = listingSchema.safeParse({ ...VALID_VALUES, ...changes });
@@ -45,4 +45,10 @@ it.each([
   ["", null],
 ])("suggests for the price %j: %j", (text, expectedKrw) => {
   expect(suggestPriceKrw(text)).toBe(expectedKrw);
+});
+
+it("shows a known brand in Hangul when a Korean seller edits a listing", () => {
+  const listing = buildListing({ brand: "Honda", brandKo: "혼다" });
+
+  expect(convertListingToValues(listing, "ko").brand).toBe("혼다");
 });

@@ -2,6 +2,8 @@ import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod/v3";
 
 import { LIMITS } from "@/api/generated/limits";
+import { formatBrand } from "@/features/catalog/formatBrand";
+import { getMaxModelYear } from "@/features/catalog/getMaxModelYear";
 import type { CatalogModel } from "@/features/catalog/queries";
 import type { Vehicle } from "@/features/garage/queries";
 import type { Photo } from "@/features/photos/types";
@@ -31,7 +33,7 @@ export const listingSchema = z
     modelText: createTextSchema({ min: 1, max: LIMITS.MAX_MODEL_NAME_LENGTH }),
     year: createNumberSchema({
       min: LIMITS.MIN_LISTING_YEAR,
-      max: new Date().getFullYear() + 1,
+      max: getMaxModelYear(),
       rangeMessage: "market.formErrors.year",
     }),
     mileageKm: createNumberSchema({
@@ -84,12 +86,13 @@ export function createInitialValues(region: Region | null, vehicle?: Vehicle): L
   };
 }
 
-export function convertListingToValues(listing: Listing): ListingFormValues {
+export function convertListingToValues(listing: Listing, language: string): ListingFormValues {
   return {
     photos: listing.photos,
     vehicleId: listing.vehicleId,
     catalogModel: listing.catalogModel,
-    brand: listing.brand,
+    // The server stores a known brand under its Latin name, however the seller spelled it.
+    brand: formatBrand(listing.brand, listing.brandKo, language),
     modelText: listing.modelText,
     year: String(listing.year),
     mileageKm: formatNumber(listing.mileageKm),

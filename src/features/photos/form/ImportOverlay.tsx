@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { FullScreenOverlay } from "@/components/FullScreenOverlay";
 import { Spinner } from "@/components/Spinner";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, spacing } from "@/theme/tokens";
 
 function ignoreCloseRequest(): void {}
@@ -14,6 +15,7 @@ function ignoreCloseRequest(): void {}
 export function ImportOverlay({ remainingCount }: { remainingCount: number }): ReactElement {
   const { t } = useTranslation();
   const message = t("photos.field.preparing", { count: remainingCount });
+  useAnnouncement(message);
 
   return (
     <FullScreenOverlay label={message} onClose={ignoreCloseRequest}>

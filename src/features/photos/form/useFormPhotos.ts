@@ -8,9 +8,8 @@ import { isServerPhoto, type Photo, type PhotoEntry, type PhotoPayload } from ".
 import { FORM_PHOTO_KIND } from "../upload/createPhotoHandlers";
 import { sendWithPhotos } from "../upload/sendWithPhotos";
 
-export interface FormPhotos {
+interface FormPhotos {
   entries: PhotoEntry[];
-  isUploaded: boolean;
   /**
    * Calls `sendRequest` with the ordered ids, uploads any photo that the server lacks, and releases
    * the photos after a success.
@@ -67,7 +66,6 @@ export function useFormPhotos(photos: readonly Photo[]): FormPhotos {
 
   return {
     entries,
-    isUploaded: entries.every(({ upload }) => !upload),
     submitPhotos,
     startUpload,
     releasePhotos,

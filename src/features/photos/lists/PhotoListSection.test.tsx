@@ -87,7 +87,12 @@ describe("picking", () => {
   it("attaches an album photo without uploading it", async () => {
     const { api, server } = await renderSection();
     server.files.set("memory", "");
-    const album = { vehicleId: "vehicle", name: "MT-07", photos: [createServerPhoto("memory")] };
+    const album = {
+      vehicleId: "vehicle",
+      name: "MT-07",
+      catalogModel: null,
+      photos: [createServerPhoto("memory")],
+    };
     api.handle("get", "/albums", () => ({ items: [album], nextCursor: null }));
 
     await pressButtons("Add photos", "Choose from garage album");

@@ -93,7 +93,7 @@ export function PhotoListSection({
         entries={visibleEntries}
         placeholderCount={isLoading && !hasEntries ? SKELETON_TILE_COUNT : picker.importingCount}
         getBadge={getBadge}
-        emptyMessage={emptyMessage}
+        emptyMessage={isLoaded ? emptyMessage : undefined}
         onPress={setViewerIndex}
         onAdd={picker.canPick && !hasEntries && !isLoading ? picker.open : undefined}
       />

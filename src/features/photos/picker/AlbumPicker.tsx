@@ -10,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { showToast } from "@/components/showToast";
 import { Text } from "@/components/Text";
+import { formatVehicleName } from "@/features/catalog/formatModelName";
 import { colors, spacing } from "@/theme/tokens";
 
 import { PhotoGrid } from "../PhotoGrid";
@@ -34,10 +35,11 @@ export function AlbumPicker({
   onConfirm,
   onClose,
 }: AlbumPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const query = useAlbumsQuery();
   const [selection, setSelection] = useState<ServerPhoto[]>([]);
+  const hasAlbums = Boolean(query.data?.pages[0]?.items.length);
   const count = selection.length;
 
   function togglePhoto(photo: ServerPhoto): void {
@@ -48,14 +50,15 @@ export function AlbumPicker({
     else showToast(t("photos.album.limit", { count: maxCount }), "info");
   }
 
-  function renderAlbum({ name, photos }: Album): ReactElement {
+  function renderAlbum(album: Album): ReactElement {
+    const name = formatVehicleName(album, i18n.language);
     return (
       <View style={styles.album}>
         <Text variant="overline" role="heading">
           {name}
         </Text>
         <TileGrid>
-          {photos.map((photo, index) => (
+          {album.photos.map((photo, index) => (
             <AlbumTile
               key={photo.id}
               photo={photo}
@@ -95,14 +98,16 @@ export function AlbumPicker({
             />
           }
         />
-        <View style={styles.footer}>
-          <Button
-            variant="filled"
-            label={count > 0 ? t("photos.album.confirm", { count }) : t("photos.album.choose")}
-            disabled={count === 0}
-            onPress={() => onConfirm(selection)}
-          />
-        </View>
+        {hasAlbums && (
+          <View style={styles.footer}>
+            <Button
+              variant="filled"
+              label={count > 0 ? t("photos.album.confirm", { count }) : t("photos.album.choose")}
+              disabled={count === 0}
+              onPress={() => onConfirm(selection)}
+            />
+          </View>
+        )}
       </View>
     </FullScreenOverlay>
   );

@@ -1,6 +1,6 @@
-import type { Services } from "@/services/Services";
 import type { Database } from "@/services/database";
 import type { PhotoOrigin } from "@/services/photos";
+import type { Services } from "@/services/Services";
 import { deleteValue, DEVICE_OWNER_ID, readValue, writeValue } from "@/storage/keyValues";
 
 import { importPhoto } from "../localPhotos";
@@ -10,7 +10,7 @@ const TARGET_KEY = "photos.pickTarget";
 
 type PickServices = Pick<Services, "database" | "photos">;
 
-export interface PickTarget {
+interface PickTarget {
   ownerId: string;
   targetKey: string;
 }

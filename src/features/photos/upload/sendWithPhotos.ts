@@ -7,7 +7,7 @@ import { sendPhoto } from "./sendPhoto";
 
 const FIELD_PREFIX = "photoIds.";
 
-export interface PhotoSender {
+interface PhotoSender {
   api: ApiClient;
   database: SqlExecutor;
   ownerId: string;

@@ -8,6 +8,7 @@ import { FullScreenOverlay } from "@/components/FullScreenOverlay";
 import type { IconName } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { colors, spacing } from "@/theme/tokens";
 
@@ -46,6 +47,8 @@ export function PhotoViewer({
   // The last photo may have been removed.
   const index = Math.min(requestedIndex, entries.length - 1);
   const entry = entries[index];
+  const position = t("photos.viewer.position", { number: index + 1, total: entries.length });
+  useAnnouncement(entries.length > 1 ? position : null);
   if (!entry) return null;
 
   return (
@@ -62,7 +65,7 @@ export function PhotoViewer({
                 disabled={index === 0}
                 onPress={() => setIndex(index - 1)}
               />
-              <Text variant="bodyStrong" tabular aria-live="polite">
+              <Text variant="bodyStrong" tabular aria-label={position}>
                 {`${index + 1} / ${entries.length}`}
               </Text>
               <IconButton

@@ -4,22 +4,26 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
-import { ModelImage } from "@/features/catalog/ModelImage";
-import type { CatalogModel } from "@/features/catalog/queries";
 import { radii } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/joinDetails";
+
+import { formatModelName } from "./formatModelName";
+import { ModelImage } from "./ModelImage";
+import type { CatalogModel } from "./queries";
 
 /** Replaces the fields that the catalogue fills in. */
 export function LinkedModelCard({ model }: { model: CatalogModel }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const category = t(`common.motorcycleCategories.${model.category}`);
+  const displacement = `${formatNumber(model.displacementCc)} ${t("common.units.cc")}`;
 
   return (
     <Card>
       <ListRow
         leading={<ModelImage model={model} style={styles.image} />}
-        title={`${model.brand} ${model.name}`}
-        subtitle={`${category} · ${formatNumber(model.displacementCc)} ${t("common.units.cc")}`}
+        title={formatModelName(model, i18n.language)}
+        subtitle={joinDetails([category, displacement])}
       />
     </Card>
   );

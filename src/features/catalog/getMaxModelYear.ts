@@ -1,0 +1,3 @@
+export function getMaxModelYear(): number {
+  return new Date().getFullYear() + 1;
+}
