@@ -1,13 +1,12 @@
 import { getModelRows, searchModel } from "../support/catalog";
+import { holdRequests } from "../support/holdRequests";
 import { expect, test } from "../support/screenshots";
 
 const SEARCH_URL = /\/models\?/;
+const DETAIL_URL = /\/models\/[\da-f-]{36}$/;
 
-test.beforeEach(async ({ phone, rider }) => {
+test("catalogue search and filters", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.launch(rider);
-});
-
-test("catalogue search and filters", async ({ phone, t, saveScreenshot }) => {
   await phone.pressButton(t("catalog.search.open"));
   await expect(getModelRows(phone).first()).toBeVisible();
   await saveScreenshot("catalog-search");
@@ -38,17 +37,18 @@ test("catalogue search and filters", async ({ phone, t, saveScreenshot }) => {
   await saveScreenshot("catalog-search-empty");
 
   await phone.pressButton(t("catalog.filters.clear"));
+  await phone.page.getByRole("searchbox").fill("zzzz");
+  await expect(phone.getText(t("catalog.search.empty.text.title"))).toBeVisible();
+  await saveScreenshot("catalog-search-no-match");
+
+  await phone.pressButton(t("catalog.search.showAll"));
   await phone.pressButton(t("catalog.filters.names.brands"));
   await saveScreenshot("catalog-filter-brand");
 });
 
-test("catalogue loading, failed and offline", async ({ page, phone, t, saveScreenshot }) => {
-  let failRequests = (): void => undefined;
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(SEARCH_URL, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: "internal_error", message: "", fields: {} } });
-  });
+test("catalogue loading, failed and offline", async ({ page, phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
+  const failRequests = await holdRequests(page, SEARCH_URL);
   await phone.pressButton(t("catalog.search.open"));
   await saveScreenshot("catalog-search-loading");
 
@@ -62,7 +62,8 @@ test("catalogue loading, failed and offline", async ({ page, phone, t, saveScree
   await saveScreenshot("catalog-search-offline");
 });
 
-test("model detail", async ({ page, phone, t, saveScreenshot }) => {
+test("model detail", async ({ page, phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
   await phone.pressButton(t("catalog.search.open"));
   await searchModel(phone, "야마하 mt 07", "MT-07");
   await phone.getText("MT-07").click();
@@ -77,7 +78,7 @@ test("model detail", async ({ page, phone, t, saveScreenshot }) => {
 
   await phone.pressButton(t("common.back"));
   await searchModel(phone, "PCX 125");
-  await page.route(/\/models\/[\da-f-]{36}$/, (route) =>
+  await page.route(DETAIL_URL, (route) =>
     route.fulfill({ status: 404, json: { code: "not_found", message: "", fields: {} } }),
   );
   await phone.getText("PCX 125").click();
@@ -85,7 +86,30 @@ test("model detail", async ({ page, phone, t, saveScreenshot }) => {
   await saveScreenshot("catalog-detail-not-found");
 });
 
-test("compare", async ({ phone, t, saveScreenshot }) => {
+test("model detail keeps the list's copy while loading and after a failure", async ({
+  page,
+  phone,
+  t,
+  saveScreenshot,
+}) => {
+  const failRequests = await holdRequests(page, DETAIL_URL);
+  await phone.launch();
+  await phone.pressButton(t("auth.continueAsGuest"));
+  await phone.pressButton(t("catalog.search.open"));
+  await searchModel(phone, "CB650R");
+  await phone.getText("CB650R").click();
+  await expect(phone.getButton(t("catalog.compare.add"))).toBeVisible();
+  await saveScreenshot("catalog-detail-loading");
+
+  const failedRetry = page.waitForRequest(DETAIL_URL).then((request) => request.response());
+  failRequests();
+  await failedRetry;
+  await saveScreenshot("catalog-detail-failed");
+  await expect(phone.getButton(t("catalog.compare.add"))).toBeVisible();
+});
+
+test("compare", async ({ phone, rider, t, saveScreenshot }) => {
+  await phone.launch(rider);
   async function pickModel(name: string): Promise<void> {
     await phone.pressButton(t("catalog.compare.pick"));
     await searchModel(phone, name);
@@ -123,6 +147,7 @@ test("compare", async ({ phone, t, saveScreenshot }) => {
   await expect(phone.getText(t("catalog.compare.full", { max: 4 }))).not.toBeInViewport();
   await phone.pressButton(t("catalog.compare.clear"));
   await expect(phone.getText(t("catalog.compare.clearTitle"))).toBeVisible();
+  await saveScreenshot("compare-clear");
   await phone.pressButton(t("catalog.compare.clear"));
   await saveScreenshot("compare-empty");
 

@@ -1,4 +1,7 @@
-import type { Phone } from "../support/Phone";
+import { readData } from "@/api/client";
+
+import { searchModel } from "../support/catalog";
+import { holdRequests } from "../support/holdRequests";
 import { setNextPhotos } from "../support/photos";
 import { signInRider } from "../support/riders";
 import { expect, test } from "../support/screenshots";
@@ -8,11 +11,6 @@ const LONG_NAME = {
   manualBrand: "Harley-Davidson",
   manualModel: "CVO Road Glide Limited Anniversary Edition",
 };
-
-/** A row's accessible name continues with its subtitle. */
-function pressRow(phone: Phone, title: string): Promise<void> {
-  return phone.pressButton(new RegExp(`^${title}`));
-}
 
 test("empty garage and manual entry", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.launch(rider);
@@ -27,12 +25,14 @@ test("empty garage and manual entry", async ({ phone, rider, t, saveScreenshot }
   await phone.openTab(t("garage.kinds.owned"));
   await phone.pressButton(t("garage.add.owned"));
   await saveScreenshot("garage-add");
-  await pressRow(phone, t("garage.add.manually"));
+  await phone.pressRow(t("garage.add.manually"));
   await expect(phone.getText(t("garage.add.fromCatalog"))).toBeHidden();
   await saveScreenshot("garage-form");
   await phone.getInput(t("garage.form.year")).fill("23");
   await phone.pressButton(t("garage.form.add"));
   await saveScreenshot("garage-form-errors");
+  await phone.pressButton(t("common.close"));
+  await saveScreenshot("garage-form-discard");
 });
 
 test("guest", async ({ phone, t, saveScreenshot }) => {
@@ -44,21 +44,12 @@ test("guest", async ({ phone, t, saveScreenshot }) => {
 });
 
 test("loading and failure", async ({ phone, rider, t, saveScreenshot }) => {
-  let releaseResponse = (): void => undefined;
-  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await phone.page.route("**/vehicles", async (route) => {
-    await isReleased;
-    await route.fulfill({
-      status: 500,
-      json: { code: "internal_error" },
-      headers: { "Access-Control-Allow-Origin": "*" },
-    });
-  });
+  const failRequests = await holdRequests(phone.page, "**/vehicles");
   await phone.launch(rider);
   await phone.openTab(t("garage.title"));
   await saveScreenshot("garage-loading");
 
-  releaseResponse();
+  failRequests();
   await expect(phone.getText(t("garage.loadFailed"))).toBeVisible();
   await saveScreenshot("garage-failed");
 });
@@ -83,7 +74,7 @@ test("owned vehicles", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.openTab(t("garage.title"));
   await saveScreenshot("garage-owned");
 
-  await pressRow(phone, LONG_NAME.manualBrand);
+  await phone.pressRow(LONG_NAME.manualBrand);
   await saveScreenshot("garage-detail-new");
   await phone.pressButton(t("garage.mileage.edit"));
   await phone.getInput(t("garage.mileage.label")).fill("-5");
@@ -97,7 +88,7 @@ test("owned vehicles", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("garage-delete");
   await phone.pressButton(t("common.delete"));
 
-  await pressRow(phone, vehicle.name);
+  await phone.pressRow(vehicle.name);
   await phone.pressButton(t("photos.numbered", { number: 2 }));
   await saveScreenshot("garage-viewer");
   await phone.pressButton(t("common.close"));
@@ -113,7 +104,7 @@ test("a demo rider's garage", async ({ phone, t, saveScreenshot }) => {
   await phone.launch(await signInRider("minjun@example.com", "hairpin-demo"));
   await phone.openTab(t("garage.title"));
   await saveScreenshot("garage-demo");
-  await pressRow(phone, "Yamaha MT-07");
+  await phone.pressButton(/^(Yamaha|야마하) MT-07/);
   await saveScreenshot("garage-detail");
   await phone.getButton(t("garage.model.specifications")).scrollIntoViewIfNeeded();
   await saveScreenshot("garage-detail-rides");
@@ -121,8 +112,42 @@ test("a demo rider's garage", async ({ phone, t, saveScreenshot }) => {
 
   await phone.openTab(new RegExp(`^${t("garage.kinds.interested")}`));
   await saveScreenshot("garage-interested");
-  await pressRow(phone, "BMW F 900 GS");
+  await phone.pressRow("BMW F 900 GS");
   await saveScreenshot("garage-detail-interested");
   await phone.pressButton(t("garage.moveToOwned"));
   await saveScreenshot("garage-move-to-owned");
+});
+
+test("a catalogue bike, edited and then deleted elsewhere", async ({
+  phone,
+  rider,
+  t,
+  saveScreenshot,
+}) => {
+  await phone.launch(rider);
+  await phone.pressButton(t("garage.add.owned"));
+  await phone.pressRow(t("garage.add.fromCatalog"));
+  await searchModel(phone, "Trident 660");
+  await saveScreenshot("garage-catalog-picker");
+  await phone.getText("Trident 660").click();
+  await saveScreenshot("garage-form-catalog");
+  await phone.pressButton(t("garage.form.add"));
+  await expect(phone.getButton(t("garage.form.add"))).toBeHidden();
+  await saveScreenshot("garage-home-added");
+
+  await phone.openTab(t("garage.title"));
+  await phone.pressButton(/^(Triumph|트라이엄프) Trident 660/);
+  await phone.pressButton(t("common.more"));
+  await phone.pressButton(t("garage.edit"));
+  await saveScreenshot("garage-edit");
+  await phone.pressButton(t("common.close"));
+
+  for (const { id } of (await readData(rider.api.GET("/vehicles"))).items) {
+    await readData(rider.api.DELETE("/vehicles/{id}", { params: { path: { id } } }));
+  }
+  await phone.pressButton(t("garage.mileage.edit"));
+  await phone.getInput(t("garage.mileage.label")).fill("100");
+  await phone.pressButton(t("common.save"));
+  await expect(phone.getText(t("garage.notFound.title"))).toBeVisible();
+  await saveScreenshot("garage-not-found");
 });

@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { holdRequests } from "../support/holdRequests";
 import { createListing } from "../support/listings";
 import {
   createFuelEntry,
@@ -9,20 +10,15 @@ import {
 } from "../support/maintenance";
 import type { Phone } from "../support/Phone";
 import type { Rider } from "../support/riders";
-import { uploadRide } from "../support/rides";
+import { failRequests, uploadRide } from "../support/rides";
 import { expect, test } from "../support/screenshots";
 import { createVehicle } from "../support/vehicles";
 
 const LONG_NAME = "앞 서스펜션 포크 오일과 더스트 실 교환";
 
-/** A row's accessible name continues with its subtitle. */
-function pressRow(phone: Phone, title: string): Promise<void> {
-  return phone.pressButton(new RegExp(`^${title}`));
-}
-
 async function openVehicle(phone: Phone, t: TFunction): Promise<void> {
   await phone.openTab(t("garage.title"));
-  await pressRow(phone, "Yamaha MT-07");
+  await phone.pressRow("Yamaha MT-07");
 }
 
 async function scrollTo(phone: Phone, text: string): Promise<void> {
@@ -71,7 +67,7 @@ test("empty logs and forms", async ({ phone, rider, t, saveScreenshot }) => {
   await createVehicle(rider);
   await phone.launch(rider);
   await openVehicle(phone, t);
-  await pressRow(phone, t("maintenance.service.title"));
+  await phone.pressRow(t("maintenance.service.title"));
   await expect(phone.getText(t("maintenance.service.emptyTitle"))).toBeVisible();
   await saveScreenshot("maintenance-service-empty");
   await phone.pressButton(
@@ -85,7 +81,7 @@ test("empty logs and forms", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("common.close"));
   await phone.pressButton(t("common.back"));
 
-  await pressRow(phone, t("maintenance.fuel.title"));
+  await phone.pressRow(t("maintenance.fuel.title"));
   await expect(phone.getText(t("maintenance.fuel.emptyTitle"))).toBeVisible();
   await saveScreenshot("maintenance-fuel-empty");
   await phone.pressButton(t("maintenance.fuel.add"));
@@ -118,12 +114,12 @@ test("filled logs", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("maintenance-vehicle");
   await scrollTo(phone, t("maintenance.costs.spending"));
   await saveScreenshot("maintenance-vehicle-costs");
-  await pressRow(phone, t("maintenance.fuel.title"));
+  await phone.pressRow(t("maintenance.fuel.title"));
   await saveScreenshot("maintenance-fuel-log");
   await scrollTo(phone, t("maintenance.fuel.tags.partial"));
   await saveScreenshot("maintenance-fuel-entries");
   await phone.pressButton(t("common.back"));
-  await pressRow(phone, t("maintenance.service.title"));
+  await phone.pressRow(t("maintenance.service.title"));
   await saveScreenshot("maintenance-reminders");
   await scrollTo(phone, t("maintenance.service.history"));
   await saveScreenshot("maintenance-service-entries");
@@ -143,6 +139,47 @@ test("filled logs", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("maintenance-listing");
 });
 
+test("editing and deleting", async ({ phone, rider, t, saveScreenshot }) => {
+  async function saveEditAndDeletion(name: string, deleteLabel: string): Promise<void> {
+    await saveScreenshot(`maintenance-${name}-edit`);
+    await phone.pressButton(deleteLabel);
+    await saveScreenshot(`maintenance-${name}-delete`);
+    await phone.pressButton(t("common.cancel"));
+  }
+
+  await fillLogs(rider, (await createVehicle(rider)).id);
+  await phone.launch(rider);
+  await openVehicle(phone, t);
+  await phone.pressRow(t("maintenance.service.title"));
+  await phone.pressButton(t("maintenance.reminders.editNamed", { name: LONG_NAME }));
+  await saveEditAndDeletion("reminder", t("maintenance.reminders.delete"));
+  await phone.pressButton(t("common.close"));
+  await phone.pressButton(/120,000/);
+  await saveEditAndDeletion("service", t("maintenance.entry.delete"));
+  await phone.pressButton(t("common.close"));
+  await phone.pressButton(t("common.back"));
+
+  await phone.pressRow(t("maintenance.fuel.title"));
+  await phone.pressButton(/12,460/);
+  await saveEditAndDeletion("fuel", t("maintenance.entry.delete"));
+  await phone.getInput(t("maintenance.fuel.volume")).fill("912");
+  await phone.getInput(t("maintenance.fields.cost")).clear();
+  await phone.pressButton(t("common.save"));
+  await saveScreenshot("maintenance-fuel-errors");
+});
+
+test("failed service log", async ({ phone, rider, t, saveScreenshot }) => {
+  await createVehicle(rider);
+  const failLog = await holdRequests(phone.page, /\/reminders$|service-entries/);
+  await phone.launch(rider);
+  await openVehicle(phone, t);
+  await phone.pressRow(t("maintenance.service.title"));
+  await saveScreenshot("maintenance-service-loading");
+  failLog();
+  await expect(phone.getText(t("maintenance.reminders.loadFailed"))).toBeVisible();
+  await saveScreenshot("maintenance-service-failed");
+});
+
 test("due after a ride, offline and failed", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider, { mileageKm: 0 });
   await createReminder(rider, vehicle.id, {
@@ -156,18 +193,10 @@ test("due after a ride, offline and failed", async ({ phone, rider, t, saveScree
     startedAt: new Date(Date.now() - 3_600_000),
     title: "북한강",
   });
-  let releaseFuelLog = (): void => undefined;
-  const isReleased = new Promise<void>((resolve) => (releaseFuelLog = resolve));
-  await phone.page.route(/fuel-entries|running-costs/, async (route) => {
-    if (route.request().url().includes("fuel-entries")) await isReleased;
-    await route.fulfill({
-      status: 500,
-      json: { code: "internal_error" },
-      headers: { "Access-Control-Allow-Origin": "*" },
-    });
-  });
+  const failFuelLog = await holdRequests(phone.page, /fuel-entries/);
+  await failRequests(phone.page, /running-costs/, 500, "internal_error");
   await phone.launch(rider);
-  await pressRow(phone, "북한강");
+  await phone.pressRow("북한강");
   await phone.pressButton(t("rides.mileage.confirm"));
   await scrollTo(phone, t("maintenance.reminders.rideAction"));
   await saveScreenshot("maintenance-ride");
@@ -175,13 +204,13 @@ test("due after a ride, offline and failed", async ({ phone, rider, t, saveScree
   await openVehicle(phone, t);
   await scrollTo(phone, t("maintenance.costs.loadFailed"));
   await saveScreenshot("maintenance-vehicle-overdue");
-  await pressRow(phone, t("maintenance.fuel.title"));
+  await phone.pressRow(t("maintenance.fuel.title"));
   await saveScreenshot("maintenance-fuel-loading");
-  releaseFuelLog();
+  failFuelLog();
   await expect(phone.getText(t("maintenance.fuel.loadFailed"))).toBeVisible();
   await saveScreenshot("maintenance-fuel-failed");
   await phone.pressButton(t("common.back"));
   await phone.setOffline(true);
-  await pressRow(phone, t("maintenance.service.title"));
+  await phone.pressRow(t("maintenance.service.title"));
   await saveScreenshot("maintenance-service-offline");
 });

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { readData } from "@/api/client";
 
+import { holdRequests } from "../support/holdRequests";
 import { createListing } from "../support/listings";
 import type { Phone } from "../support/Phone";
 import { setNextPhotos } from "../support/photos";
@@ -64,18 +65,13 @@ test("browsing", async ({ phone, t, saveScreenshot }) => {
 });
 
 test("loading, failure and an empty market", async ({ phone, t, saveScreenshot }) => {
-  let releaseResponse = (): void => undefined;
-  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await phone.page.route(LISTINGS_URL, async (route) => {
-    await isReleased;
-    await route.fulfill({ status: 500, json: { code: "internal_error" }, headers: CORS_HEADERS });
-  });
+  const failRequests = await holdRequests(phone.page, LISTINGS_URL);
   await phone.launch();
   await phone.pressButton(t("auth.continueAsGuest"));
   await phone.openTab(t("market.title"));
   await saveScreenshot("market-loading");
 
-  releaseResponse();
+  failRequests();
   await expect(phone.getText(t("market.loadFailed"))).toBeVisible();
   await saveScreenshot("market-failed");
 
@@ -84,6 +80,32 @@ test("loading, failure and an empty market", async ({ phone, t, saveScreenshot }
   );
   await phone.pressButton(t("common.retry"));
   await saveScreenshot("market-empty");
+});
+
+test("a guest's filters, and a listing that fails", async ({ phone, t, saveScreenshot }) => {
+  const failRequests = await holdRequests(phone.page, /\/listings\/[\da-f-]{36}$/);
+  await phone.launch();
+  await phone.pressButton(t("auth.continueAsGuest"));
+  await phone.openTab(t("market.title"));
+  await phone.pressButton(/CB300R/);
+  await saveScreenshot("market-detail-loading");
+  failRequests();
+  await expect(phone.getText(t("market.detail.loadFailed"))).toBeVisible();
+  await saveScreenshot("market-detail-failed");
+  await phone.pressButton(t("common.back"));
+
+  await phone.pressButton(t("common.region"));
+  await saveScreenshot("market-region-filter");
+  await selectOption(phone.page, t("common.regions.seoul"));
+  await expect(phone.page.getByRole("dialog")).toBeHidden();
+  await phone.pressRow(t("market.filters.sort"));
+  await saveScreenshot("market-sort");
+  await phone.page.route(LISTINGS_URL, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: "next" }, headers: CORS_HEADERS }),
+  );
+  await selectOption(phone.page, t("market.sorts.price_asc"));
+  await expect(phone.getText(t("market.empty.partialTitle"))).toBeVisible();
+  await saveScreenshot("market-search-more");
 });
 
 test("the form", async ({ phone, rider, t, saveScreenshot }) => {
@@ -119,6 +141,8 @@ test("the form", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("market-form-filled");
   await scrollToText(phone, t("market.form.sections.offer"));
   await saveScreenshot("market-form-low-price");
+  await phone.pressButton(t("market.form.discardDraft"));
+  await saveScreenshot("market-form-discard");
 });
 
 test("own listings", async ({ phone, rider, t, saveScreenshot }) => {

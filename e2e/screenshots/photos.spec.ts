@@ -2,6 +2,7 @@ import type { Page, Route } from "@playwright/test";
 
 import { readData } from "@/api/client";
 
+import { holdRequests } from "../support/holdRequests";
 import { fillAlbum, setCameraDenied, setNextPhotos } from "../support/photos";
 import { uploadRide } from "../support/rides";
 import { expect, test } from "../support/screenshots";
@@ -48,7 +49,14 @@ test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
   await saveScreenshot("photos-camera-denied");
   await phone.pressButton(t("common.cancel"));
 
+  const failAlbums = await holdRequests(page, "**/albums*");
   await openSource("album");
+  await saveScreenshot("photos-album-loading");
+  failAlbums();
+  await expect(phone.getText(t("common.loadFailed"))).toBeVisible();
+  await saveScreenshot("photos-album-failed");
+  await page.unroute("**/albums*");
+  await phone.pressButton(t("common.retry"));
   await expect(phone.getText(t("photos.album.emptyTitle"))).toBeVisible();
   await saveScreenshot("photos-album-empty");
   await phone.pressButton(t("common.close"));

@@ -70,6 +70,11 @@ export class Phone {
     await this.getButton(name).click();
   }
 
+  /** A row's accessible name starts with its title, and continues with its subtitle. */
+  async pressRow(title: string): Promise<void> {
+    await this.pressButton(new RegExp(`^${title}`));
+  }
+
   async openTab(name: string | RegExp): Promise<void> {
     await this.page.getByRole("tab", { name, exact: true }).click();
   }
