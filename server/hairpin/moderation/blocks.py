@@ -5,6 +5,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
+from hairpin.accounts.errors import UnauthenticatedError
 from hairpin.accounts.models import User
 from hairpin.errors import NotFoundError
 from hairpin.moderation.errors import SelfBlockError
@@ -16,7 +17,12 @@ from hairpin.pagination import Page, PageQuery, fetch_page
 def create_block(session: Session, *, blocker_id: UUID, blocked_id: UUID) -> None:
     if blocked_id == blocker_id:
         raise SelfBlockError
-    if session.get(User, blocked_id, with_for_update={"read": True}) is None:
+    # Shared locks, because `lock_user` would deadlock two riders who block each other.
+    users = select(User.id).where(User.id.in_([blocker_id, blocked_id]))
+    existing_ids = session.scalars(users.with_for_update(read=True)).all()
+    if blocker_id not in existing_ids:
+        raise UnauthenticatedError
+    if blocked_id not in existing_ids:
         raise NotFoundError(f"User {blocked_id} does not exist.")
     statement = insert(Block).values(blocker_id=blocker_id, blocked_id=blocked_id)
     session.execute(statement.on_duplicate_key_update(created_at=Block.created_at))

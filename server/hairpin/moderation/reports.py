@@ -1,7 +1,7 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.locking import lock_user
@@ -35,8 +35,8 @@ def withdraw_open_reports(session: Session, *, reporter_id: UUID) -> None:
 
     Such content would be absent from the review queue, and so stay hidden indefinitely.
     """
-    reports = session.scalars(
-        select(Report)
+    reports = session.execute(
+        select(Report.content_type, Report.content_id, Report.reporter_id)
         .where(Report.reporter_id == reporter_id, ~Report.is_reviewed)
         # One lock order, in which comments precede posts.
         .order_by(Report.content_type, Report.content_id)
@@ -44,7 +44,7 @@ def withdraw_open_reports(session: Session, *, reporter_id: UUID) -> None:
     for report in reports.all():
         model = CONTENT_MODELS[report.content_type]
         content = session.get(model, report.content_id, with_for_update=True)
-        session.delete(report)
+        session.execute(delete(Report).filter_by(**report._asdict()))
         if content is None or content.moderation_state is not ModerationState.HIDDEN:
             continue
         if not count_open_reports(session, content):

@@ -34,10 +34,13 @@ def list_reported_content(session: Session, *, query: PageQuery) -> Page[Reporte
     ).subquery()
     order_by = [queue.c.first_reported_at, queue.c.content_id]
     page = fetch_row_page(session, select(queue), order_by=order_by, query=query, descending=False)
-    contents = [
-        session.get_one(CONTENT_MODELS[row.content_type], row.content_id) for row in page.items
+    entries = [
+        (row, content)
+        for row in page.items
+        # The deletion of an account or a crew may have erased it between the two queries.
+        if (content := session.get(CONTENT_MODELS[row.content_type], row.content_id))
     ]
-    authors = load_authors(session, user_ids=(content.author_id for content in contents))
+    authors = load_authors(session, user_ids=(content.author_id for _, content in entries))
     items = [
         ReportedContentResponse(
             content_type=content.content_type,
@@ -50,7 +53,7 @@ def list_reported_content(session: Session, *, query: PageQuery) -> Page[Reporte
             report_counts=count_open_reports(session, content),
             first_reported_at=row.first_reported_at,
         )
-        for row, content in zip(page.items, contents, strict=True)
+        for row, content in entries
     ]
     return Page(items=items, next_cursor=page.next_cursor)
 

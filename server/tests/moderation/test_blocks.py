@@ -1,5 +1,9 @@
 from uuid import uuid4
 
+import pytest
+
+from hairpin.accounts.errors import UnauthenticatedError
+from hairpin.moderation.blocks import create_block
 from tests.community.factories import create_comment, create_post, get_post, list_ids
 
 
@@ -34,6 +38,11 @@ def test_block_rejects_own_id(rider):
 
 def test_block_rejects_unknown_rider(rider):
     assert rider.client.put(f"/blocks/{uuid4()}").status_code == 404
+
+
+def test_block_rejects_a_blocker_who_was_deleted_after_authentication(rider, session):
+    with pytest.raises(UnauthenticatedError):
+        create_block(session, blocker_id=uuid4(), blocked_id=rider.id)
 
 
 def test_block_hides_posts_from_the_blocker_only(rider, other_rider, create_rider):

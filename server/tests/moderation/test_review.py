@@ -1,5 +1,9 @@
 import pytest
+from sqlalchemy import delete
 
+from hairpin.market.models import Listing
+from hairpin.moderation import review
+from hairpin.pagination import fetch_row_page
 from tests.community.factories import (
     create_comment,
     create_post,
@@ -9,6 +13,7 @@ from tests.community.factories import (
     post_report,
 )
 from tests.concurrency import run_concurrently
+from tests.market.factories import create_listing
 
 
 def list_queue(admin_client):
@@ -42,6 +47,22 @@ def test_queue_omits_deleted_content(rider, other_rider, admin_client):
     post_report(other_rider, post_id).raise_for_status()
 
     rider.client.delete(f"/posts/{post_id}").raise_for_status()
+
+    assert list_queue(admin_client) == []
+
+
+def test_queue_omits_a_listing_that_is_erased_while_it_is_read(
+    rider, other_rider, admin_client, session, monkeypatch
+):
+    post_report(other_rider, create_listing(rider), "listing").raise_for_status()
+
+    def fetch_page_and_erase_listing(*arguments, **options):
+        page = fetch_row_page(*arguments, **options)
+        session.execute(delete(Listing))
+        session.commit()
+        return page
+
+    monkeypatch.setattr(review, "fetch_row_page", fetch_page_and_erase_listing)
 
     assert list_queue(admin_client) == []
 
