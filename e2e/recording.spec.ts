@@ -33,7 +33,7 @@ test("a restart that finds updates stopped reports the gap and does not count it
   await phone.pressButton("Return to your ride");
   await travelDistance(phone, 400);
 
-  await expect(phone.getText("Recording stopped for 3 min")).toBeVisible();
+  await expect(phone.getText("3 min not recorded")).toBeVisible();
   await expectDistanceKm(phone, 1);
   await expectSegmentCount(phone, 2);
 });

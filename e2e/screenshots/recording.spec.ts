@@ -98,4 +98,5 @@ test("faults during a ride", async ({ phone, rider, t, saveScreenshot }) => {
   await setLocation(phone, { access: "denied" });
   await expect(phone.getButton(t("recording.resume"))).toBeVisible();
   await saveScreenshot("ride-location-lost");
+  await expect(phone.getButton(t("recording.access.openSettings"))).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { Locator } from "@playwright/test";
 import { subHours } from "date-fns";
 
 import { readData } from "@/api/client";
@@ -12,6 +13,10 @@ import { createVehicle } from "../support/vehicles";
 const TITLE = "북악 스카이웨이 sunrise loop with the Sunday crew";
 const STORY =
   "Cold start, empty roads. The pass was dry all the way to the lake.\n호수 앞 카페에서 한 잔.";
+
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
 
 test("uploaded rides", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider, { mileageKm: 0 });
@@ -87,7 +92,7 @@ test("a ride that waits and is refused", async ({ phone, rider, t, saveScreensho
   await failRequests(phone.page, /\/points$/, 410, "ride_deleted");
   await phone.setOffline(false);
   await phone.getText(t("uploads.refused")).click();
-  await phone.getButton(t("rides.refusal.saveAsNew")).scrollIntoViewIfNeeded();
+  await scrollToTop(phone.page.getByTestId("ride-distance"));
   await saveScreenshot("ride-refused");
 
   await phone.page.unrouteAll();
@@ -159,13 +164,14 @@ test("a ride that loads slowly or fails", async ({ phone, rider, t, saveScreensh
   await phone.page.route(`**/rides/${id}`, () => undefined);
   await phone.launch(rider);
   await phone.pressButton(new RegExp(TITLE));
-  await phone.getButton(t("rides.mileage.confirm")).scrollIntoViewIfNeeded();
+  await scrollToTop(phone.getButton(t("rides.mileage.decline")));
   await saveScreenshot("ride-detail-loading");
 
   await phone.pressButton(t("common.back"));
   await failRequests(phone.page, new RegExp(`/rides/${id}$`), 500, "internal_error");
   await phone.pressButton(new RegExp(TITLE));
-  await phone.getButton(t("common.retry")).scrollIntoViewIfNeeded();
+  await expect(phone.getText(t("rides.detail.partialFailed"))).toBeVisible();
+  await scrollToTop(phone.getButton(t("rides.mileage.decline")));
   await saveScreenshot("ride-detail-failed");
 });
 

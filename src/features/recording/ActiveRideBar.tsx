@@ -45,9 +45,11 @@ export function ActiveRideBar(): ReactElement | null {
       <Text variant="label" color={problem ? "warning" : "onAccentSurface"} style={styles.status}>
         {status}
       </Text>
-      <Text variant="bodyStrong" tabular maxFontSizeMultiplier={1.15}>
-        {figures}
-      </Text>
+      {!problem && (
+        <Text variant="bodyStrong" tabular maxFontSizeMultiplier={1.15}>
+          {figures}
+        </Text>
+      )}
       <Icon name="chevron-up" color="onAccentSurface" />
     </Touchable>
   );

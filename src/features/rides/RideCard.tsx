@@ -8,6 +8,7 @@ import { Figure } from "@/components/Figure";
 import { RouteThumbnail } from "@/components/RouteThumbnail";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 import { formatDistanceKm } from "@/utils/formatNumber";
 import { joinDetails } from "@/utils/joinDetails";
@@ -28,9 +29,13 @@ export function RideCard({ ride, showsVehicle = false }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const isNarrow = useIsNarrowLayout();
   const getTitle = useRideTitle();
   const route = useDecodedRoute(useRideOverview(ride)?.route ?? ride.thumbnailRoute);
   const details = [format.relativeDay(ride.startedAt), format.duration(ride.movingSeconds)];
+  const distance = (
+    <Figure size="small" value={formatDistanceKm(ride.distanceM)} unit={t("common.units.km")} />
+  );
 
   return (
     <Card
@@ -43,6 +48,7 @@ export function RideCard({ ride, showsVehicle = false }: Props): ReactElement {
         <Text variant="bodyStrong" numberOfLines={2}>
           {getTitle(ride)}
         </Text>
+        {isNarrow && distance}
         <Text variant="caption">{joinDetails(details)}</Text>
         {showsVehicle && (
           <Text variant="caption" numberOfLines={1}>
@@ -55,12 +61,7 @@ export function RideCard({ ride, showsVehicle = false }: Props): ReactElement {
           </View>
         )}
       </View>
-      <Figure
-        size="small"
-        align="right"
-        value={formatDistanceKm(ride.distanceM)}
-        unit={t("common.units.km")}
-      />
+      {!isNarrow && distance}
     </Card>
   );
 }

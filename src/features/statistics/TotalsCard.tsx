@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Figure } from "@/components/Figure";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
 
@@ -29,6 +30,7 @@ interface Props {
 export function TotalsCard({ period, statistics }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const size = useIsNarrowLayout() ? "small" : "medium";
   const { buckets, rideCount, distanceM, movingSeconds } = statistics;
   const km = t("common.units.km");
   const distancesM = new Map(buckets.map((bucket) => [bucket.firstDay, bucket.distanceM]));
@@ -69,9 +71,14 @@ export function TotalsCard({ period, statistics }: Props): ReactElement {
       />
       <Divider />
       <View style={styles.figures}>
-        <Figure label={t("statistics.rides")} value={formatNumber(rideCount)} />
-        <Figure label={t("rides.detail.movingTime")} value={format.duration(movingSeconds)} />
+        <Figure size={size} label={t("statistics.rides")} value={formatNumber(rideCount)} />
         <Figure
+          size={size}
+          label={t("rides.detail.movingTime")}
+          value={format.duration(movingSeconds)}
+        />
+        <Figure
+          size={size}
           label={t("statistics.perRide")}
           value={formatDistanceKm(distanceM / rideCount)}
           unit={km}

@@ -31,7 +31,7 @@ export function RideNotices(): ReactElement {
           tone="warning"
           icon="map-marker-off-outline"
           title={t(`recording.access.${problem}.title`)}
-          message={t(`recording.access.${problem}.message`)}
+          message={t("recording.access.duringRide")}
           action={{
             label: t("recording.access.openSettings"),
             onPress: () => void location.openSettings(problem).catch(reportError),

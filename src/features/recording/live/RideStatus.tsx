@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 
 import { useRecorderState } from "../RecorderContext";
@@ -18,6 +19,7 @@ const GPS_ICONS = {
 
 export function RideStatus(): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const isPaused = useRecorderState(({ ride }) => ride?.state === "paused");
   const vehicleName = useRecorderState(({ ride }) => ride?.vehicleName);
   const gpsQuality = useRecorderState((state) => state.gpsQuality);
@@ -39,7 +41,7 @@ export function RideStatus(): ReactElement | null {
       <StateDot isPaused={isPaused} />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={1}>
-          {status}
+          {isNarrow ? stateText : status}
         </Text>
         {!isPaused && gpsQuality !== "good" && (
           <Text variant="caption" color="warning" numberOfLines={1}>

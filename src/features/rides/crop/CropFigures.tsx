@@ -1,20 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Figure } from "@/components/Figure";
 import type { RideFigures } from "@/features/recording/rules/types";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 import { formatStopwatch } from "@/utils/formatDuration";
 import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
 
-/** At the default text size, the width that a long ride's three figures need in one row. */
-const MIN_MEDIUM_FIGURES_WIDTH = 340;
-
 export function CropFigures({ figures }: { figures: RideFigures }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const size = width / fontScale < MIN_MEDIUM_FIGURES_WIDTH ? "small" : "medium";
+  const size = useIsNarrowLayout() ? "small" : "medium";
 
   return (
     <View style={styles.figures}>

@@ -109,7 +109,11 @@ function RideContent({
       return <Notice plain icon="cloud-off-outline" message={t("rides.detail.partial")} />;
     }
     return (
-      <QueryFallback query={query} skeleton={skeleton} errorTitle={t("rides.detail.loadFailed")} />
+      <QueryFallback
+        query={query}
+        skeleton={skeleton}
+        errorTitle={t("rides.detail.partialFailed")}
+      />
     );
   }
 

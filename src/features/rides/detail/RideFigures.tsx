@@ -8,6 +8,7 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { KMH_PER_MPS } from "@/features/recording/rules/geometry";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 import { formatStopwatch } from "@/utils/formatDuration";
 import { formatDistanceKm, formatSpeedKmh } from "@/utils/formatNumber";
@@ -23,10 +24,10 @@ interface RideFiguresProps {
 export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const size = useIsNarrowLayout() ? "small" : "medium";
   const { distanceM, movingSeconds, maxSpeedKmh } = ride;
   const averageSpeedKmh = movingSeconds > 0 ? (distanceM / movingSeconds) * KMH_PER_MPS : 0;
   const timeRange = `${format.time(ride.startedAt)} – ${format.time(ride.endedAt ?? ride.startedAt)}`;
-  const speedProps = { unit: t("common.units.kmh"), style: styles.figure };
 
   return (
     <>
@@ -48,19 +49,21 @@ export function RideFigures({ ride, visibilityTag }: RideFiguresProps): ReactEle
       </Text>
       <Card style={styles.figures}>
         <Figure
+          size={size}
           label={t("rides.detail.movingTime")}
           value={formatStopwatch(movingSeconds)}
-          style={styles.figure}
         />
         <Figure
+          size={size}
           label={t("rides.detail.averageSpeed")}
           value={formatSpeedKmh(averageSpeedKmh)}
-          {...speedProps}
+          unit={t("common.units.kmh")}
         />
         <Figure
+          size={size}
           label={t("rides.detail.maxSpeed")}
           value={formatSpeedKmh(maxSpeedKmh)}
-          {...speedProps}
+          unit={t("common.units.kmh")}
         />
       </Card>
     </>
@@ -78,6 +81,10 @@ const styles = StyleSheet.create({
   },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, maxWidth: "100%" },
   details: { marginTop: -spacing.xs },
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  figure: { flexGrow: 1 },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
 });
