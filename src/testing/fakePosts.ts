@@ -38,7 +38,15 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
 }
 
 export function buildComment(postId: string, overrides: Partial<Comment> = {}): Comment {
-  return { ...CONTENT_DEFAULTS, id: randomUUID(), postId, body: "Nice photo", ...overrides };
+  const { author = OTHER_AUTHOR } = overrides;
+  return {
+    ...CONTENT_DEFAULTS,
+    id: randomUUID(),
+    postId,
+    authorId: author?.id ?? null,
+    body: "Nice photo",
+    ...overrides,
+  };
 }
 
 export interface FakePosts {

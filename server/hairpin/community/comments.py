@@ -69,6 +69,7 @@ def _build_responses(session: Session, comments: Sequence[Comment]) -> list[Comm
         CommentResponse(
             id=comment.id,
             post_id=comment.post_id,
+            author_id=comment.author_id,
             author=authors.get(comment.author_id),
             body=comment.body,
             moderation_state=comment.moderation_state,

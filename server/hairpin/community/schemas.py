@@ -75,6 +75,7 @@ class CreateCommentRequest(ApiModel):
 class CommentResponse(ModerationFields):
     id: UUID
     post_id: UUID
+    author_id: UUID | None
     author: AuthorResponse | None
     body: str
     created_at: datetime

@@ -1,5 +1,6 @@
 """Ids and URLs that a response has beside, or in place of, the object that they refer to."""
 
+from tests.community.factories import create_post, post_comment
 from tests.crews.factories import create_crew, create_schedule
 from tests.garage.factories import create_vehicle
 from tests.market.factories import post_listing
@@ -26,6 +27,12 @@ def test_vehicle_has_the_owner_id(rider, session):
 
 def test_ride_has_the_owner_id(rider):
     assert rider.client.get(f"/rides/{upload_ride(rider)}").json()["ownerId"] == str(rider.id)
+
+
+def test_comment_has_the_author_id(rider, other_rider):
+    comment = post_comment(other_rider, create_post(rider)).json()
+
+    assert comment["authorId"] == str(other_rider.id)
 
 
 def test_member_has_the_crew_id_and_the_user_id(rider):
