@@ -172,6 +172,7 @@ test("comment states", async ({ phone, page, rider, t, saveScreenshot }) => {
   await phone.getInput(t("community.comments.placeholder")).fill("저도 궁금해요.");
   await phone.pressButton(t("community.comments.send"));
   await expect(phone.getText(t("errors.internal_error"))).toBeVisible();
+  await scrollDown(page);
   await saveScreenshot("community-comment-failed");
 });
 

@@ -158,7 +158,7 @@ test("a member's crew", async ({ phone, page, rider, t, saveScreenshot }) => {
   const body = { contentType: "crew_message", contentId, reason: "spam" } as const;
   await Promise.all(reporters.map(({ api }) => readData(api.POST("/reports", { body }))));
   await openCrew(phone, rider, crew.name);
-  await expect(phone.getText(t("crews.board.hidden"))).toBeVisible();
+  await expect(phone.getText(t("moderation.notice.hidden"))).toBeVisible();
   await saveScreenshot("crews-board-hidden");
   await phone.pressButton(t("common.more"));
   await phone.pressButton(t("crews.leave.action"));

@@ -109,7 +109,12 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   headerUnderLargeTitle: { paddingTop: spacing.xs },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },

@@ -130,6 +130,18 @@ it("keeps a text over the limit whole and disables Send", async () => {
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
 
+it("tells the rider why their own message is hidden", async () => {
+  server.storeMessage({
+    authorId: TEST_USER.id,
+    moderationState: "hidden",
+    moderationReason: "spam",
+  });
+
+  await openBoard();
+
+  expect(screen.getByText(/Reason: Spam or advertising/)).toBeOnTheScreen();
+});
+
 it("removes a message that moderation hides", async () => {
   const socketServer = await openBoard();
 

@@ -10,6 +10,7 @@ import type { PhotoListState } from "@/features/photos/lists/usePhotoList";
 import { PhotoImage } from "@/features/photos/PhotoImage";
 import type { PhotoEntry } from "@/features/photos/types";
 import { colors, radii, spacing } from "@/theme/tokens";
+import { useUploadStatus } from "@/features/photos/upload/useUploadStatus";
 
 const TILE_SIZE = 64;
 
@@ -71,9 +72,17 @@ interface SelectableTileProps {
 }
 
 function SelectableTile({ entry, label, isSelected, onPress }: SelectableTileProps): ReactElement {
+  const { t } = useTranslation();
   const { photo, upload } = entry;
+  const status = useUploadStatus(upload);
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={isSelected} onPress={onPress}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      accessibilityHint={status ? t(`photos.status.${status}`) : undefined}
+      onPress={onPress}
+    >
       <PhotoImage photo={photo} style={[styles.image, !isSelected && styles.excludedImage]} />
       <View style={[styles.badge, styles.checkbox, isSelected && styles.checked]}>
         {isSelected && <Icon name="check" size={14} color="onAccent" />}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAccountId } from "@/api/ApiContext";
-import { Tag } from "@/components/Tag";
+import { ModerationNotice } from "@/features/moderation/ModerationNotice";
 import { Text } from "@/components/Text";
 import { AuthorAvatar } from "@/features/moderation/AuthorAvatar";
 import { useFormat } from "@/hooks/useFormat";
@@ -55,14 +55,7 @@ export const MessageRow = memo(function MessageRow({
       return (
         <View style={styles.own}>
           <Bubble isOwn text={message.text} status={time} />
-          {message.moderationState !== "visible" && (
-            <Tag
-              tone="warning"
-              icon="eye-off-outline"
-              label={t("crews.board.hidden")}
-              style={styles.tag}
-            />
-          )}
+          <ModerationNotice content={message} />
         </View>
       );
     }
@@ -105,7 +98,6 @@ const styles = StyleSheet.create({
   continuation: { paddingTop: spacing.xs },
   day: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   own: { gap: spacing.xs },
-  tag: { alignSelf: "flex-end" },
   other: { flexDirection: "row", gap: spacing.sm },
   avatar: { width: AVATAR_SIZE },
   column: { flex: 1, gap: spacing.xs },

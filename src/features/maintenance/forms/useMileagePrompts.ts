@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
 
 import { useAccountId } from "@/api/ApiContext";
-import { ApiError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import { showToast } from "@/components/showToast";
 import type { Vehicle } from "@/features/garage/queries";
 import { findActiveRide } from "@/features/recording/localRides";
@@ -38,7 +38,7 @@ export function useMileagePrompts(vehicle: Vehicle): MileagePrompts {
       try {
         await saveEntry(request);
       } catch (error) {
-        if (!(error instanceof ApiError && error.code === "mileage_jump")) throw error;
+        if (!hasErrorCode(error, "mileage_jump")) throw error;
         const isConfirmed = await requestConfirmation({
           title: t("maintenance.jump.title", { mileage: formatKm(request.mileageKm, t) }),
           message: t("maintenance.jump.message"),

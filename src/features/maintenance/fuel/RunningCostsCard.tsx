@@ -13,16 +13,17 @@ import { formatNumber } from "@/utils/formatNumber";
 
 import { formatCost } from "../formatMaintenance";
 import type { RunningCosts } from "../types";
+import { useLanguage } from "@/hooks/useLanguage";
 
 const CHART_HEIGHT = 110;
 // Korean groups amounts by ten thousand.
 const TICK_UNITS = { en: { krw: 1000, suffix: "k" }, ko: { krw: 10_000, suffix: "만" } };
 
 export function RunningCostsCard({ costs }: { costs: RunningCosts }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const { economy } = costs;
-  const tickUnit = TICK_UNITS[i18n.language === "ko" ? "ko" : "en"];
+  const tickUnit = TICK_UNITS[useLanguage()];
   const bars = costs.months.map(({ month, fuelKrw, serviceKrw }) => ({
     label: format.dateAs(month, "monthShort"),
     value: fuelKrw + serviceKrw,

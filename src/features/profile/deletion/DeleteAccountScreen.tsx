@@ -27,17 +27,17 @@ export function DeleteAccountScreen({ user }: { user: CurrentUser }): ReactEleme
     <Screen title={t("profile.deletion.title")}>
       {hasActiveRide && <Notice tone="warning" message={t("profile.deletion.activeRide")} />}
       <DeletionEffects deletesPosts={deletesPosts} />
+      <Checkbox
+        label={t("profile.deletion.deletePosts")}
+        value={deletesPosts}
+        onChange={setDeletesPosts}
+      />
       <Button
         variant="neutral"
         size="small"
         icon="tray-arrow-down"
         label={t("profile.deletion.exportFirst")}
         onPress={() => navigation.navigate("Export")}
-      />
-      <Checkbox
-        label={t("profile.deletion.deletePosts")}
-        value={deletesPosts}
-        onChange={setDeletesPosts}
       />
       <SectionHeading title={t("profile.deletion.confirmIdentity")} />
       {user.phoneNumber ? (
