@@ -23,6 +23,9 @@ MAX_DEVICE_TIMESTAMP = MAX_TIMESTAMP - timedelta(seconds=1)
 
 
 def clamp_timestamp(value: datetime) -> datetime:
+    # Comparing datetimes of different time zones is slow, and an upload has one per point.
+    if MIN_TIMESTAMP.year < value.year < MAX_DEVICE_TIMESTAMP.year:
+        return value.astimezone(UTC)
     return min(max(value, MIN_TIMESTAMP), MAX_DEVICE_TIMESTAMP).astimezone(UTC)
 
 
