@@ -20,13 +20,17 @@ const CONTENT_DEFAULTS = {
 } as const;
 
 export function buildPost(overrides: Partial<Post> = {}): Post {
+  const { author = OTHER_AUTHOR } = overrides;
   return {
     ...CONTENT_DEFAULTS,
     id: randomUUID(),
+    authorId: author?.id ?? null,
     category: "ride",
     title: "Sunrise on the east coast",
     body: "Left at four to beat the traffic.",
+    photoIds: [],
     photos: [],
+    showRoute: false,
     ride: null,
     reactionCounts: { like: 0, ride_on: 0, helpful: 0 },
     myReactions: [],

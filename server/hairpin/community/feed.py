@@ -92,10 +92,15 @@ def select_visible_posts(*, is_guest: bool) -> RowSelect:
     return SELECT_FOR_GUEST if is_guest else SELECT_FOR_RIDER
 
 
-def create_post_paginator(
-    statement: RowSelect, *, by_category: bool, by_author: bool = False
-) -> Paginator:
+@cache
+def _select_post(*, is_guest: bool) -> RowSelect:
+    return select_visible_posts(is_guest=is_guest).where(Post.id == bindparam("post_id"))
+
+
+@cache
+def _get_feed_paginator(*, is_guest: bool, by_category: bool, by_author: bool) -> Paginator:
     """Newest first, filtered by the parameters category and author_id."""
+    statement = select_visible_posts(is_guest=is_guest)
     index_name = "ix_posts_created_at"
     if by_category:
         statement = statement.where(Post.category == bindparam("category"))
@@ -104,18 +109,6 @@ def create_post_paginator(
         statement = statement.where(Post.author_id == bindparam("author_id"))
         index_name = "ix_posts_author_id_created_at"
     return Paginator(statement, order_by=[Post.created_at, Post.id], index_name=index_name)
-
-
-@cache
-def _select_post(*, is_guest: bool) -> RowSelect:
-    return select_visible_posts(is_guest=is_guest).where(Post.id == bindparam("post_id"))
-
-
-@cache
-def _get_feed_paginator(*, is_guest: bool, by_category: bool, by_author: bool) -> Paginator:
-    return create_post_paginator(
-        select_visible_posts(is_guest=is_guest), by_category=by_category, by_author=by_author
-    )
 
 
 def get_post(session: Session, *, viewer_id: UUID | None, post_id: UUID) -> PostResponse:
@@ -153,11 +146,14 @@ def build_post_responses(session: Session, rows: Sequence[AnyRow]) -> list[PostR
     return [
         PostResponse(
             id=row.id,
+            author_id=row.author_id,
             author=build_author(row.author_id, row) if row.author_id else None,
             category=row.category,
             title=row.title,
             body=row.body,
+            photo_ids=[photo.id for photo in photos[row.id]],
             photos=photos[row.id],
+            show_route=bool(row.show_route),
             ride=build_post_ride(row),
             reaction_counts=ReactionCounts(
                 like=row.like_count, ride_on=row.ride_on_count, helpful=row.helpful_count

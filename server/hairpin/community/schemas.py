@@ -53,11 +53,14 @@ class ReactionCounts(ApiModel):
 
 class PostResponse(ModerationFields):
     id: UUID
+    author_id: UUID | None
     author: AuthorResponse | None
     category: PostCategory
     title: str
     body: str
+    photo_ids: list[UUID]
     photos: list[PhotoResponse]
+    show_route: bool
     ride: PostRideResponse | None
     reaction_counts: ReactionCounts
     my_reactions: list[ReactionType]

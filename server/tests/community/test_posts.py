@@ -15,6 +15,14 @@ def test_guest_reads_a_post_with_its_author(rider, client):
     assert post["author"]["nickname"] == rider.user.nickname
 
 
+def test_post_carries_the_ids_of_its_author_and_photos(rider, client):
+    photo_ids = [upload_photo(rider)["id"] for _ in range(2)]
+
+    post = get_post(client, create_post(rider, photoIds=photo_ids))
+
+    assert (post["authorId"], post["photoIds"]) == (str(rider.id), photo_ids)
+
+
 def test_guest_downloads_the_photos_in_order(rider, client):
     photo_ids = [upload_photo(rider)["id"] for _ in range(3)]
 

@@ -57,6 +57,13 @@ def test_post_has_neither_the_ride_id_nor_its_date(rider, client):
     assert "2026-05-03" not in text
 
 
+@pytest.mark.parametrize("show_route", [False, True])
+def test_post_reports_whether_its_route_is_shown(rider, show_route):
+    post = post_share(rider, upload_path(rider), showRoute=show_route).json()
+
+    assert post["showRoute"] is show_route
+
+
 def test_feed_reads_no_ride_table(app, rider, client):
     share_route(rider, upload_path(rider))
     statements = []
