@@ -126,6 +126,17 @@ describe("sign-out", () => {
     expect(await services.secureStorage.getItem("credentials")).toBeNull();
   });
 
+  it("revokes the refresh token also when secure storage fails to delete it", async () => {
+    jest
+      .spyOn(services.secureStorage, "deleteItem")
+      .mockRejectedValue(new Error("keychain locked"));
+
+    await expect(connection.session.signOut()).rejects.toThrow("keychain locked");
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.listRequests("post", "/auth/logout")).toHaveLength(1);
+  });
+
   it("revokes the refresh token", async () => {
     await connection.session.signOut();
     await jest.advanceTimersByTimeAsync(0);

@@ -91,9 +91,9 @@ export async function restoreSession(
     signIn: (credentials) => saveState({ credentials, isExpired: false }),
     async signOut() {
       const { credentials } = store.getState();
-      await saveState({ credentials: null, isExpired: false });
       // Sign-out also works offline. The token is then deleted here and expires on the server.
       if (credentials) endpoints.revokeToken(credentials.refreshToken).catch(() => undefined);
+      await saveState({ credentials: null, isExpired: false });
     },
     async refresh(rejectedAccessToken) {
       const { credentials } = store.getState();
