@@ -56,8 +56,8 @@ test("feed, post and search", async ({ phone, page, t, saveScreenshot }) => {
   await phone.pressButton(t("community.post.menu"));
   await saveScreenshot("community-post-menu");
   await phone.pressButton(t("moderation.report.action"));
-  await page.getByRole("radio", { name: t("moderation.reasons.dangerous") }).click();
   await saveScreenshot("community-report");
+  await page.getByRole("radio", { name: t("moderation.reasons.dangerous") }).click();
   await failRequests(page, /\/reports$/, 429, "rate_limited");
   await phone.pressButton(t("moderation.report.submit"));
   await expect(phone.getText(t("errors.rate_limited"))).toBeVisible();

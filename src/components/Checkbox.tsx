@@ -32,6 +32,7 @@ export function Checkbox({
         role="checkbox"
         aria-label={label}
         aria-checked={value}
+        accessibilityHint={error ?? hint}
         disabled={disabled}
         onPress={() => onChange(!value)}
         style={styles.row}

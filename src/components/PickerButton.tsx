@@ -34,6 +34,7 @@ export function PickerButton({
       <Touchable
         aria-label={fieldProps.label}
         aria-valuetext={valueLabel}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         disabled={disabled}
         onPress={onPress}
         style={[fieldBoxStyles.box, Boolean(fieldProps.error) && fieldBoxStyles.invalid]}

@@ -28,7 +28,7 @@ async function renderFeed({ element = <FeedScreen />, isSaved = false, isGuest =
   return { ...app, post, posts, queryClient, waitUntilIdle };
 }
 
-const feedAndSavedPosts = (
+const FEED_AND_SAVED_POSTS = (
   <>
     <FeedScreen />
     <SavedPostsScreen />
@@ -118,7 +118,7 @@ it("ignores a feed response that predates a confirmed reaction", async () => {
 });
 
 it("shows a reaction in every list that has the post", async () => {
-  const { waitUntilIdle } = await renderFeed({ element: feedAndSavedPosts, isSaved: true });
+  const { waitUntilIdle } = await renderFeed({ element: FEED_AND_SAVED_POSTS, isSaved: true });
   await waitFor(() => expect(screen.getAllByLabelText("Like 3")).toHaveLength(2));
 
   fireEvent.press(screen.getAllByLabelText("Like 3")[0]!);
@@ -128,7 +128,7 @@ it("shows a reaction in every list that has the post", async () => {
 });
 
 it("adds a saved post to the saved list", async () => {
-  const { post } = await renderFeed({ element: feedAndSavedPosts });
+  const { post } = await renderFeed({ element: FEED_AND_SAVED_POSTS });
 
   pressButton("Save post");
 

@@ -21,7 +21,7 @@ async function openCompose() {
   return { ...app, posts };
 }
 
-async function relaunch({ api, services, runtime }: TestApp, accountId = TEST_USER.id) {
+async function relaunchApp({ api, services, runtime }: TestApp, accountId = TEST_USER.id) {
   screen.unmount();
   runtime.stop();
   const element = <ComposePostScreen accountId={accountId} category="ride" />;
@@ -57,7 +57,7 @@ it("restores the draft after a relaunch", async () => {
   const app = await openCompose();
   fillInput("Text", "예산은 500만 원");
 
-  await relaunch(app);
+  await relaunchApp(app);
 
   expect(screen.getByLabelText("Text")).toHaveDisplayValue("예산은 500만 원");
   expect(screen.getByLabelText("Purchase advice")).toBeSelected();
@@ -67,7 +67,7 @@ it("keeps a draft from another account", async () => {
   const app = await openCompose();
   fillInput("Title", "First bike?");
 
-  await relaunch(app, OTHER_ACCOUNT_ID);
+  await relaunchApp(app, OTHER_ACCOUNT_ID);
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
 });
@@ -79,7 +79,7 @@ it("retries a failed send with the same id after a relaunch", async () => {
   pressButton("Post");
   await screen.findByText(/went wrong|problem/);
 
-  await relaunch(app);
+  await relaunchApp(app);
   pressButton("Post");
 
   await screen.findByText(/went wrong|problem/);
@@ -106,7 +106,7 @@ it("leaves no draft after publishing", async () => {
   pressButton("Post");
   await waitFor(() => expect(app.onNavigate).toHaveBeenCalled());
 
-  await relaunch(app);
+  await relaunchApp(app);
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
 });
@@ -118,7 +118,7 @@ it("leaves no draft after discarding it", async () => {
   fireEvent.press(await screen.findByLabelText("Discard"));
   await waitFor(() => expect(screen.getByLabelText("Title").props.value).toBe(""));
 
-  await relaunch(app);
+  await relaunchApp(app);
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
 });

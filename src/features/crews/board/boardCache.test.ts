@@ -14,7 +14,7 @@ const createSyncedBoard = (count: number): Board => ({
   syncedSeq: count,
 });
 
-async function catchUp(board: Board, storedCount: number) {
+async function synchronizeWithServer(board: Board, storedCount: number) {
   const server = await FakeCrewServer.create();
   createSeqs(storedCount).forEach(() => server.storeMessage());
   const { queryClient, connection } = (await startTestApp(server)).runtime;
@@ -41,13 +41,13 @@ it("starts a trimmed board after the last dropped message", () => {
 });
 
 it("catches up over several pages", async () => {
-  expect(listSeqs(await catchUp(createSyncedBoard(1), 250))).toEqual(createSeqs(250));
+  expect(listSeqs(await synchronizeWithServer(createSyncedBoard(1), 250))).toEqual(createSeqs(250));
 });
 
 it("restarts from the newest page when too far behind", async () => {
   const storedCount = MAX_CATCH_UP_COUNT + 10;
 
-  const board = await catchUp(createSyncedBoard(1), storedCount);
+  const board = await synchronizeWithServer(createSyncedBoard(1), storedCount);
 
   expect(listSeqs(board)).toEqual(createSeqs(storedCount).slice(-50));
   expect(board.startSeq).toBe(storedCount - 50);

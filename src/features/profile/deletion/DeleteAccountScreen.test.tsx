@@ -41,12 +41,12 @@ async function countRows(database: Database) {
 }
 
 function endSession(api: FakeApi, { isDeleted }: { isDeleted: boolean }) {
-  const refuse = () => {
+  const refuseRequest = () => {
     throw createApiError(401, "unauthenticated");
   };
-  api.handle("get", "/me", refuse);
-  api.handle("post", "/me/deletion", refuse);
-  api.handle("post", "/auth/refresh", refuse);
+  api.handle("get", "/me", refuseRequest);
+  api.handle("post", "/me/deletion", refuseRequest);
+  api.handle("post", "/auth/refresh", refuseRequest);
   api.handle("get", "/accounts/{id}/status", () => ({ isDeleted }));
 }
 
