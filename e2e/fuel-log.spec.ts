@@ -53,7 +53,7 @@ test("economy follows fills in any order, and a fill updates the mileage once", 
 
   await test.step("a missed fill leaves its interval out until the entry is deleted", async () => {
     await phone.pressButton(/^₩4,000/);
-    await phone.page.getByRole("switch", { name: "Missed the previous fill-up" }).click();
+    await phone.page.getByRole("switch", { name: "Missed the last fill-up" }).click();
     await phone.pressButton("Save");
     await expect(phone.getText(/^Economy appears after two full tanks/)).toBeVisible();
     await phone.pressButton(/^₩4,000/);

@@ -7,6 +7,7 @@ import { Figure } from "@/components/Figure";
 import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 
 import type { CatalogModel } from "./queries";
@@ -20,6 +21,7 @@ interface PriceCardProps {
 export function PriceCard({ model, size = "large" }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={styles.price}>
@@ -29,7 +31,7 @@ export function PriceCard({ model, size = "large" }: PriceCardProps): ReactEleme
           {t("catalog.noPrice")}
         </Text>
       ) : (
-        <Figure size={size} value={format.price(model.refPriceKrw)} />
+        <Figure size={isNarrow ? "medium" : size} value={format.price(model.refPriceKrw)} />
       )}
       <Notice
         plain

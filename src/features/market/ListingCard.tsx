@@ -8,6 +8,7 @@ import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { PhotoImage } from "@/features/photos/PhotoImage";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { colors, radii, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 import { joinDetails } from "@/utils/joinDetails";
@@ -20,12 +21,16 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const isNarrow = useIsNarrowLayout();
   const { coverPhoto, moderationState } = listing;
-  const details = [
+  const figures = [
     t("market.year", { year: listing.year }),
     `${formatNumber(listing.mileageKm)} ${t("common.units.km")}`,
-    t(`common.regions.${listing.region}`),
   ];
+  const region = t(`common.regions.${listing.region}`);
+  const details = isNarrow
+    ? `${joinDetails(figures)}\n${region}`
+    : joinDetails([...figures, region]);
 
   return (
     <Card
@@ -33,14 +38,14 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactElem
       style={styles.card}
       onPress={() => navigation.navigate("ListingDetail", { listingId: listing.id })}
     >
-      <View style={styles.photo}>
+      <View style={[styles.photo, isNarrow && styles.narrowPhoto]}>
         {coverPhoto && <PhotoImage photo={coverPhoto} style={StyleSheet.absoluteFill} />}
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {formatListingName(listing, i18n.language)}
         </Text>
-        <Text variant="caption">{joinDetails(details)}</Text>
+        <Text variant="caption">{details}</Text>
         <Text variant="heading" tabular style={styles.price}>
           {format.price(listing.priceKrw)}
         </Text>
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.cardRaised,
   },
+  narrowPhoto: { width: "30%", aspectRatio: 1 },
   text: { flex: 1, gap: 2 },
   price: { fontSize: 18, fontWeight: "600" },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: 2 },

@@ -3,7 +3,6 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Sheet } from "@/components/Sheet";
@@ -13,6 +12,7 @@ import { createFormResolver } from "@/utils/createFormResolver";
 import { formatNumber } from "@/utils/formatNumber";
 
 import { useModelCountQuery } from "../queries";
+import { FilterActions } from "./FilterActions";
 import { BrandField, CategoryField, RangeField } from "./FilterFields";
 import { convertFiltersToForm, filterFormSchema, type FilterFormValues } from "./filterForm";
 import {
@@ -83,19 +83,15 @@ export function FilterSheet({
       title={t(`catalog.filters.names.${scope}`)}
       isDirty={RANGE_FILTER_NAMES.some((name) => name in formState.dirtyFields)}
       footer={
-        <View style={styles.actions}>
-          <Button variant="neutral" label={t("common.reset")} onPress={resetFields} />
-          <Button
-            variant="filled"
-            label={
-              count === undefined
-                ? t("catalog.filters.apply")
-                : t("catalog.filters.applyCount", { count, total: formatNumber(count) })
-            }
-            onPress={() => void handleSubmit(onApply)()}
-            style={styles.applyButton}
-          />
-        </View>
+        <FilterActions
+          applyLabel={
+            count === undefined
+              ? t("catalog.filters.apply")
+              : t("catalog.filters.applyCount", { count, total: formatNumber(count) })
+          }
+          onApply={() => void handleSubmit(onApply)()}
+          onReset={resetFields}
+        />
       }
     >
       {names.map((name) => (
@@ -111,6 +107,4 @@ export function FilterSheet({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  actions: { flexDirection: "row", gap: spacing.md },
-  applyButton: { flex: 1 },
 });

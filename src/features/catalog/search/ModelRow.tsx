@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { radii, spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 import { joinDetails } from "@/utils/joinDetails";
@@ -13,9 +14,6 @@ import { joinDetails } from "@/utils/joinDetails";
 import { formatBrand } from "../formatBrand";
 import { ModelImage } from "../ModelImage";
 import type { CatalogModel } from "../queries";
-
-// Below this width, relative to the text size, the actions stack to leave room for the name.
-const MIN_WIDE_SCREEN_WIDTH = 360;
 
 interface ModelRowProps {
   model: CatalogModel;
@@ -27,8 +25,7 @@ interface ModelRowProps {
 export function ModelRow({ model, onPress, actions }: ModelRowProps): ReactElement {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDE_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const brand = formatBrand(model.brand, model.brandKo, i18n.language);
   const figures = [`${formatNumber(model.displacementCc)} cc`, String(model.year)];
   const details = isNarrow ? `${brand}\n${joinDetails(figures)}` : joinDetails([brand, ...figures]);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/connectivity";
 import { Button } from "@/components/Button";
@@ -8,20 +8,18 @@ import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
 import { spacing } from "@/theme/tokens";
 import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
 
 import type { Vehicle } from "../queries";
 import { MileageSheet } from "./MileageSheet";
 
-// Below this width, relative to the text size, a labelled button does not fit beside the mileage.
-const MIN_LABELED_BUTTON_SCREEN_WIDTH = 340;
-
 /** The odometer and the totals of the vehicle's recorded rides. */
 export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const [isEditing, setIsEditing] = useState(false);
   const km = t("common.units.km");
   const editLabel = t("garage.mileage.edit");
@@ -38,7 +36,7 @@ export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <Text variant="overline">{t("garage.mileage.label")}</Text>
           <Figure size="large" value={formatNumber(vehicle.mileageKm)} unit={km} />
         </View>
-        {width / fontScale < MIN_LABELED_BUTTON_SCREEN_WIDTH ? (
+        {isNarrow ? (
           <IconButton variant="outlined" label={editLabel} {...editProps} />
         ) : (
           <Button

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FormNumberInput } from "@/components/FormNumberInput";
 import { Notice } from "@/components/Notice";
 import { SectionHeading } from "@/components/SectionHeading";
+import { Text } from "@/components/Text";
 import type { Vehicle } from "@/features/garage/queries";
 import { useFormat } from "@/hooks/useFormat";
 import { createFormResolver } from "@/utils/createFormResolver";
@@ -84,7 +85,9 @@ export function ReminderFormScreen({
       }
     >
       {reminder ? (
-        <SectionHeading title={formatServiceName(reminder, t)} />
+        <Text variant="heading" role="heading">
+          {formatServiceName(reminder, t)}
+        </Text>
       ) : (
         <ServiceKindFields vehicle={vehicle} />
       )}

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
 import { Sheet } from "@/components/Sheet";
+import { FilterActions } from "@/features/catalog/search/FilterActions";
 import { RangeField } from "@/features/catalog/search/FilterFields";
 import {
   convertFiltersToForm,
@@ -15,7 +14,6 @@ import {
 } from "@/features/catalog/search/filterForm";
 import { NO_FILTERS, type ModelFilters, type Range } from "@/features/catalog/search/filters";
 import { useFormatRange } from "@/features/catalog/search/useFormatRange";
-import { spacing } from "@/theme/tokens";
 import { createFormResolver } from "@/utils/createFormResolver";
 
 const PRESET_RANGES: readonly Range[] = [
@@ -41,7 +39,19 @@ export function PriceSheet({ value, onApply, onClose }: PriceSheetProps): ReactE
   });
 
   return (
-    <Sheet isOpen onClose={onClose} title={t("market.filters.price")} isDirty={formState.isDirty}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t("market.filters.price")}
+      isDirty={formState.isDirty}
+      footer={
+        <FilterActions
+          applyLabel={t("market.filters.apply")}
+          onApply={() => void handleSubmit(({ priceKrw }) => onApply(priceKrw))()}
+          onReset={() => onApply({})}
+        />
+      }
+    >
       <ChipRow wrap>
         {PRESET_RANGES.map((range, index) => (
           <Chip
@@ -53,20 +63,6 @@ export function PriceSheet({ value, onApply, onClose }: PriceSheetProps): ReactE
         ))}
       </ChipRow>
       <RangeField control={control} name="priceKrw" />
-      <View style={styles.actions}>
-        <Button variant="neutral" label={t("common.reset")} onPress={() => onApply({})} />
-        <Button
-          variant="filled"
-          label={t("market.filters.apply")}
-          onPress={() => void handleSubmit(({ priceKrw }) => onApply(priceKrw))()}
-          style={styles.applyButton}
-        />
-      </View>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", gap: spacing.md },
-  applyButton: { flex: 1 },
-});

@@ -86,6 +86,7 @@ export function AlbumPicker({
           query={query}
           renderItem={renderAlbum}
           keyExtractor={({ vehicleId }) => vehicleId}
+          errorTitle={t("photos.album.loadFailed")}
           extraData={selection}
           skeleton={
             <PhotoGrid entries={[]} placeholderCount={SKELETON_TILE_COUNT} onPress={onClose} />
