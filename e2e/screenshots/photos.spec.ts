@@ -53,7 +53,7 @@ test("ride photos", async ({ phone, rider, t, saveScreenshot }) => {
   await openSource("album");
   await saveScreenshot("photos-album-loading");
   failAlbums();
-  await expect(phone.getText(t("common.loadFailed"))).toBeVisible();
+  await expect(phone.getText(t("photos.album.loadFailed"))).toBeVisible();
   await saveScreenshot("photos-album-failed");
   await page.unroute("**/albums*");
   await phone.pressButton(t("common.retry"));
