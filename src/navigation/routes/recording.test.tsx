@@ -68,6 +68,19 @@ it("shows the live figures", async () => {
   expect(screen.getByLabelText("Moving time 0:00:20")).toBeOnTheScreen();
 });
 
+it("renders neither the status nor the controls again for a fix", async () => {
+  const { location } = await recordRide(19);
+  // A render gives an element a new props object.
+  const listProps = () =>
+    [screen.getByRole("status"), ...screen.getAllByRole("button")].map(({ props }) => props);
+  const initialProps = listProps();
+
+  await act(() => location.playFixes(fixes.slice(20, 21)));
+
+  expect(screen.getByLabelText("Distance 0.40 km")).toBeOnTheScreen();
+  listProps().forEach((props, index) => expect(props).toBe(initialProps[index]));
+});
+
 it("announces a pause to screen readers", async () => {
   await recordRide(20);
 
