@@ -15,10 +15,10 @@ MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 
 LINE_BREAKS = re.compile(r"\r\n?|[\x85\u2028\u2029]")
-# Control characters other than tab and line feed, zero-width spaces, and the bidirectional
-# overrides, which would reorder the text displayed after the value.
+# Control characters other than tab and line feed, zero-width spaces, the word joiner, and the
+# bidirectional controls, which would reorder the text displayed after the value.
 INVISIBLE_CHARACTERS = re.compile(
-    r"[\x00-\x08\x0b-\x1f\x7f-\x9f\u200b\ufeff\u202a-\u202e\u2066-\u2069]"
+    r"[\x00-\x08\x0b-\x1f\x7f-\x9f\u200b\u200e\u200f\u2060\ufeff\u202a-\u202e\u2066-\u2069]"
 )
 # The Hangul fillers are letters that render as blanks.
 WHITESPACE_RUNS = re.compile(r"[\s\u3164\uffa0]+")

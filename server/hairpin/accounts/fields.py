@@ -8,7 +8,7 @@ from email_validator import validate_email
 from pydantic import AfterValidator, BeforeValidator, Field
 
 from hairpin.limits import accounts as limits
-from hairpin.schemas import SingleLineText
+from hairpin.schemas import SingleLineText, normalize_single_line_text
 
 PHONE_REGION = "KR"
 
@@ -34,6 +34,11 @@ def normalize_password(value: object) -> object:
     return unicodedata.normalize("NFC", value) if isinstance(value, str) else value
 
 
+def normalize_code(value: object) -> object:
+    text = normalize_single_line_text(value)
+    return text.replace(" ", "") if isinstance(text, str) else text
+
+
 Email = Annotated[
     SingleLineText, Field(max_length=limits.MAX_EMAIL_LENGTH), AfterValidator(normalize_email)
 ]
@@ -56,4 +61,8 @@ NewPassword = Annotated[
     Field(min_length=limits.MIN_PASSWORD_LENGTH, max_length=limits.MAX_PASSWORD_LENGTH),
     BeforeValidator(normalize_password),
 ]
-Code = Annotated[str, Field(pattern=rf"^[0-9]{{{limits.VERIFICATION_CODE_LENGTH}}}$")]
+Code = Annotated[
+    str,
+    Field(pattern=rf"^[0-9]{{{limits.VERIFICATION_CODE_LENGTH}}}$"),
+    BeforeValidator(normalize_code),
+]

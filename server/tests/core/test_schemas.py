@@ -9,6 +9,7 @@ import pytest
         (unicodedata.normalize("NFD", "한계령라이"), "한계령라이"),
         ("  a \n b\u200b ", "a b"),
         ("a\x00\u202eb", "ab"),
+        ("\u200e타\u2060이\u2060어\u200f", "타이어"),
         ("👨‍🔧", "👨‍🔧"),
     ],
 )

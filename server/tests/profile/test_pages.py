@@ -90,6 +90,17 @@ def test_code_deletes_a_phone_account(client, phone_rider, sms_outbox):
     assert is_deleted(client, phone_rider)
 
 
+@pytest.mark.parametrize("code_format", ["{}{} ", "{} {}", "\u200e{}\u00a0{}"])
+def test_pasted_code_is_accepted(client, phone_rider, sms_outbox, code_format):
+    submit_form(client, step="phone", phone_number=TYPED_PHONE_NUMBER)
+    code = sms_outbox.messages[-1].code
+
+    pasted_code = code_format.format(code[:3], code[3:])
+    submit_form(client, step="code", phone_number=TYPED_PHONE_NUMBER, code=pasted_code)
+
+    assert is_deleted(client, phone_rider)
+
+
 @pytest.mark.usefixtures("phone_rider")
 def test_known_and_unknown_numbers_get_the_same_page(client):
     known = submit_form(client, step="phone", phone_number=TYPED_PHONE_NUMBER)
