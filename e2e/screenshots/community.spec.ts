@@ -193,7 +193,7 @@ test("search states", async ({ phone, page, rider, t, saveScreenshot }) => {
 
 test("blocking", async ({ phone, rider, t, saveScreenshot }) => {
   const nickname = "주말마다강원도고갯길을달리는라이더입니다";
-  const post = await createPost(await createRider(nickname));
+  const post = await createPost(await createRider(nickname), { body: "" });
   await phone.launch(rider);
   await phone.pressButton(t("profile.open"));
   await phone.pressButton(t("profile.blockedRiders"));

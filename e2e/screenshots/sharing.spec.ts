@@ -118,7 +118,7 @@ test("shared rides in the community", async ({ phone, rider, t, saveScreenshot }
   const post = { title: TITLE, body: STORY, showRoute: true };
   const plainRide = await uploadRideWithPhotos(rider, { vehicle, seed: 5 });
   const routeOnlyId = await shareRide(rider, plainRide, post);
-  const tour = { vehicle, seed: 3, durationSeconds: 4000 };
+  const tour = { vehicle, seed: 3, durationSeconds: 4800 };
   const postId = await shareRide(rider, await uploadRideWithPhotos(rider, tour, PHOTO_NAMES), post);
   await phone.launch(rider);
   await phone.openTab(t("community.title"));

@@ -1,5 +1,5 @@
 import { formatDate, formatRelativeDay, formatRelativeTime } from "./formatDate";
-import { formatDuration, formatHoursMinutes, formatStopwatch } from "./formatDuration";
+import { formatDuration, formatStopwatch } from "./formatDuration";
 import { formatDistanceKm, formatPrice, formatPriceInWords } from "./formatNumber";
 
 const NOW = new Date(2027, 0, 10, 14, 0);
@@ -46,7 +46,7 @@ it("pads a stopwatch's minutes and seconds", () => {
 });
 
 it("keeps counting hours past a day", () => {
-  expect(formatHoursMinutes(25 * 3600 + 300)).toBe("25:05");
+  expect(formatDuration(25 * 3600 + 300, "en")).toBe("25 h 5 min");
 });
 
 it("adds the year only to a date in another year", () => {

@@ -26,12 +26,6 @@ export function formatStopwatch(totalSeconds: number): string {
   return `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
 }
 
-/** Returns "2:48", for a Figure whose unit is hours. */
-export function formatHoursMinutes(totalSeconds: number): string {
-  const { hours, minutes } = splitSeconds(totalSeconds);
-  return `${hours}:${padTwoDigits(minutes)}`;
-}
-
 /** Returns "2 h 48 min" or "2시간 48분". Seconds appear only under a minute. */
 export function formatDuration(totalSeconds: number, language: Language): string {
   const { hours, minutes, seconds } = splitSeconds(totalSeconds);

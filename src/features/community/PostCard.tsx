@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ModerationNotice } from "@/features/moderation/ModerationNotice";
 import { useFormat } from "@/hooks/useFormat";
-import { spacing } from "@/theme/tokens";
+import { sizes, spacing } from "@/theme/tokens";
 
 import { Byline } from "./Byline";
 import { getExcerpt } from "./getExcerpt";
@@ -78,6 +78,11 @@ const styles = StyleSheet.create({
     paddingLeft: CARD_PADDING,
     paddingRight: spacing.xs,
   },
-  text: { gap: 6, paddingHorizontal: CARD_PADDING },
+  text: {
+    justifyContent: "center",
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: CARD_PADDING,
+  },
   actions: { paddingVertical: spacing.sm, paddingLeft: CARD_PADDING, paddingRight: 2 },
 });

@@ -94,7 +94,7 @@ it("suggests a title that does not tell when the ride started", async () => {
 it("previews the server's figures instead of the ride's", async () => {
   await openForm();
   expect(screen.getByLabelText("Distance 141 km")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Moving time 2:45 h")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Moving time 2 h 45 min")).toBeOnTheScreen();
 });
 
 it("previews and shares the route once it is turned on", async () => {

@@ -4,12 +4,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Figure } from "@/components/Figure";
 import { spacing } from "@/theme/tokens";
-import { formatHoursMinutes } from "@/utils/formatDuration";
+import { useFormat } from "@/hooks/useFormat";
 import { formatNumber } from "@/utils/formatNumber";
 
 import type { PostRide } from "./queries";
 
-const MINUTES_PER_HOUR = 60;
 const SECONDS_PER_MINUTE = 60;
 
 interface PublicFiguresProps {
@@ -25,16 +24,10 @@ export function PublicFigures({
   style,
 }: PublicFiguresProps): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const { distanceKm = null, movingMinutes = null } = figures ?? {};
   if (distanceKm === null || movingMinutes === null) return null;
 
-  const movingTime =
-    movingMinutes < MINUTES_PER_HOUR
-      ? { value: formatNumber(movingMinutes), unit: t("sharing.post.minuteUnit") }
-      : {
-          value: formatHoursMinutes(movingMinutes * SECONDS_PER_MINUTE),
-          unit: t("common.units.hours"),
-        };
   return (
     <View style={[styles.row, style]}>
       <Figure
@@ -42,13 +35,13 @@ export function PublicFigures({
         label={t("sharing.post.distance")}
         value={formatNumber(distanceKm)}
         unit={t("common.units.km")}
-        style={styles.figure}
+        style={styles.distance}
       />
       <Figure
         size={size}
         label={t("sharing.post.movingTime")}
-        {...movingTime}
-        style={styles.figure}
+        value={format.duration(movingMinutes * SECONDS_PER_MINUTE)}
+        style={styles.movingTime}
       />
     </View>
   );
@@ -56,5 +49,6 @@ export function PublicFigures({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
-  figure: { flex: 1 },
+  distance: { flex: 2 },
+  movingTime: { flex: 3 },
 });

@@ -36,7 +36,7 @@ function Card({ post }: { post: Post }) {
 it("draws a card's route and figures without a map or a request", async () => {
   const api = await renderPost(Card, WITH_ROUTE);
   expect(screen.getByTestId("post-route")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Moving time 4:05 h")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Moving time 4 h 5 min")).toBeOnTheScreen();
   expect(screen.queryByTestId("post-route-map")).toBeNull();
   expect(api.listRequests("get", "/posts/post-1/route")).toEqual([]);
 });
