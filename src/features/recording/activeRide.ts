@@ -8,8 +8,7 @@ import {
   readCheckpoint,
   updateLocalRide,
 } from "./localRides";
-import { getRideTimeMs } from "./rules/rideClock";
-import { getFigures, type RideSession, type RideStep } from "./rules/rideSession";
+import { getEndTimeMs, getFigures, type RideSession, type RideStep } from "./rules/rideSession";
 import type { RidePoint } from "./rules/types";
 
 /** The recorder's working copy of a ride. It is ahead of SQLite only after a failed write. */
@@ -33,7 +32,7 @@ export function applyStep(active: ActiveRide, { session, points }: RideStep): Ac
       ...active.ride,
       ...getFigures(session),
       state: session.state,
-      endedAtMs: session.state === "finished" ? getRideTimeMs(session.clock) : null,
+      endedAtMs: getEndTimeMs(session),
       pointCount: session.pointCount,
     },
     session,

@@ -77,6 +77,14 @@ it("stores points that give the finished ride's figures", async () => {
   expect(ride).toMatchObject({ ...calculateFigures(await listRidePoints(database, ride.id)) });
 });
 
+it("ends a paused ride at the time of its pause", async () => {
+  const { location, recorder, ride } = await startRecording();
+  await recorder.pauseRide();
+  location.timeMs += 3_600_000;
+
+  expect((await recorder.finishRide()).endedAtMs).toBe(ride.startedAtMs + 20_000);
+});
+
 it("returns the active ride instead of starting a second", async () => {
   const { recorder, ride } = await startRecording();
 

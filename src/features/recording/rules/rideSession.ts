@@ -74,6 +74,11 @@ export function getFigures(session: RideSession): RideFigures {
   return convertToFigures({ ...session.statistics, durationMs });
 }
 
+/** When the last segment closed: at Finish, or at the pause that preceded it. */
+export function getEndTimeMs(session: RideSession): number | null {
+  return session.state === "finished" ? session.drift.startTimeMs : null;
+}
+
 // The helpers below update a step that their caller has just created.
 
 function appendPoints(step: RideStep, fixes: readonly LocationFix[]): void {
