@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ParseKeys } from "i18next";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -57,6 +58,16 @@ export function RideDetailScreen({
   );
 }
 
+function getDeletionMessageKey({
+  isLocal,
+  isMileagePending,
+  mileageStatus,
+}: RideDetail): ParseKeys {
+  if (isLocal && isMileagePending) return "rides.delete.unsentMileageMessage";
+  const hasMileage = mileageStatus === "added" || isMileagePending;
+  return hasMileage ? "rides.delete.mileageMessage" : "rides.delete.message";
+}
+
 interface ContentProps extends RideDetailSlots {
   ride: RideDetail;
   query: RideResult["query"];
@@ -86,9 +97,7 @@ function RideContent({
   const openEditor = (): void => navigation.navigate("EditRide", { rideId: ride.id });
 
   async function confirmDeletion(): Promise<void> {
-    const message = t(
-      ride.mileageStatus === "added" ? "rides.delete.mileageMessage" : "rides.delete.message",
-    );
+    const message = t(getDeletionMessageKey(ride));
     const isConfirmed = await requestConfirmation({
       title: t("rides.delete.title"),
       message: deletionNote ? `${message} ${deletionNote}` : message,

@@ -1,6 +1,11 @@
 import type { MileageAddition } from "@/features/garage/queuedMileage";
 import { changeLocalRideId } from "@/features/recording/localRides";
-import { deleteUploadItem, enqueueUpload, listUploadItems } from "@/features/uploads/uploadItems";
+import {
+  deleteUploadItem,
+  enqueueUpload,
+  listUploadItems,
+  type UploadItem,
+} from "@/features/uploads/uploadItems";
 import type { UploadQueue } from "@/features/uploads/UploadQueue";
 
 import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./rideItems";
@@ -9,10 +14,21 @@ import { RIDE_ITEM_KINDS, type FinishedLocalRide, type RideEdit } from "./rideIt
 export interface RideCommands {
   editRide(edits: readonly RideEdit[]): Promise<void>;
   confirmMileage(addition: MileageAddition): Promise<void>;
-  /** Also discards whatever was still queued for the ride. */
+  /** Also discards whatever was still queued for the ride, except an uploaded ride's mileage. */
   deleteRide(): Promise<void>;
   /** Queues a local ride and its changes under `newRideId`, after another phone deleted its id. */
   saveAsNewRide(newRideId: string): Promise<void>;
+}
+
+/** The items that put a ride's distance on the right vehicle. They need the ride on the server. */
+function selectMileageItems(rideItems: readonly UploadItem[]): UploadItem[] {
+  if (rideItems.some(({ kind }) => kind === RIDE_ITEM_KINDS.recording)) return [];
+  return rideItems.filter(
+    ({ kind, payload, refusal }) =>
+      !refusal &&
+      (kind === RIDE_ITEM_KINDS.mileage ||
+        (kind === RIDE_ITEM_KINDS.edit && "vehicleId" in (payload as RideEdit))),
+  );
 }
 
 export function createRideCommands(
@@ -48,7 +64,9 @@ export function createRideCommands(
       }),
     deleteRide: () =>
       queue.runTransaction(async (transaction) => {
+        const rideItems = await listUploadItems(transaction, ownerId, rideId);
         await queue.discardSubject(transaction, ownerId, rideId);
+        for (const item of selectMileageItems(rideItems)) await enqueueUpload(transaction, item);
         await enqueueUpload(transaction, {
           ...subject,
           kind: RIDE_ITEM_KINDS.deletion,

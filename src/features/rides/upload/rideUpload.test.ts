@@ -213,3 +213,15 @@ it("sends no point of a ride that was deleted offline", async () => {
   await waitForUploads();
   expect(listBatchSizes(id)).toEqual([]);
 });
+
+it("adds the confirmed mileage of an uploaded ride that was then deleted offline", async () => {
+  const { server, services, waitForUploads, getCommands } = await setUp();
+  const ride = createServerRide({ distanceM: 50_000, mileageStatus: "available" });
+  const stored = server.addRide(TEST_USER.id, ride);
+  services.network.setConnected(false);
+  await getCommands(ride.id).confirmMileage({ vehicle: TEST_VEHICLE, distanceM: ride.distanceM });
+  await getCommands(ride.id).deleteRide();
+  services.network.setConnected(true);
+  await waitForUploads();
+  expect([stored.mileageAddedM, server.rides.has(ride.id)]).toEqual([50_000, false]);
+});
