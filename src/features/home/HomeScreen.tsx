@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useCurrentUserQuery } from "@/api/currentUser";
 import { Screen } from "@/components/Screen";
+import { useNow } from "@/hooks/useNow";
 
 import { getGreetingKey } from "./getGreetingKey";
 
@@ -16,12 +17,13 @@ interface HomeScreenProps {
 export function HomeScreen({ actions, children }: HomeScreenProps): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const now = useNow();
   const nickname = useCurrentUserQuery().data?.nickname;
 
   return (
     <Screen
       largeTitle
-      overline={nickname && t(`home.greeting.${getGreetingKey(new Date())}`)}
+      overline={nickname && t(`home.greeting.${getGreetingKey(now)}`)}
       title={nickname ? t("home.title", { nickname }) : t("auth.appName")}
       actions={actions}
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}

@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createRideCommands } from "@/features/rides/upload/rideCommands";
@@ -52,4 +53,20 @@ it("leaves out a ride whose deletion is queued", async () => {
   await setConnected(false);
   await act(() => createRideCommands(runtime.uploadQueue, TEST_USER.id, "ride").deleteRide());
   expect(await findTotals("0 rides, 0 km")).toBeOnTheScreen();
+});
+
+describe("after days in the background", () => {
+  afterEach(() => jest.useRealTimers());
+
+  it("shows the new month", async () => {
+    jest.useFakeTimers({ advanceTimers: true, now: new Date(2027, 0, 30) });
+    await renderWithRides(<MonthCard />, []);
+    await screen.findByText(/^January/);
+
+    act(() => focusManager.setFocused(false));
+    jest.setSystemTime(new Date(2027, 1, 5));
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText(/^February/)).toBeOnTheScreen();
+  });
 });

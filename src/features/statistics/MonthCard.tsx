@@ -9,6 +9,7 @@ import { Figure } from "@/components/Figure";
 import { Skeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
 
@@ -25,7 +26,7 @@ export function MonthCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const now = new Date();
+  const now = useNow();
   const period = getPeriod("month", now);
   const { statistics, query } = useStatistics({ period });
   const month = format.dateAs(now, "month");
