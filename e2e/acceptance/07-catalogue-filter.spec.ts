@@ -2,7 +2,7 @@ import { getModelRows } from "../support/catalog";
 import { expect, test } from "../support/fixtures";
 
 const ROW_TEXT =
-  /^.+\n(?<brand>.+) · (?<displacementCc>[\d,]+)\scc\s·\s\d{4}\n₩(?<priceKrw>[\d,]+)/;
+  /^.+\n(?<brand>.+)\s·\s(?<displacementCc>[\d,]+)\scc\s·\s\d{4}\n₩(?<priceKrw>[\d,]+)/;
 
 function parseDigits(text = ""): number {
   return Number(text.replaceAll(",", ""));

@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next";
 
+import { readData } from "@/api/client";
+
 import { holdRequests } from "../support/holdRequests";
 import { createListing } from "../support/listings";
 import {
@@ -102,7 +104,7 @@ test("empty logs and forms", async ({ phone, rider, t, saveScreenshot }) => {
 test("filled logs", async ({ phone, rider, t, saveScreenshot }) => {
   const vehicle = await createVehicle(rider);
   await fillLogs(rider, vehicle.id);
-  await createListing(rider, {
+  const listing = await createListing(rider, {
     vehicleId: vehicle.id,
     includesServiceHistory: true,
     modelText: "Z650",
@@ -137,6 +139,8 @@ test("filled logs", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.page.getByRole("button", { name: /Z650/ }).first().click();
   await scrollTo(phone, t("maintenance.listing.notice"));
   await saveScreenshot("maintenance-listing");
+  // Every test shares one Market.
+  await readData(rider.api.DELETE("/listings/{id}", { params: { path: { id: listing.id } } }));
 });
 
 test("editing and deleting", async ({ phone, rider, t, saveScreenshot }) => {

@@ -88,7 +88,7 @@ test("a guest's filters, and a listing that fails", async ({ phone, t, saveScree
   await phone.launch();
   await phone.pressButton(t("auth.continueAsGuest"));
   await phone.openTab(t("market.title"));
-  await phone.pressButton(/CB300R/);
+  await phone.page.getByRole("button", { name: /km/ }).first().click();
   await saveScreenshot("market-detail-loading");
   failRequests();
   await expect(phone.getText(t("market.detail.loadFailed"))).toBeVisible();
