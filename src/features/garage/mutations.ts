@@ -39,6 +39,16 @@ function removeCachedVehicle(queryClient: QueryClient, id: string): void {
   updateCachedVehicles(queryClient, (vehicles) => vehicles.filter((vehicle) => vehicle.id !== id));
 }
 
+/** The server cannot refuse for a ride that this phone has not uploaded yet. */
+function useAssertNoActiveRide(): (vehicleId: string) => Promise<void> {
+  const accountId = useAccountId();
+  const { database } = useServices();
+  return async (vehicleId) => {
+    const activeRide = accountId ? await findActiveRide(database, accountId) : null;
+    if (activeRide?.vehicleId === vehicleId) throw new ApiError(409, "vehicle_has_active_ride");
+  };
+}
+
 export function useCreateVehicleMutation(): UseMutationResult<Vehicle, Error, NewVehicle> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -53,8 +63,13 @@ export function useUpdateVehicleMutation(
 ): UseMutationResult<Vehicle, Error, VehicleChanges> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const assertNoActiveRide = useAssertNoActiveRide();
   return useMutation({
-    mutationFn: (body) => readData(api.PATCH("/vehicles/{id}", { params: { path: { id } }, body })),
+    mutationFn: async (body) => {
+      // A reading during a ride includes part of it, and the whole ride is added when it ends.
+      if (body.mileageKm !== undefined) await assertNoActiveRide(id);
+      return readData(api.PATCH("/vehicles/{id}", { params: { path: { id } }, body }));
+    },
     onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle),
     onError(error) {
       if (isNotFoundError(error)) removeCachedVehicle(queryClient, id);
@@ -78,14 +93,11 @@ export function useSetSignaturePhotoMutation(
 
 export function useDeleteVehicleMutation(): UseMutationResult<void, Error, string> {
   const api = useApi();
-  const accountId = useAccountId();
-  const { database } = useServices();
   const queryClient = useQueryClient();
+  const assertNoActiveRide = useAssertNoActiveRide();
   return useMutation({
     mutationFn: async (id) => {
-      // The server cannot refuse for a ride that this phone has not uploaded yet.
-      const activeRide = accountId ? await findActiveRide(database, accountId) : null;
-      if (activeRide?.vehicleId === id) throw new ApiError(409, "vehicle_has_active_ride");
+      await assertNoActiveRide(id);
       await readData(api.DELETE("/vehicles/{id}", { params: { path: { id } } })).catch(
         ignoreNotFound,
       );

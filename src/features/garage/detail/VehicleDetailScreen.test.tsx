@@ -15,6 +15,19 @@ const VEHICLE = buildVehicle({
   recordedDistanceM: 3_912_000,
   longestRideM: 388_000,
 });
+const PAUSED_RIDE = {
+  id: "ride",
+  ownerId: TEST_USER.id,
+  vehicleId: VEHICLE.id,
+  vehicleName: VEHICLE.name,
+  state: "paused",
+  startedAtMs: 0,
+  endedAtMs: null,
+  distanceM: 0,
+  movingSeconds: 0,
+  maxSpeedKmh: 0,
+  pointCount: 0,
+} as const;
 const ACTIVE_RIDE_MESSAGE = "This bike is on a ride. Finish the ride first.";
 
 async function renderDetail() {
@@ -72,6 +85,16 @@ describe("mileage", () => {
     expect(await screen.findByText("This bike is no longer in your garage")).toBeOnTheScreen();
   });
 
+  it("refuses a reading during the vehicle's ride, which would count twice", async () => {
+    const { vehicles, services } = await renderDetail();
+    await insertLocalRide(services.database, PAUSED_RIDE);
+
+    await saveMileage("10200");
+
+    expect(await screen.findByText(ACTIVE_RIDE_MESSAGE)).toBeOnTheScreen();
+    expect(vehicles.get(VEHICLE.id)?.mileageKm).toBe(VEHICLE.mileageKm);
+  });
+
   it("refuses a negative value", async () => {
     await renderDetail();
 
@@ -95,19 +118,7 @@ describe("deletion", () => {
 
   it("is blocked by an active ride that only this phone has", async () => {
     const { vehicles, services } = await renderDetail();
-    await insertLocalRide(services.database, {
-      id: "ride",
-      ownerId: TEST_USER.id,
-      vehicleId: VEHICLE.id,
-      vehicleName: VEHICLE.name,
-      state: "paused",
-      startedAtMs: 0,
-      endedAtMs: null,
-      distanceM: 0,
-      movingSeconds: 0,
-      maxSpeedKmh: 0,
-      pointCount: 0,
-    });
+    await insertLocalRide(services.database, PAUSED_RIDE);
 
     await confirmDeletion();
 
