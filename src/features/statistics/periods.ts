@@ -26,7 +26,7 @@ interface CalendarUnit {
 
 export const PERIOD_KINDS: readonly PeriodKind[] = ["week", "month", "year", "all"];
 
-const ALL_TIME: Period = { kind: "all", firstDay: "1970-01-01" };
+export const ALL_TIME: Period = { kind: "all", firstDay: "1970-01-01" };
 const MIN_YEAR_BUCKET_COUNT = 4;
 
 const DAY: CalendarUnit = { getStart: startOfDay, add: addDays };

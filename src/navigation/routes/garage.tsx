@@ -11,6 +11,7 @@ import { GarageScreen } from "@/features/garage/GarageScreen";
 import { MaintenanceCards } from "@/features/maintenance/MaintenanceCards";
 import { useSellAction } from "@/features/market/useSellAction";
 import { RecentRides } from "@/features/rides/RecentRides";
+import { useVehicleTotals } from "@/features/statistics/useVehicleTotals";
 import { useWidgetSlots } from "@/features/widget/useWidgetSlots";
 
 export function GarageRoute(): ReactElement {
@@ -40,12 +41,14 @@ function EditVehicleRoute({
 
 function VehicleDetailRoute({ route }: StaticScreenProps<{ vehicleId: string }>): ReactElement {
   const sellAction = useSellAction(route.params.vehicleId);
+  const rideTotals = useVehicleTotals(route.params.vehicleId);
   const widget = useWidgetSlots(route.params.vehicleId);
   return (
     <VehicleLoader vehicleId={route.params.vehicleId}>
       {(vehicle) => (
         <VehicleDetailScreen
           vehicle={vehicle}
+          rideTotals={rideTotals}
           menuItems={[widget.menuItem, sellAction]}
           cards={
             <>

@@ -15,8 +15,15 @@ import { formatDistanceKm, formatNumber } from "@/utils/formatNumber";
 import type { Vehicle } from "../queries";
 import { MileageSheet } from "./MileageSheet";
 
+export type RideTotals = Pick<Vehicle, "rideCount" | "recordedDistanceM" | "longestRideM">;
+
+interface MileageCardProps {
+  vehicle: Vehicle;
+  totals: RideTotals;
+}
+
 /** The odometer and the totals of the vehicle's recorded rides. */
-export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
+export function MileageCard({ vehicle, totals }: MileageCardProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isNarrow = useIsNarrowLayout();
@@ -48,25 +55,25 @@ export function MileageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
           />
         )}
       </View>
-      {vehicle.rideCount > 0 && (
+      {totals.rideCount > 0 && (
         <View style={styles.row}>
           <Figure
             size="small"
             label={t("garage.totals.rideCount")}
-            value={formatNumber(vehicle.rideCount)}
+            value={formatNumber(totals.rideCount)}
             style={styles.total}
           />
           <Figure
             size="small"
             label={t("garage.totals.distance")}
-            value={formatDistanceKm(vehicle.recordedDistanceM)}
+            value={formatDistanceKm(totals.recordedDistanceM)}
             unit={km}
             style={styles.total}
           />
           <Figure
             size="small"
             label={t("garage.totals.longest")}
-            value={formatDistanceKm(vehicle.longestRideM)}
+            value={formatDistanceKm(totals.longestRideM)}
             unit={km}
             style={styles.total}
           />

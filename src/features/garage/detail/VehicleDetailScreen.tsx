@@ -22,11 +22,13 @@ import { formatYearAndCategory } from "../formatVehicle";
 import type { Vehicle } from "../queries";
 import { useConfirmedDeletion } from "../useConfirmedDeletion";
 import { VehicleImage } from "../VehicleImage";
-import { MileageCard } from "./MileageCard";
+import { MileageCard, type RideTotals } from "./MileageCard";
 
 /** The slots are for features that import the garage. Only an owned vehicle shows them. */
 interface VehicleDetailScreenProps {
   vehicle: Vehicle;
+  /** Replaces the vehicle's own totals, which lack the rides that have not uploaded. */
+  rideTotals?: RideTotals;
   /** Listed between Edit and Delete. */
   menuItems?: readonly MenuItem[];
   /** Shown below the mileage. */
@@ -37,6 +39,7 @@ interface VehicleDetailScreenProps {
 
 export function VehicleDetailScreen({
   vehicle,
+  rideTotals = vehicle,
   menuItems = [],
   cards,
   rides,
@@ -95,7 +98,7 @@ export function VehicleDetailScreen({
       <View style={styles.content}>
         {isOwned ? (
           <>
-            <MileageCard vehicle={vehicle} />
+            <MileageCard vehicle={vehicle} totals={rideTotals} />
             {cards}
             <AlbumSection vehicle={vehicle} />
             {rides}
