@@ -1,4 +1,5 @@
 import { createPhoneNumber, waitForCode } from "../support/messages";
+import { failRequests } from "../support/rides";
 import { expect, test } from "../support/screenshots";
 
 test("sign-in and sign-up", async ({ phone, rider, t, saveScreenshot }) => {
@@ -63,4 +64,13 @@ test("ended session, then offline", async ({ phone, rider, t, saveScreenshot }) 
   await expect(phone.getText(t("auth.sessionExpired"))).toBeVisible();
   await phone.setOffline(true);
   await saveScreenshot("auth-session-ended-offline");
+});
+
+test("terms that fail to load", async ({ phone, page, t, saveScreenshot }) => {
+  await failRequests(page, /\/auth\/terms/, 500, "internal_error");
+  await phone.launch();
+  await phone.pressButton(t("auth.createAccount"));
+  await phone.pressButton(t("auth.readTerms"));
+  await expect(phone.getText(t("auth.termsLoadFailed"))).toBeVisible();
+  await saveScreenshot("auth-terms-failed");
 });

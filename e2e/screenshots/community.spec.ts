@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { readData } from "@/api/client";
+import { LIMITS } from "@/api/generated/limits";
+
 import { uploadDemoPhoto } from "../support/photos";
 import {
   createComment,
@@ -9,9 +12,8 @@ import {
   removeAsOperator,
 } from "../support/posts";
 import { createRider, signInRider } from "../support/riders";
-import { expect, test } from "../support/screenshots";
-import { readData } from "@/api/client";
 import { failRequests } from "../support/rides";
+import { expect, test } from "../support/screenshots";
 
 const SEEDED_TITLE = "해 지기 전에 다녀온 북한강 한 바퀴";
 const FEED_URL = /\/posts\?category=/;
@@ -189,6 +191,23 @@ test("search states", async ({ phone, page, rider, t, saveScreenshot }) => {
   await page.getByRole("searchbox").fill("체인 ".repeat(30));
   await expect(phone.getText(t("community.search.tooLongTitle"))).toBeVisible();
   await saveScreenshot("community-search-too-long");
+  await failRequests(page, /\/posts\/search/, 500, "internal_error");
+  await page.getByRole("searchbox").fill("체인");
+  await expect(phone.getText(t("community.loadFailed"))).toBeVisible();
+  await saveScreenshot("community-search-failed");
+});
+
+test("a post with a page of comments and more", async ({ phone, rider, t, saveScreenshot }) => {
+  const post = await createPost(rider, { title: "체인 루브 추천해 주세요" });
+  for (let index = 0; index <= LIMITS.DEFAULT_PAGE_SIZE; index += 1) {
+    await createComment(rider, post.id, "왁스 타입이 덜 튀어요.");
+  }
+  await phone.launch(rider);
+  await phone.pressButton(t("profile.open"));
+  await phone.pressButton(t("profile.myPosts"));
+  await phone.getText(post.title).click();
+  await phone.getButton(t("community.comments.earlier")).scrollIntoViewIfNeeded();
+  await saveScreenshot("community-comments-earlier");
 });
 
 test("blocking", async ({ phone, rider, t, saveScreenshot }) => {

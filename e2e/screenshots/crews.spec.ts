@@ -146,6 +146,9 @@ test("failures", async ({ phone, rider, t, saveScreenshot }) => {
   await phone.pressButton(t("crews.removals.title"));
   await expect(phone.getText(t("crews.removals.allow"))).toBeVisible();
   await saveScreenshot("crews-removed-members");
+  await phone.getText(t("crews.removals.allow")).click();
+  await expect(phone.getText(t("crews.removals.emptyTitle"))).toBeVisible();
+  await saveScreenshot("crews-removed-members-empty");
 });
 
 test("a member's crew", async ({ phone, page, rider, t, saveScreenshot }) => {
