@@ -9,8 +9,10 @@ import {
 
 import { useAccountId, useApi } from "@/api/ApiContext";
 import { readData, type Schemas } from "@/api/client";
+import { LIMITS } from "@/api/generated/limits";
 import { CURSOR_OPTIONS } from "@/api/queryOptions";
 import type { Region } from "@/hooks/useRegionOptions";
+import { buildSearchText } from "@/utils/buildSearchText";
 
 import { crewKeys } from "./crewKeys";
 import type { Crew, CrewStyle, Member, MyCrew } from "./types";
@@ -40,10 +42,11 @@ export function useCrewSearchQuery(
   filters: CrewFilters,
 ): UseInfiniteQueryResult<InfiniteData<Schemas["Page_CrewResponse_"]>> {
   const api = useApi();
+  const q = buildSearchText(filters.q, LIMITS.MAX_CREW_SEARCH_LENGTH);
   return useInfiniteQuery({
     queryKey: [...crewKeys.searches, filters],
     queryFn: ({ pageParam: cursor, signal }) =>
-      readData(api.GET("/crews", { params: { query: { ...filters, cursor } }, signal })),
+      readData(api.GET("/crews", { params: { query: { ...filters, q, cursor } }, signal })),
     ...CURSOR_OPTIONS,
     meta: { persistence: hasActiveFilter(filters) ? "never" : "recent" },
   });

@@ -1,5 +1,6 @@
 import { LIMITS } from "@/api/generated/limits";
 import type { MotorcycleCategory } from "@/api/motorcycleCategories";
+import { buildSearchText } from "@/utils/buildSearchText";
 
 import type { ModelSearch } from "../queries";
 
@@ -42,7 +43,7 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 
 export function buildModelSearch(text: string, filters: ModelFilters): ModelSearch {
   return {
-    q: [...text.trim()].slice(0, LIMITS.MAX_MODEL_QUERY_LENGTH).join(""),
+    q: buildSearchText(text, LIMITS.MAX_MODEL_QUERY_LENGTH),
     brand: filters.brands,
     category: filters.categories,
     minPriceKrw: filters.priceKrw.min,

@@ -30,7 +30,8 @@ export function usePostRouteQuery(
 }
 
 function removeRoute(post: Post): Post {
-  return { ...post, ride: post.ride && { ...post.ride, showRoute: false, thumbnailRoute: [] } };
+  const ride = post.ride && { ...post.ride, showRoute: false, thumbnailRoute: [] };
+  return { ...post, showRoute: false, ride };
 }
 
 /** Takes the post's id. */

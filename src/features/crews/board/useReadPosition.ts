@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useEffect, useRef, useSyncExternalStore } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback, useEffect, useRef } from "react";
 
 import { useApi } from "@/api/ApiContext";
 import { readData } from "@/api/client";
+import { useIsAppActive } from "@/hooks/useIsAppActive";
 
 import { crewKeys } from "../crewKeys";
 import type { MyCrew } from "../types";
@@ -14,7 +15,7 @@ const SAVE_DELAY_MS = 2_000;
 export function useReadPosition(id: string, seq: number): void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isVisible = useIsFocused() && isAppActive;
   const unsavedSeq = useRef(0);
 

@@ -1,6 +1,7 @@
 import { LIMITS } from "@/api/generated/limits";
 import type { Range } from "@/features/catalog/search/filters";
 import type { Region } from "@/hooks/useRegionOptions";
+import { buildSearchText } from "@/utils/buildSearchText";
 
 import type { ListingBrand, ListingSearch, ListingSort } from "../types";
 
@@ -30,7 +31,7 @@ export function hasAnyFilter(filters: ListingFilters): boolean {
 
 export function buildListingSearch(text: string, filters: ListingFilters): ListingSearch {
   return {
-    q: [...text.trim()].slice(0, LIMITS.MAX_LISTING_SEARCH_LENGTH).join(""),
+    q: buildSearchText(text, LIMITS.MAX_LISTING_SEARCH_LENGTH),
     brand: filters.brand?.key,
     region: filters.region ?? undefined,
     minPriceKrw: filters.priceKrw.min,
