@@ -7,7 +7,7 @@ import { colors, typography } from "@/theme/tokens";
 type TextVariant = keyof typeof typography;
 export type ColorName = keyof typeof colors;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `textSecondary` for caption, small and overline, and otherwise to `text`. */
   color?: ColorName;

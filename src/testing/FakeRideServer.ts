@@ -12,7 +12,7 @@ type RideDetail = Schemas["RideDetailResponse"];
 export const TEST_VEHICLE = buildVehicle();
 export const SECOND_VEHICLE = buildVehicle({ brand: "Honda", model: "PCX" });
 
-export interface StoredRide {
+interface StoredRide {
   ownerId: string;
   revision: number;
   ride: RideDetail;

@@ -1,6 +1,6 @@
 import type { Clock } from "@/features/uploads/backoff";
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Runs the timers that are due within `durationMs`. */
   advanceTime(durationMs: number): void;
 }

@@ -12,7 +12,7 @@ export function createServerPhoto(id: string, signature = "valid"): ServerPhoto 
   };
 }
 
-export interface FakePhotoServer {
+interface FakePhotoServer {
   /** The content of each uploaded file, by photo id. */
   files: Map<string, string>;
   ridePhotoIds: string[];

@@ -53,7 +53,7 @@ export function buildComment(postId: string, overrides: Partial<Comment> = {}): 
   };
 }
 
-export interface FakePosts {
+interface FakePosts {
   /** Both are in the order of creation. A test may read and change them. */
   posts: Map<string, Post>;
   comments: Map<string, Comment>;

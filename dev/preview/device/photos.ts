@@ -4,7 +4,7 @@ import type { PhotoService } from "@/services/photos";
 import { API_URL } from "../apiUrl";
 import { createDeviceStore } from "./createDeviceStore";
 
-export interface PhotoDeviceState {
+interface PhotoDeviceState {
   isCameraDenied: boolean;
   /** The gallery opens the browser's file chooser instead of returning demo photos. */
   usesFileChooser: boolean;

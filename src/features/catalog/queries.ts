@@ -13,7 +13,7 @@ import type { components, operations } from "@/api/generated/schema";
 import { CURSOR_OPTIONS } from "@/api/queryOptions";
 
 export type CatalogModel = components["schemas"]["ModelResponse"];
-export type Brand = components["schemas"]["BrandResponse"];
+type Brand = components["schemas"]["BrandResponse"];
 export type ModelSort = components["schemas"]["ModelSort"];
 type ModelSearchPage = components["schemas"]["ModelSearchResponse"];
 export type ModelSearch = NonNullable<operations["search_models"]["parameters"]["query"]>;

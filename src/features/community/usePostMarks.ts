@@ -12,7 +12,7 @@ import { postKeys } from "./postKeys";
 import type { Post, ReactionType } from "./types";
 
 /** What a rider can put on a post and take off again. */
-export type Mark = ReactionType | "save";
+type Mark = ReactionType | "save";
 
 interface MarkChange {
   post: Post;

@@ -14,7 +14,7 @@ import type { Ride } from "./types";
 
 const RECENT_RIDE_COUNT = 3;
 
-export interface RideList {
+interface RideList {
   /** Local rides are here also while `query` has no data. */
   rides: Ride[];
   query: UseInfiniteQueryResult<RidePages>;

@@ -7,7 +7,7 @@ import { FakeRideServer } from "../FakeRideServer";
 const FAULT_PROBABILITY = 0.04;
 const MAX_LATENCY_TICKS = 3;
 
-export interface FaultyServer {
+interface FaultyServer {
   rideServer: FakeRideServer;
   fetch: Fetch;
   hasFaults: boolean;

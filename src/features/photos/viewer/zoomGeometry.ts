@@ -10,7 +10,7 @@ export interface Size {
 }
 
 /** Coordinates are relative to the centre of the viewport. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
