@@ -31,6 +31,13 @@ module.exports = defineConfig([
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          "newlines-between": "always",
+        },
+      ],
     },
     settings: { "import/resolver": { typescript: true } },
   },

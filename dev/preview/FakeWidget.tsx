@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
-
 import { WidgetPicture } from "@/features/widget/WidgetPicture";
 
 import { linkStore } from "./device/links";

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from "react";
-
 import { App } from "@/App";
 import type { Services } from "@/services/Services";
 

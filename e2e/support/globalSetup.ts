@@ -3,10 +3,10 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { promisify } from "node:util";
+import { randomUUID } from "node:crypto";
 
 import { expect } from "@playwright/test";
 import serveStatic from "serve-static";
-import { randomUUID } from "node:crypto";
 
 const PREVIEW_DIRECTORY = "dev/preview/dist";
 const SERVER_START_TIMEOUT_MS = 180_000;

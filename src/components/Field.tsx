@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Text } from "./Text";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export interface FieldProps {
   label?: string;

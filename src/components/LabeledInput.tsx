@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { spacing } from "@/theme/tokens";
+import { countCharacters } from "@/utils/createTextSchema";
 
 import { Field } from "./Field";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextBox, type TextBoxProps } from "./TextBox";
-import { countCharacters } from "@/utils/createTextSchema";
 
 export interface LabeledInputProps extends Omit<
   TextBoxProps,

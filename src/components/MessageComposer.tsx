@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/theme/tokens";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextBox } from "./TextBox";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface MessageComposerProps {
   value: string;

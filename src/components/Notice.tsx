@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones } from "@/theme/tokens";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TONE_COLORS } from "./toneColors";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const APPEARANCES = {
   info: { tone: "accent", icon: "information-outline" },

@@ -5,15 +5,15 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useTranslation } from "react-i18next";
 
 import { materialTheme } from "@/theme/materialTheme";
 import { colors } from "@/theme/tokens";
+import { useIsOnline } from "@/api/connectivity";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { ConfirmationProvider } from "./ConfirmationProvider";
 import { ToastHost } from "./ToastHost";
-import { useTranslation } from "react-i18next";
-import { useIsOnline } from "@/api/connectivity";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 /**
  * Mount it inside the navigation, query and services providers, because sheets render here and not

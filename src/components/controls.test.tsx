@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { Button } from "./Button";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { Text } from "./Text";
-import { ScrollView } from "react-native";
 import { SegmentedControl } from "./SegmentedControl";
 
 it("ignores presses on a loading button", () => {

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
+import { onlineManager } from "@tanstack/react-query";
+import { AccessibilityInfo } from "react-native";
 
 import { i18n } from "@/locales/i18n";
 import { renderScreen } from "@/testing/render";
@@ -9,8 +11,6 @@ import { FormInput } from "./FormInput";
 import { FormNumberInput } from "./FormNumberInput";
 import { FormSelect } from "./FormSelect";
 import { LabeledInput } from "./LabeledInput";
-import { onlineManager } from "@tanstack/react-query";
-import { AccessibilityInfo } from "react-native";
 import { Notice } from "./Notice";
 
 function ListingForm({ titleError }: { titleError?: string }) {

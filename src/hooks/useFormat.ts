@@ -9,6 +9,7 @@ import {
 } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatPrice, formatPriceInWords } from "@/utils/formatNumber";
+
 import { useLanguage } from "./useLanguage";
 
 export interface Formatters {

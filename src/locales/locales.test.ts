@@ -1,5 +1,4 @@
 import openApiDocument from "../../server/openapi.json";
-
 import { en } from "./en";
 import { ko } from "./ko";
 

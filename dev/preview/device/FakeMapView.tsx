@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-
 import { RouteLayer } from "@/components/RouteLayer";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { MapViewProps } from "@/services/map";

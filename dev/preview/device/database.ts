@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from "expo-sqlite";
-
 import { DATABASE_NAME, wrapSqliteDatabase } from "@/native/database";
 import type { Database } from "@/services/database";
 

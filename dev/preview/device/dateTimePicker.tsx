@@ -1,5 +1,4 @@
 import type { CSSProperties, ReactElement } from "react";
-
 import type { DateTimePicker, DateTimeViewProps } from "@/services/dateTimePicker";
 import { colors, radii, spacing } from "@/theme/tokens";
 import { parseLocalDateTime, toLocalDate, toLocalTime } from "@/utils/localDateTime";

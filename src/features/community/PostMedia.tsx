@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { PhotoImage } from "@/features/photos/PhotoImage";
 import { colors, radii, spacing } from "@/theme/tokens";
-
-import type { Post } from "./types";
 import { useDecodedRoute } from "@/features/rides/useDecodedRoute";
 import { RouteThumbnail } from "@/components/RouteThumbnail";
-import { useTranslation } from "react-i18next";
+
+import type { Post } from "./types";
 
 const NO_ROUTE: string[] = [];
 

@@ -5,13 +5,13 @@ import { createApiError } from "@/testing/FakeApi";
 import { buildComment, buildPost, installFakePosts, TEST_AUTHOR } from "@/testing/fakePosts";
 import { fillInput, pressButton } from "@/testing/interactions";
 import { createFakeApi, renderScreen } from "@/testing/render";
+import { createServerPhoto } from "@/testing/fakePhotos";
 
 import { PostDetailScreen } from "./detail/PostDetailScreen";
 import { FeedScreen } from "./FeedScreen";
 import { PostLoader } from "./PostLoader";
 import { PostSearchResults } from "./PostSearchResults";
 import type { Post } from "./types";
-import { createServerPhoto } from "@/testing/fakePhotos";
 
 function createServer(posts: Post[]) {
   const api = createFakeApi();

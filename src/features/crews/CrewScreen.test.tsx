@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createApiError } from "@/testing/FakeApi";
 import { FakeCrewServer, TEST_CREW } from "@/testing/FakeCrewServer";
 import { fillInput, pressButton } from "@/testing/interactions";
 import { renderScreen } from "@/testing/render";
+import { TEST_USER } from "@/testing/accounts";
 
 import { CrewScreen } from "./CrewScreen";
-import { AccessibilityInfo } from "react-native";
-import { TEST_USER } from "@/testing/accounts";
 
 let server: FakeCrewServer;
 

@@ -1,7 +1,8 @@
 import type { TFunction } from "i18next";
 
-import type { Crew } from "./types";
 import { joinDetails } from "@/utils/joinDetails";
+
+import type { Crew } from "./types";
 
 /** Returns "Seoul · Touring · 24 members". */
 export function formatCrewSummary({ region, style, memberCount }: Crew, t: TFunction): string {

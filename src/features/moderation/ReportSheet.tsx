@@ -10,10 +10,10 @@ import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { showToast } from "@/components/showToast";
 import { Text } from "@/components/Text";
-
-import { useReportMutation, type Report, type ReportReason } from "./queries";
 import { useIsOnline } from "@/api/connectivity";
 import { spacing } from "@/theme/tokens";
+
+import { useReportMutation, type Report, type ReportReason } from "./queries";
 
 const REASONS: readonly ReportReason[] = [
   "spam",

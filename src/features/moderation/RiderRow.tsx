@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
+import { sizes, spacing } from "@/theme/tokens";
+
 import { AuthorAvatar } from "./AuthorAvatar";
 import type { Author } from "./queries";
-import { sizes, spacing } from "@/theme/tokens";
 
 interface RiderRowProps {
   rider: Author;

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
-
-import { useBlockMutation, type Author } from "./queries";
 import { useIsOnline } from "@/api/connectivity";
 import type { MenuItem } from "@/components/OverflowMenu";
+
+import { useBlockMutation, type Author } from "./queries";
 
 /** Returns a function that creates the menu item which blocks `rider`. A guest signs in first. */
 export function useBlockItem(onBlocked?: (rider: Author) => void): (rider: Author) => MenuItem {

@@ -11,12 +11,12 @@ import { usePhotoList } from "@/features/photos/lists/usePhotoList";
 import { ridePhotoList } from "@/features/rides/ridePhotoList";
 import type { RideDetail } from "@/features/rides/types";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { PostTextFields } from "@/features/community/compose/PostTextFields";
 
 import { PhotoSelection } from "./PhotoSelection";
 import { PublicPreview } from "./PublicPreview";
 import { useSharePreviewQuery, useShareRideMutation } from "./queries";
 import type { ShareValues } from "./useShareForm";
-import { PostTextFields } from "@/features/community/compose/PostTextFields";
 
 interface ShareFormProps {
   ride: RideDetail;

@@ -10,9 +10,9 @@ import { MessageComposer } from "@/components/MessageComposer";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useRequireAccount } from "@/hooks/useRequireAccount";
 import { createTextSchema } from "@/utils/createTextSchema";
+import { formatNumber } from "@/utils/formatNumber";
 
 import { useCreateCommentMutation } from "../mutations";
-import { formatNumber } from "@/utils/formatNumber";
 
 const commentSchema = createTextSchema({ max: LIMITS.MAX_COMMENT_LENGTH });
 

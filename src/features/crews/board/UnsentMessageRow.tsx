@@ -7,11 +7,11 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { useCrewChat } from "../CrewChatContext";
 import { Bubble } from "./Bubble";
 import type { UnsentMessage } from "./messageOutbox";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export function UnsentMessageRow({ message }: { message: UnsentMessage }): ReactElement {
   const { t } = useTranslation();

@@ -14,11 +14,11 @@ import { toSinglePageQuery } from "@/components/toSinglePageQuery";
 import type { Author } from "@/features/moderation/queries";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFormat } from "@/hooks/useFormat";
+import { RiderRow } from "@/features/moderation/RiderRow";
 
 import { useRemoveMemberMutation, useTransferLeadershipMutation } from "../mutations";
 import { useMembersQuery } from "../queries";
 import type { Crew } from "../types";
-import { RiderRow } from "@/features/moderation/RiderRow";
 
 export function MembersTab({ crew }: { crew: Crew }): ReactElement {
   const { t } = useTranslation();

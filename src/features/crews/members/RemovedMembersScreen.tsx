@@ -11,10 +11,10 @@ import { showToast } from "@/components/showToast";
 import { SkeletonList } from "@/components/SkeletonList";
 import type { Author } from "@/features/moderation/queries";
 import { useFormat } from "@/hooks/useFormat";
+import { RiderRow } from "@/features/moderation/RiderRow";
 
 import { useAllowRejoiningMutation } from "../mutations";
 import { useRemovalsQuery } from "../queries";
-import { RiderRow } from "@/features/moderation/RiderRow";
 
 export function RemovedMembersScreen({ crewId }: { crewId: string }): ReactElement {
   const { t } = useTranslation();

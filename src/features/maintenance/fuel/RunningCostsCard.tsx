@@ -10,10 +10,10 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/hooks/useFormat";
 import { spacing } from "@/theme/tokens";
 import { formatNumber } from "@/utils/formatNumber";
+import { useLanguage } from "@/hooks/useLanguage";
 
 import { formatCost } from "../formatMaintenance";
 import type { RunningCosts } from "../types";
-import { useLanguage } from "@/hooks/useLanguage";
 
 const CHART_HEIGHT = 110;
 // Korean groups amounts by ten thousand.

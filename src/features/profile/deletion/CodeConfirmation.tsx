@@ -12,8 +12,8 @@ import { ResendCodeButton } from "@/features/auth/ResendCodeButton";
 import { codeFormSchema } from "@/features/auth/schemas";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
-
 import { SubmitButton } from "@/components/SubmitButton";
+
 import { useSendDeletionCodeMutation } from "./useDeleteAccount";
 
 interface CodeConfirmationProps {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
 
 import type { CurrentUser } from "@/api/currentUser";
 import { Checkbox } from "@/components/Checkbox";
@@ -7,14 +8,13 @@ import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SectionHeading } from "@/components/SectionHeading";
 import { useRecorderState } from "@/features/recording/RecorderContext";
+import { Button } from "@/components/Button";
 
 import { formatPhoneNumber } from "../formatPhoneNumber";
 import { CodeConfirmation } from "./CodeConfirmation";
 import { DeletionEffects } from "./DeletionEffects";
 import { PasswordConfirmation } from "./PasswordConfirmation";
 import { useDeleteAccount } from "./useDeleteAccount";
-import { useNavigation } from "@react-navigation/native";
-import { Button } from "@/components/Button";
 
 export function DeleteAccountScreen({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { FormInput } from "@/components/FormInput";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { createFormResolver } from "@/utils/createFormResolver";
+import { SubmitButton } from "@/components/SubmitButton";
 
 import { passwordFormSchema } from "../schemas";
-import { SubmitButton } from "@/components/SubmitButton";
 
 interface PasswordConfirmationProps {
   onSubmit: (values: { password: string }) => Promise<void>;

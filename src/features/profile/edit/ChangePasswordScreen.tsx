@@ -12,11 +12,11 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { createFormResolver } from "@/utils/createFormResolver";
+import { NewPasswordInput } from "@/features/auth/NewPasswordInput";
+import { useIsOnline } from "@/api/connectivity";
 
 import { useChangePasswordMutation } from "../mutations";
 import { changePasswordFormSchema } from "../schemas";
-import { NewPasswordInput } from "@/features/auth/NewPasswordInput";
-import { useIsOnline } from "@/api/connectivity";
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

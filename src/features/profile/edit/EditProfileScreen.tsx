@@ -15,11 +15,11 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBackIfFocused } from "@/hooks/useGoBackIfFocused";
 import { useRegionOptions } from "@/hooks/useRegionOptions";
 import { createFormResolver } from "@/utils/createFormResolver";
+import { useIsOnline } from "@/api/connectivity";
 
 import { useUpdateProfileMutation } from "../mutations";
 import { editProfileFormSchema } from "../schemas";
 import { AvatarField } from "./AvatarField";
-import { useIsOnline } from "@/api/connectivity";
 
 export function EditProfileScreen({ user }: { user: CurrentUser }): ReactElement {
   const { t } = useTranslation();
