@@ -193,7 +193,7 @@ test("search states", async ({ phone, page, rider, t, saveScreenshot }) => {
   await saveScreenshot("community-search-too-long");
   await failRequests(page, /\/posts\/search/, 500, "internal_error");
   await page.getByRole("searchbox").fill("체인");
-  await expect(phone.getText(t("community.loadFailed"))).toBeVisible();
+  await expect(phone.getText(t("community.search.failed"))).toBeVisible();
   await saveScreenshot("community-search-failed");
 });
 
