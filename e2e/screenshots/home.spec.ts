@@ -1,10 +1,11 @@
+import { randomUUID } from "node:crypto";
+
 import { readData } from "@/api/client";
 
 import { holdPosition, setLocation, travelDistance } from "../support/location";
 import { createRider, signInRider } from "../support/riders";
 import { failRequests } from "../support/rides";
 import { expect, test } from "../support/screenshots";
-import { createVehicle } from "../support/vehicles";
 
 const LONG_NICKNAME = "한계령 넘어 동해까지 달리는 라이더";
 const MIN_TOUR_DISTANCE_M = 40_000;
@@ -36,7 +37,9 @@ test("a tour opened from Home", async ({ phone, page, t, saveScreenshot }) => {
 });
 
 test("a ride started from Home", async ({ phone, page, rider, t, saveScreenshot }) => {
-  await createVehicle(rider);
+  const models = await readData(rider.api.GET("/models", { params: { query: { q: "MT-07" } } }));
+  const body = { id: randomUUID(), kind: "owned", modelId: models.items[0]?.id } as const;
+  await readData(rider.api.POST("/vehicles", { body }));
   await phone.launch(rider);
   await holdPosition(phone);
   await phone.pressButton(t("recording.start"));
