@@ -1,14 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from hairpin.accounts.authors import load_authors
 from hairpin.accounts.locking import lock_user
 from hairpin.clock import get_current_time
 from hairpin.community.errors import ContentIdConflictError
-from hairpin.community.models import Comment, Post, update_comment_count
+from hairpin.community.models import Comment, Post
 from hairpin.community.schemas import CommentResponse, CreateCommentRequest
 from hairpin.errors import NotFoundError
 from hairpin.moderation.reports import require_unmoderated
@@ -26,7 +26,7 @@ def create_comment(
     if comment is None:
         comment = Comment(id=request.id, post_id=post_id, author_id=author_id, body=request.body)
         session.add(comment)
-        update_comment_count(session, post_id=post_id)
+        _add_to_comment_count(session, comment, step=1)
     elif (comment.author_id, comment.post_id, comment.deleted_at) != (author_id, post_id, None):
         raise ContentIdConflictError
     return _build_responses(session, [comment])[0]
@@ -58,9 +58,19 @@ def delete_comment(session: Session, *, author_id: UUID, comment_id: UUID) -> No
     comment = session.scalar(statement.with_for_update())
     if comment is None:
         raise NotFoundError(f"The user has no comment {comment_id}.")
+    _add_to_comment_count(session, comment, step=-1)
     comment.deleted_at = get_current_time()
     comment.body = ""
-    update_comment_count(session, post_id=comment.post_id)
+
+
+def _add_to_comment_count(session: Session, comment: Comment, *, step: int) -> None:
+    """Add `step` if `comment` is public. Unlike a recount, it costs the same on any post."""
+    # Locked first, so that the check sees a suspension that has already recounted the post.
+    session.execute(select(Post.id).filter_by(id=comment.post_id).with_for_update())
+    public_comment = select(Comment.id).filter_by(id=comment.id)
+    if session.scalar(public_comment.where(Comment.build_public_condition())):
+        post = update(Post).filter_by(id=comment.post_id)
+        session.execute(post.values(comment_count=Post.comment_count + step))
 
 
 def _build_responses(session: Session, comments: Sequence[Comment]) -> list[CommentResponse]:

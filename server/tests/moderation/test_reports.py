@@ -74,6 +74,17 @@ def test_hidden_comment_leaves_the_list_and_the_count(rider, other_rider, create
     assert get_post(client, post_id)["commentCount"] == 0
 
 
+def test_deleting_a_hidden_comment_keeps_the_count(rider, other_rider, create_rider, client):
+    post_id = create_post(rider)
+    create_comment(rider, post_id)
+    comment_id = create_comment(other_rider, post_id)
+    hide_by_reports(create_rider, comment_id, "comment")
+
+    other_rider.client.delete(f"/comments/{comment_id}").raise_for_status()
+
+    assert get_post(client, post_id)["commentCount"] == 1
+
+
 def test_report_rejects_own_content(rider):
     assert post_report(rider, create_post(rider)).json()["code"] == "own_content_report"
 
